@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DecimalText, PlainDate } from '../shared/records/fields';
+import type { ItemKind } from '../shared/records/pantry';
+
+export type TabParams = {
+  Home: undefined;
+  Orders:
+    | {
+        filter: 'all' | 'enquiry' | 'active' | 'overdue' | 'complete';
+        narrowTo?: 'today' | 'tomorrow' | 'new' | 'owing';
+      }
+    | undefined;
+  Pantry: { filter: 'ingredients' | 'supplies' | 'low' | 'needsPrice' } | undefined;
+  Recipes: undefined;
+  Business: undefined;
+};
+
+/** Params carry ids, never records. An editor without an id makes a new record. */
+export type RootParams = {
+  Welcome: undefined;
+  EnterCode: { email: string };
+  FirstSync: undefined;
+  BusinessSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Order: { orderId: string };
+  OrderEditor:
+    { orderId?: string; copyOfId?: string; customerId?: string; dueOn?: PlainDate } | undefined;
+  Calendar: undefined;
+
+  DocumentPreview: { documentId: string };
+  Documents: undefined;
+
+  PantryItem: { itemId: string; itemKind: ItemKind };
+  PantryItemEditor: { itemId?: string; itemKind: ItemKind };
+  StarterPantry: undefined;
+  MissingPrices: undefined;
+  StockTake: undefined;
+  ShoppingList: undefined;
+
+  Recipe: { recipeId: string; scale?: DecimalText };
+  RecipeEditor: { recipeId?: string } | undefined;
+  RecipeImport: undefined;
+
+  Customers: undefined;
+  Customer: { customerId: string };
+  CustomerEditor: { customerId?: string } | undefined;
+
+  Timer: { orderId?: string } | undefined;
+  Reminders: undefined;
+  Insights: undefined;
+
+  BookingSettings: undefined;
+  Settings: undefined;
+  ProfileSettings: undefined;
+  PricingSettings: undefined;
+  PaymentSettings: undefined;
+  TermsSettings: undefined;
+  MessageSettings: undefined;
+  SyncStatus: undefined;
+  Upgrade: undefined;
+  ExportData: undefined;
+  DeleteData: undefined;
+};
+
+export type ScreenProps<Route extends keyof RootParams> = NativeStackScreenProps<RootParams, Route>;
