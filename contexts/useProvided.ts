@@ -1,0 +1,8 @@
+import { useContext, type Context } from 'react';
+
+/** Reads a context that has no meaningful default. */
+export function useProvided<Value>(context: Context<Value | null>, name: string): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${name} has no provider above this component`);
+  return value;
+}
