@@ -21,6 +21,16 @@ export class RefusedError extends Error {
 /** No answer came, so the request may or may not have been carried out. */
 export class UnreachableError extends Error {}
 
+/** The server refused to renew the tokens, or there are none. Nothing else signs the baker out. */
+export class SignedOutError extends RefusedError {
+  constructor() {
+    super({ statusCode: 401, code: 'unauthorized', message: 'Sign in again to continue.' });
+  }
+}
+
+/** The keychain would not open, as before the phone's first unlock. */
+export class VaultLockedError extends UnreachableError {}
+
 export interface AccountApi {
   requestCode(email: string): Promise<void>;
   /** Keeps the tokens in the vault. */

@@ -15,8 +15,8 @@ export interface Files {
   read(name: string): Promise<Uint8Array>;
   write(name: string, bytes: Uint8Array): Promise<void>;
   remove(name: string): Promise<void>;
-  /** Removes every file and cached image. */
-  clear(): Promise<void>;
+  /** Removes the files whose names start with `prefix`, and every cached copy and image. */
+  clear(prefix: string): Promise<void>;
   /** An address that an image or the PDF viewer can show. */
   uriOf(name: string): Promise<string>;
   /** Resolves with any HTTP answer, and rejects only when none came. */
