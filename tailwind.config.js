@@ -31,6 +31,7 @@ module.exports = {
       fontFamily: mapTokens(FONTS, family => [family]),
       borderRadius: mapTokens(RADII, points),
       spacing: mapTokens(SPACING, points),
+      letterSpacing: { overline: points(0.6) },
       maxWidth: { column: points(COLUMN_WIDTH) },
     },
   },

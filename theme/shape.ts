@@ -1,6 +1,6 @@
 export const RADII = { sheet: 28, card: 20, notice: 16, field: 14 } as const;
 
-export const SPACING = { gutter: 20, target: 44 } as const;
+export const SPACING = { gutter: 20, target: 44, button: 50, pill: 38 } as const;
 
 /** The widest that content grows on a tablet. */
 export const COLUMN_WIDTH = 640;

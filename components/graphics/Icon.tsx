@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Colour } from '../../theme/colours';
+import { usePalette } from '../../theme/usePalette';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  colour?: Colour;
+}
+
+/** Always decorative: the control or text beside it carries the meaning. */
+export function Icon({ icon: Glyph, size = 20, colour = 'ink' }: IconProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={palette[colour]} />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FILLS, type Fill } from './fills';
+
+interface LevelBarProps {
+  /** From 0 to 1. */
+  level: number;
+  fill?: Fill;
+  thin?: boolean;
+}
+
+/** Pictures a figure that is written beside it, so screen readers skip it. */
+export function LevelBar({ level, fill = 'leaf', thin }: LevelBarProps): ReactElement {
+  const percent = level > 0 ? Math.min(level, 1) * 100 : 0;
+  return (
+    <View
+      aria-hidden
+      className={clsx('overflow-hidden rounded-full bg-hairline', thin ? 'h-1' : 'h-1.5')}
+    >
+      <View className={clsx('h-full', FILLS[fill])} style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

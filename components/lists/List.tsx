@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import clsx from 'clsx';
+import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ClearanceContext } from '../layout/clearance';
+import { Column } from '../layout/Column';
+import { usePullToRefresh, type Refresh } from '../layout/usePullToRefresh';
+import { GroupCaption } from './GroupCaption';
+import { listEntries, type ListGroup } from './listEntries';
+
+type ListProps<Item> = {
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  onRefresh?: Refresh;
+  /** Space in place of hairlines, for rows that are cards. */
+  spaced?: boolean;
+} & (
+  { items: readonly Item[]; groups?: never } | { groups: readonly ListGroup<Item>[]; items?: never }
+);
+
+// Left on, a filter or search that puts rows above the first one would scroll the list.
+const STAY_PUT = { disabled: true };
+
+/** A virtualised list. It fills a screen whose frame has `scroll={false}`. */
+export function List<Item>({
+  items,
+  groups,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  spaced,
+}: ListProps<Item>): ReactElement {
+  const clearance = useContext(ClearanceContext);
+  const refreshControl = usePullToRefresh(onRefresh);
+  const entries = useMemo(() => listEntries(groups ?? [{ items }]), [groups, items]);
+  const divider = spaced ? 'pt-2.5' : 'border-t border-hairline';
+
+  return (
+    <FlashList
+      data={entries}
+      getItemType={entry => entry.type}
+      keyExtractor={entry => (entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`)}
+      renderItem={({ item: entry }) => (
+        <Column>
+          {entry.type === 'row' ? (
+            <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
+          ) : (
+            <GroupCaption title={entry.title} aside={entry.aside} />
+          )}
+        </Column>
+      )}
+      ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
+      ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}
+      ListEmptyComponent={<Column>{empty}</Column>}
+      contentContainerStyle={{ paddingBottom: clearance }}
+      maintainVisibleContentPosition={STAY_PUT}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    />
+  );
+}

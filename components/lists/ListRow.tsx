@@ -1,0 +1,96 @@
+import clsx from 'clsx';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PressHandler } from '../action';
+import { Tappable } from '../buttons/Tappable';
+import { Icon } from '../graphics/Icon';
+import { Chip, type ChipProps } from '../surfaces/Chip';
+import { Text, type TextColour } from '../text/Text';
+
+export interface ListRowProps {
+  title: string;
+  titleColour?: TextColour;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** On the right, above the chip. */
+  value?: string;
+  valueColour?: TextColour;
+  chip?: ChipProps | null;
+  /** Under the text and the value, such as a level bar. */
+  below?: ReactNode;
+  chevron?: boolean;
+  /** Beside the part that is pressed, so it may be a control of its own. */
+  trailing?: ReactNode;
+  struck?: boolean;
+  onPress?: PressHandler;
+  spokenLabel?: string;
+}
+
+const BODY = 'min-h-target flex-1 flex-row items-center gap-3 py-3';
+
+export function ListRow({
+  title,
+  titleColour,
+  subtitle,
+  leading,
+  value,
+  valueColour,
+  chip,
+  below,
+  chevron,
+  trailing,
+  struck,
+  onPress,
+  spokenLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 gap-px">
+            <Text
+              variant="strong"
+              colour={struck ? 'muted' : titleColour}
+              numberOfLines={2}
+              className={clsx(struck && 'line-through')}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {value || chip ? (
+            <View className="max-w-[60%] items-end gap-0.5">
+              {value ? (
+                <Text variant="strong" colour={valueColour} className="text-right">
+                  {value}
+                </Text>
+              ) : null}
+              {chip && <Chip {...chip} />}
+            </View>
+          ) : null}
+        </View>
+        {below}
+      </View>
+      {chevron && <Icon icon={ChevronRight} size={18} colour="muted" />}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Tappable aria-label={spokenLabel} onPress={onPress} className={BODY}>
+          {content}
+        </Tappable>
+      ) : (
+        <View className={BODY}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}

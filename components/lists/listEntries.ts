@@ -1,0 +1,19 @@
+export interface ListGroup<Item> {
+  /** Unique in its list. A group without one has no caption. */
+  title?: string;
+  aside?: string;
+  items: readonly Item[];
+}
+
+export type ListEntry<Item> =
+  { type: 'caption'; title: string; aside?: string } | { type: 'row'; item: Item; first: boolean };
+
+/** Lays groups end to end, as a recycling list needs them. Empty groups are left out. */
+export function listEntries<Item>(groups: readonly ListGroup<Item>[]): ListEntry<Item>[] {
+  const entries: ListEntry<Item>[] = [];
+  for (const { title, aside, items } of groups) {
+    if (title && items.length > 0) entries.push({ type: 'caption', title, aside });
+    items.forEach((item, index) => entries.push({ type: 'row', item, first: index === 0 }));
+  }
+  return entries;
+}
