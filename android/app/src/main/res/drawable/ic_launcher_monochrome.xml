@@ -1,0 +1,24 @@
+<!-- Drawn from assets/mark.svg. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="160"
+    android:viewportHeight="160">
+    <group android:translateX="32" android:translateY="32">
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M43.5,22 a4.5,4.5 0 1 0 9,0 a4.5,4.5 0 1 0 -9,0 z" />
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M37,29 h22 a4,4 0 0 1 4,4 v11 a4,4 0 0 1 -4,4 h-22 a4,4 0 0 1 -4,-4 v-11 a4,4 0 0 1 4,-4 z" />
+        <path
+            android:fillColor="#8CFFFFFF"
+            android:pathData="M22,55 a4,4 0 0 1 4,-4 h44 a4,4 0 0 1 4,4 v17 H22 z" />
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M22,55 a4,4 0 0 1 4,-4 h44 a4,4 0 0 1 4,4 v2 a6.5,6 0 0 1 -13,0 a6.5,6 0 0 1 -13,0 a6.5,6 0 0 1 -13,0 a6.5,6 0 0 1 -13,0 z" />
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M17,74 h62 a2,2 0 0 1 0,4 h-62 a2,2 0 0 1 0,-4 z" />
+    </group>
+</vector>
