@@ -13,6 +13,8 @@ const light = {
   hairline: '#EBE0DA',
   fieldBorder: '#DCCFC8',
   scrim: '#24161C',
+  /** White in both schemes, behind what will be printed. */
+  paper: '#FFFFFF',
 
   /** The running timer and toasts: a dark surface in both schemes. */
   night: '#24161C',
@@ -54,6 +56,7 @@ const dark: Palette = {
   hairline: '#3B2D32',
   fieldBorder: '#57464C',
   scrim: '#000000',
+  paper: '#FFFFFF',
 
   night: '#472A39',
   onNight: '#FFFFFF',
