@@ -1,0 +1,39 @@
+import type { PDFDocument } from '@cantoo/pdf-lib';
+import type { Picture } from '../layout/marks';
+import type { DocumentImage, DocumentSources } from '../types';
+import { jpegOrientation, liesOnItsSide, UPRIGHT } from './orientation';
+
+export type Pictures = Partial<Record<DocumentImage, Picture>>;
+
+const FIRST_BYTE_OF_JPEG = 0xff;
+
+async function embed(pdf: PDFDocument, bytes: Uint8Array): Promise<Picture> {
+  const isJpeg = bytes[0] === FIRST_BYTE_OF_JPEG;
+  const orientation = isJpeg ? jpegOrientation(bytes) : UPRIGHT;
+  const image = await (isJpeg ? pdf.embedJpg(bytes) : pdf.embedPng(bytes));
+  const { width, height } = image;
+  return liesOnItsSide(orientation)
+    ? { image, orientation, width: height, height: width }
+    : { image, orientation, width, height };
+}
+
+/** A picture that is absent or damaged is reported, and the document goes ahead without it. */
+export async function embedPictures(
+  pdf: PDFDocument,
+  readImage: DocumentSources['readImage'],
+  urls: Record<DocumentImage, string | null>,
+): Promise<{ pictures: Pictures; missingImages: DocumentImage[] }> {
+  const pictures: Pictures = {};
+  const missingImages: DocumentImage[] = [];
+  // One at a time, so that their order in the file never depends on which was read faster.
+  for (const role of ['logo', 'photo'] as const) {
+    const url = urls[role];
+    if (!url) continue;
+    const picture = await readImage(url)
+      .then(bytes => bytes && embed(pdf, bytes))
+      .catch(() => null);
+    if (picture?.width && picture.height) pictures[role] = picture;
+    else missingImages.push(role);
+  }
+  return { pictures, missingImages };
+}

@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { FontFile } from '../../services/files';
+import type { DocumentContent } from '../../shared/records/document';
+
+type Part = 'business' | 'customer' | 'order';
+export type ContentChanges = Partial<Omit<DocumentContent, Part>> & {
+  [Name in Part]?: Partial<DocumentContent[Name]>;
+};
+
+export const readFont = async (font: FontFile) =>
+  new Uint8Array(await readFile(join(__dirname, '../../assets/fonts', `${font}.ttf`)));
+
+export const quoteContent = (changes: ContentChanges = {}): DocumentContent => ({
+  kind: 'quote',
+  number: 'Q-0042',
+  template: 'classic',
+  currency: 'GBP',
+  locale: 'en-GB',
+  issuedOn: '2027-01-02',
+  dueOn: '2027-01-09',
+  extras: [{ name: 'Delivery and set-up', amount: '15' }],
+  total: '210',
+  depositPct: '50',
+  payments: [],
+  paymentLink: null,
+  paypalLink: null,
+  bankDetails: '',
+  terms:
+    'Your date is held once the deposit arrives. The balance is due by the day of delivery. Design changes are welcome up to five days before.',
+  ...changes,
+  business: {
+    name: 'Wren & Whisk',
+    logoUrl: null,
+    contactLines: ['4 Orchard Row, Bath', 'hello@wrenandwhisk.example'],
+    ...changes.business,
+  },
+  customer: { name: 'Priya Raman', contactLines: ['priya@example.com'], ...changes.customer },
+  order: {
+    title: 'Lemon & elderflower',
+    description:
+      'Two tiers of lemon sponge with elderflower buttercream, a semi-naked finish and pressed edible flowers.',
+    servings: 60,
+    allergies: 'tree nuts',
+    fulfilment: 'delivery',
+    when: 'Sat 16 Jan 2027, 14:00',
+    deliveryAddress: 'The Old Mill, Bradford Road',
+    photoUrl: null,
+    ...changes.order,
+  },
+});
+
+export const invoiceContent = (changes: ContentChanges = {}) =>
+  quoteContent({ kind: 'invoice', number: 'INV-0007', dueOn: '2027-01-16', ...changes });
