@@ -1,0 +1,19 @@
+import type { Tokens, TokenVault } from '../../../services/storage';
+import { phoneState, updatePhone } from '../phoneState';
+
+const KEY = 'tokens';
+
+const whenUnlocked = <Result>(use: () => Result): Promise<Result> =>
+  phoneState().keychainLocked
+    ? Promise.reject(new Error('The keychain is locked'))
+    : Promise.resolve(use());
+
+export const vault: TokenVault = {
+  read: () => whenUnlocked(() => JSON.parse(localStorage.getItem(KEY) ?? 'null') as Tokens | null),
+  write: tokens => whenUnlocked(() => localStorage.setItem(KEY, JSON.stringify(tokens))),
+  clear: () =>
+    whenUnlocked(() => {
+      localStorage.removeItem(KEY);
+      updatePhone({ account: null });
+    }),
+};
