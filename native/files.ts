@@ -29,6 +29,15 @@ async function removeIfPresent(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
+async function removeStartingWith(start: string): Promise<void> {
+  const folder = start.slice(0, start.lastIndexOf('/'));
+  if (!(await fs.exists(folder))) return;
+  for (const entry of await fs.ls(folder)) {
+    const path = `${folder}/${entry}`;
+    if (path.startsWith(start)) await fs.unlink(path);
+  }
+}
+
 /** Writes beside the file and renames, so that a kill or a full disk never leaves half of one. */
 async function writeWhole(path: string, bytes: Uint8Array): Promise<void> {
   const partial = `${path}.part`;
@@ -48,9 +57,9 @@ export const files: Files = {
       if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(OWN_FOLDER);
     }),
   remove: name => inTurn(() => removeIfPresent(pathOf(name))),
-  clear: () =>
+  clear: prefix =>
     inTurn(async () => {
-      await removeIfPresent(OWN_FOLDER);
+      await removeStartingWith(pathOf(prefix));
       await removeIfPresent(OUTBOX);
       await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     }),
