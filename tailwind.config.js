@@ -18,7 +18,7 @@ const rootVariables = palette => ({ ':root': mapTokens(palette, channels, variab
 module.exports = {
   content: {
     relative: true,
-    files: ['./App.tsx', './{components,navigation,screens}/**/*.{ts,tsx}'],
+    files: ['./App.tsx', './{components,native,navigation,screens}/**/*.{ts,tsx}'],
   },
   presets: [require('nativewind/preset')],
   theme: {
