@@ -1,0 +1,6 @@
+import { IsString } from 'class-validator';
+
+export class ReceiptDto {
+  @IsString()
+  receipt!: string;
+}

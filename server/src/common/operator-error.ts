@@ -1,0 +1,2 @@
+/** Something that whoever runs the server can put right. Its message says what. */
+export class OperatorError extends Error {}

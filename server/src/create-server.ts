@@ -1,0 +1,51 @@
+import type { IncomingMessage } from 'node:http';
+import { constants as zlib } from 'node:zlib';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import { Logger } from 'nestjs-pino';
+import sharp from 'sharp';
+import { LIMITS } from '../../shared/limits';
+import { AppModule } from './app.module';
+import { withMigratedDatabase } from './database/migrated-database';
+import type { ServerOptions } from './settings/server-options';
+
+const OTHER_JSON_BYTES = 256 * 1024;
+/** Longer than a proxy's own, so that it never reuses a connection just as we close it. */
+const KEEP_ALIVE_MS = 125_000;
+
+const isPush = ({ url }: IncomingMessage): boolean => url === '/sync/push';
+
+const forbidCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+/** Migrates the database and returns the server, not yet listening. */
+export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
+  await withMigratedDatabase(options.settings.DATABASE_URL);
+  // No photo is read twice, so the cache would only hold memory.
+  sharp.cache(false);
+
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(options), {
+    abortOnError: false,
+    bodyParser: false,
+    bufferLogs: true,
+  });
+  app.useLogger(app.get(Logger));
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
+  app.set('trust proxy', options.settings.TRUST_PROXY);
+  app.disable('etag');
+  app.use(helmet(), forbidCaching);
+  app.use(
+    compression({
+      level: zlib.Z_BEST_SPEED,
+      brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    }),
+  );
+  app.useBodyParser('json', { limit: LIMITS.pushBytes, type: isPush });
+  app.useBodyParser('json', { limit: OTHER_JSON_BYTES });
+  return app;
+}

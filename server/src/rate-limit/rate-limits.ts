@@ -1,0 +1,23 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/time/days';
+
+/** Sync has no limit here: counting would cost it a write on every request. */
+export const STANDARD_RATE_LIMITS = {
+  // For each network address. Many phones may share one.
+  codeRequests: { limit: 60, windowMs: 15 * MINUTE_MS },
+  codeChecks: { limit: 150, windowMs: 15 * MINUTE_MS },
+  tokenRequests: { limit: 600, windowMs: 15 * MINUTE_MS },
+  // For each email address, wherever the requests come from.
+  codesPerEmail: { limit: 10, windowMs: HOUR_MS },
+  guessesPerEmail: { limit: 20, windowMs: DAY_MS },
+  // For each account.
+  uploads: { limit: 1_000, windowMs: HOUR_MS },
+  documentNumbers: { limit: 1_000, windowMs: HOUR_MS },
+  recipeImports: { limit: 120, windowMs: MINUTE_MS },
+  receipts: { limit: 30, windowMs: HOUR_MS },
+};
+
+export type RateLimits = typeof STANDARD_RATE_LIMITS;
+export type RateLimitName = keyof RateLimits;
+export const RATE_LIMITS = Symbol('rate limits');
+
+export const counterKey = (name: string, subject: string): string => `${name}:${subject}`;
