@@ -7,8 +7,8 @@ export interface KeyValueStorage {
   /** Writes the whole value or, as on a full disk, throws and leaves the old one. */
   set(key: string, value: string): void;
   remove(key: string): void;
-  /** Gives back the space of removed values, so that nothing of them stays on the disk. */
-  compact(): void;
+  /** Unlike `remove`, this leaves no trace of the values in the phone's file. */
+  clear(): void;
 }
 
 export interface TokenVault {

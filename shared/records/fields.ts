@@ -72,5 +72,5 @@ export const optional = <Field extends z.ZodType>(
 /** What every record carries. A deleted record keeps its fields. */
 export const stamped = { id, updatedAt: instant, deletedAt: optional(instant) };
 
-/** The server sets `businessId` from the token, so it is absent until a record has synced. */
+/** The server takes `businessId` from the token, whatever a push says. */
 export const owned = { ...stamped, businessId: z.string().optional() };

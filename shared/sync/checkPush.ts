@@ -43,8 +43,9 @@ function checkRecord(
 ): Change | { reason: string } {
   const table = TABLE_NAMES.find(known => known === name);
   if (!table) return { reason: 'Unknown table' };
+  if (typeof pushed !== 'object' || Array.isArray(pushed)) return { reason: 'Expected a record' };
 
-  const { data: record, error } = RECORD_SCHEMAS[table].safeParse(pushed);
+  const { data: record, error } = RECORD_SCHEMAS[table].safeParse({ ...pushed, businessId });
   if (error) return { reason: describeFault(error) };
   if (table === 'businesses' && (record.id !== businessId || record.deletedAt)) {
     return { reason: 'An account has exactly one business' };

@@ -13,7 +13,7 @@ describe('checking a push', () => {
   const business = aBusiness();
 
   test('names each bad record and keeps the rest', () => {
-    const good = aCustomer();
+    const good = aCustomer({ businessId: business.id });
     const nul = { ...aCustomer(), name: 'A\0' };
     const halfEmoji = { ...aCustomer(), notes: '🎂'.slice(0, 1) };
     const other = aBusiness();
@@ -27,7 +27,7 @@ describe('checking a push', () => {
   });
 
   test('keeps the later version of a repeated id', () => {
-    const later = aCustomer({ updatedAt: at(2) });
+    const later = aCustomer({ businessId: business.id, updatedAt: at(2) });
     const earlier = { ...later, name: 'Old', updatedAt: at(1) };
     expect(checkPush({ customers: [later, earlier] }, business.id).accepted.customers).toEqual([
       later,

@@ -1,0 +1,62 @@
+import { dec, type Numeric } from '../numbers/decimal';
+import { formatNumber } from '../numbers/formatNumber';
+import type { BaseUnit, Unit } from '../records/pantry';
+import { fromBaseUnit } from './units';
+
+export const UNIT_NAMES: Record<Unit, string> = {
+  g: 'g',
+  kg: 'kg',
+  oz: 'oz',
+  lb: 'lb',
+  ml: 'ml',
+  l: 'l',
+  tsp: 'tsp',
+  tbsp: 'tbsp',
+  floz: 'fl oz',
+  cup: 'cup',
+  each: 'each',
+};
+
+const SAID_IN_FRACTIONS: readonly Unit[] = ['tsp', 'tbsp', 'cup', 'each'];
+const FRACTIONS: Record<string, string> = {
+  '0.125': '⅛',
+  '0.250': '¼',
+  '0.333': '⅓',
+  '0.500': '½',
+  '0.667': '⅔',
+  '0.750': '¾',
+};
+
+/** The small and the large unit in which a pack's own unit counts stock. */
+const SHELF_UNITS: Partial<Record<Unit, [Unit, Unit]>> = {
+  g: ['g', 'kg'],
+  oz: ['oz', 'lb'],
+  lb: ['oz', 'lb'],
+  ml: ['ml', 'l'],
+  floz: ['floz', 'floz'],
+};
+
+function asFraction(qty: Numeric): string | undefined {
+  const whole = dec(qty).floor();
+  const fraction = FRACTIONS[dec(qty).minus(whole).toFixed(3)];
+  return fraction && (whole.isZero() ? fraction : whole.toFixed() + fraction);
+}
+
+/** In the unit given: "250 g", "1½ cups", or for pieces just "3". */
+export function formatAmount(qty: Numeric, unit: Unit, locale: string): string {
+  const number = (SAID_IN_FRACTIONS.includes(unit) && asFraction(qty)) || formatNumber(qty, locale);
+  if (unit === 'each') return number;
+  return `${number} ${UNIT_NAMES[unit]}${unit === 'cup' && dec(qty).gt(1) ? 's' : ''}`;
+}
+
+/** An amount in the item's base unit, as it reads on a shelf: "1.5 kg", "750 g", "5 lb", "12". */
+export function formatStock(
+  qty: Numeric,
+  item: { unit: BaseUnit; packUnit?: Unit | null },
+  locale: string,
+): string {
+  const [small, large] = SHELF_UNITS[item.packUnit ?? item.unit] ??
+    SHELF_UNITS[item.unit] ?? [item.unit, item.unit];
+  const unit = fromBaseUnit(qty, large).abs().gte(1) ? large : small;
+  return formatAmount(fromBaseUnit(qty, unit), unit, locale);
+}

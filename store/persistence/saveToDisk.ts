@@ -1,0 +1,19 @@
+import { diskFilled } from '../slices/sync';
+import type { Thunk } from '../state';
+import { DiskFullError } from './shelf';
+
+/** Says whether it worked. Failing loses nothing: the queue and the server still hold it all. */
+export const saveToDisk =
+  (): Thunk<boolean> =>
+  (dispatch, getState, { copy }) => {
+    const { tables, sync, preferences, session } = getState();
+    if (!copy || !session.account) return true;
+    try {
+      copy.save({ tables, bookmark: sync.bookmark, preferences, account: session.account });
+      return true;
+    } catch (error) {
+      if (!(error instanceof DiskFullError)) throw error;
+      dispatch(diskFilled());
+      return false;
+    }
+  };

@@ -1,0 +1,89 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  costMaterials,
+  frozenMaterials,
+  stockNeeds,
+  type OrderLines,
+  type PriceBook,
+} from '../../shared/orders/materials';
+import { priceOrder, type Pricing } from '../../shared/orders/pricing';
+import { costRecipe, type RecipeCost } from '../../shared/recipes/cost';
+import type { Ingredient } from '../../shared/records/pantry';
+import type { Recipe, RecipeLine } from '../../shared/records/recipe';
+import type { TimeSession } from '../../shared/records/time';
+import { readSession, trackedMinutes } from '../../shared/time/sessions';
+import type { RootState } from '../state';
+import { findIn, type Table } from '../tables/table';
+import { selectLive } from '../tables/views';
+import { selectBusiness } from './account';
+import { selectDelivery, selectOrder } from './orders';
+import {
+  selectLinesByRecipe,
+  selectRecipesByOrder,
+  selectSessionsByOrder,
+  selectSuppliesByOrder,
+} from './relations';
+
+const costSavedRecipe = weakMapMemoize(
+  (ingredients: Table<Ingredient>, recipe: Recipe, lines: readonly RecipeLine[]): RecipeCost =>
+    costRecipe(lines, recipe.yieldServings, id => findIn(ingredients, id)),
+);
+
+/** Costs each recipe when first asked, and again only after it or an ingredient changes. */
+export const selectPriceBook = createSelector(
+  [
+    (state: RootState) => state.tables.ingredients,
+    (state: RootState) => state.tables.supplies,
+    (state: RootState) => state.tables.recipes,
+    selectLinesByRecipe,
+  ],
+  (ingredients, supplies, recipes, lines): PriceBook => ({
+    recipeCost(recipeId) {
+      const recipe = findIn(recipes, recipeId);
+      return recipe && costSavedRecipe(ingredients, recipe, lines.of(recipeId));
+    },
+    supply: supplyId => findIn(supplies, supplyId),
+  }),
+);
+
+export const selectOrderLines = createSelector(
+  [
+    (state: RootState, orderId: string) => selectRecipesByOrder(state).of(orderId),
+    (state: RootState, orderId: string) => selectSuppliesByOrder(state).of(orderId),
+  ],
+  (recipes, supplies) => ({ recipes, supplies }) satisfies OrderLines,
+);
+
+export const selectOrderNeeds = createSelector([selectOrderLines, selectPriceBook], stockNeeds);
+
+export const selectOrderSessions = createSelector(
+  [
+    (state: RootState, orderId: string) => selectSessionsByOrder(state).of(orderId),
+    (state: RootState) => selectLive(state, 'timeSessions'),
+  ],
+  (sessions, all): readonly TimeSession[] => sessions.map(session => readSession(session, all)),
+);
+
+export const selectTrackedMinutes = (state: RootState, orderId: string): number =>
+  trackedMinutes(selectOrderSessions(state, orderId));
+
+/** At today's prices until it is delivered, and at the frozen ones after. */
+export const selectOrderPricing = createSelector(
+  [
+    selectOrder,
+    selectDelivery,
+    selectOrderLines,
+    selectPriceBook,
+    selectBusiness,
+    selectTrackedMinutes,
+  ],
+  (order, delivery, lines, book, business, minutes): Pricing | undefined =>
+    order &&
+    priceOrder(delivery ? frozenMaterials(delivery) : costMaterials(lines, order.extraCost, book), {
+      trackedMinutes: minutes,
+      estHours: order.estHours,
+      hourlyRate: delivery?.hourlyRate ?? business.hourlyRate,
+      targetMarginPct: order.targetMarginPct ?? business.defaultMarginPct,
+      price: order.price,
+    }),
+);

@@ -1,0 +1,57 @@
+import { RefusedError } from '../../services/api';
+import { LIMITS } from '../../shared/limits';
+import type { Instant } from '../../shared/records/fields';
+import { groupChanges, keyOf, listChanges, recordKey } from '../../shared/sync/changes';
+import { lowerTimes } from '../../shared/sync/clockAhead';
+import { shiftInstant } from '../../shared/time/days';
+import { enqueue } from '../persistence/enqueue';
+import { selectIsReadOnly } from '../selectors/account';
+import { serverTimeHeard } from '../slices/events';
+import { pushAnswered } from '../slices/sync';
+import { firstBatch } from './batches';
+import { followEpoch } from './epoch';
+import { hear, noteStamps, takeRecords, type Link } from './link';
+
+/** Sends the queue. After the trial has ended it waits, untouched. */
+export async function pushQueue(link: Link): Promise<void> {
+  let hasLowered = false;
+  while (link.copy.queue.size > 0 && !selectIsReadOnly(link.getState())) {
+    try {
+      await pushBatch(link);
+    } catch (error) {
+      link.assertOpen();
+      const refusal = error instanceof RefusedError ? error.reply : undefined;
+      if (refusal?.code === 'trial_expired') return;
+      if (refusal?.code !== 'clock_ahead' || !refusal.serverTime || hasLowered) throw error;
+      lowerQueuedTimes(link, refusal.serverTime);
+      hasLowered = true;
+    }
+  }
+}
+
+async function pushBatch(link: Link): Promise<void> {
+  const { dispatch, getState, services, copy } = link;
+  const batch = firstBatch(copy.queue.list());
+  const epoch = getState().sync.bookmark.epoch ?? undefined;
+  const reply = await hear(link, services.api.sync.push({ changes: groupChanges(batch), epoch }));
+
+  copy.queue.markAnswered(batch);
+  takeRecords(link, reply.current);
+  noteStamps(link, batch);
+
+  // Nothing is left to fix in a record that has since been edited, or replaced by the server's.
+  const editedSince = batch.filter(change => copy.queue.holds(change));
+  const replaced = new Set([...listChanges(reply.current), ...editedSince].map(keyOf));
+  const rejections = reply.rejected.filter(({ table, id }) => !replaced.has(recordKey(table, id)));
+  dispatch(pushAnswered({ rejections, unsent: copy.queue.size }));
+  followEpoch(link, reply.epoch);
+}
+
+function lowerQueuedTimes({ dispatch, getState, services, copy }: Link, serverTime: Instant): void {
+  dispatch(serverTimeHeard({ serverTime, phoneTime: services.clock.now() }));
+  // An edit must stay later than the version that it changed, which may itself be a little ahead.
+  const { latestStamp } = getState().sync.bookmark;
+  const isJustAhead =
+    latestStamp > serverTime && latestStamp <= shiftInstant(serverTime, LIMITS.clockAheadMs);
+  dispatch(enqueue(lowerTimes(copy.queue.list(), isJustAhead ? latestStamp : serverTime)));
+}

@@ -1,0 +1,70 @@
+import {
+  TABLE_NAMES,
+  type Changes,
+  type RecordOf,
+  type TableName,
+} from '../../shared/records/tables';
+
+/** Part of the stored format: a record's chunk is its place on the disk too. */
+export const CHUNKS_PER_TABLE = 32;
+
+export interface Stored {
+  id: string;
+  deletedAt: string | null;
+}
+
+export type Chunk<Row> = ReadonlyMap<string, Row>;
+
+/** Records are spread over chunks, so that a change copies, compares and saves only its own. */
+export type Table<Row> = readonly Chunk<Row>[];
+
+export type Tables = { readonly [Name in TableName]: Table<RecordOf<Name>> };
+
+export interface TableDifference<Row> {
+  /** Versions that were replaced or dropped. */
+  gone: Row[];
+  arrived: Row[];
+}
+
+const NO_RECORDS: Chunk<never> = new Map<string, never>();
+
+export const EMPTY_TABLE: Table<never> = Array.from({ length: CHUNKS_PER_TABLE }, () => NO_RECORDS);
+
+export const buildTables = (tableFor: (name: TableName) => Table<Stored>): Tables =>
+  Object.fromEntries(TABLE_NAMES.map(name => [name, tableFor(name)])) as Tables;
+
+export const EMPTY_TABLES = buildTables(() => EMPTY_TABLE);
+
+const chunkOf = (id: string): number => parseInt(id.slice(-2), 16) % CHUNKS_PER_TABLE;
+
+export const findIn = <Row>(table: Table<Row>, id: string): Row | undefined =>
+  table[chunkOf(id)]?.get(id);
+
+function withRecords<Row extends Stored>(table: Table<Row>, records: readonly Row[]): Table<Row> {
+  if (records.length === 0) return table;
+  const copies: Map<string, Row>[] = [];
+  for (const record of records) {
+    const index = chunkOf(record.id);
+    (copies[index] ??= new Map(table[index])).set(record.id, record);
+  }
+  return table.map((chunk, index) => copies[index] ?? chunk);
+}
+
+export const withChanges = (tables: Tables, changes: Changes): Tables =>
+  buildTables(name => withRecords<Stored>(tables[name], changes[name] ?? []));
+
+export function differenceOf<Row>(before: Table<Row>, after: Table<Row>): TableDifference<Row> {
+  return { gone: onlyIn(before, after), arrived: onlyIn(after, before) };
+}
+
+function onlyIn<Row>(table: Table<Row>, other: Table<Row>): Row[] {
+  const records: Row[] = [];
+  table.forEach((chunk, index) => {
+    const otherChunk = other[index] ?? NO_RECORDS;
+    if (chunk === otherChunk) return;
+    chunk.forEach((record, id) => {
+      if (otherChunk.get(id) !== record) records.push(record);
+    });
+  });
+  return records;
+}
