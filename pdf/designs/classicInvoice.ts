@@ -1,8 +1,17 @@
 import type { DocumentContent } from '../../shared/records/document';
-import { columns, headed, nothing, rule, stack, together } from '../layout/blocks';
+import {
+  columns,
+  firstWithin,
+  headed,
+  nothing,
+  padded,
+  rule,
+  stack,
+  together,
+} from '../layout/blocks';
 import type { Block, Mark, Picture, Size } from '../layout/marks';
 import type { Design } from '../layout/pages';
-import { text } from '../layout/textBlocks';
+import { heading, text } from '../layout/textBlocks';
 import type { Pictures } from '../write/pictures';
 import { orderFigures, type OrderFigures } from './figures';
 import { emblem, footer } from './letterhead';
@@ -24,12 +33,17 @@ const frame = (paper: Size, inset: number): Mark => ({
 
 function masthead({ name, contactLines }: DocumentContent['business'], logo?: Picture): Block {
   const seal = emblem(name, logo, { border: biscuit, radius: Infinity });
-  const contacts = contactLines.flatMap(line => line.split(/\s*\n\s*/)).join('  ·  ');
+  const [address = '', ...others] = contactLines.map(line => line.replace(/,?\s*\n\s*/g, ', '));
+  const contacts = (...lines: string[][]): Block =>
+    text(lines.map(parts => parts.join('  ·  ')).join('\n'), TYPE.detail, 'centre');
   return stack(8, [
     columns(0, [{ block: nothing }, seal, { block: nothing }]),
     stack(2, [
-      text(name, { ...TYPE.name, size: 23, leading: 27 }, 'centre'),
-      text(contacts, TYPE.detail, 'centre'),
+      heading(name, { ...TYPE.name, size: 23, leading: 27 }, 'centre'),
+      firstWithin(TYPE.detail.leading, [
+        contacts([address, ...others]),
+        contacts([address], others),
+      ]),
     ]),
   ]);
 }
@@ -77,16 +91,15 @@ export function classicInvoice(
     stack(6, [tableHeading('Description', brand), rule(ink)]),
     orderRows(content, figures),
   );
-  const howToPay = headed(6, text('How to pay', { ...TYPE.item, size: 13 }), waysToPay(content, 2));
   return {
     paper,
     margin: 50,
     backdrop: [frame(paper, 16), frame(paper, 19)],
     body: stack(18, [
       masthead(content.business, logo),
-      stack(14, [title(content), factColumns(orderFacts(content), brand)]),
+      stack(9, [title(content), padded(0, 6, factColumns(orderFacts(content), brand))]),
       stack(12, [table, totalsBeside(photo, totals(figures), 250)]),
-      figures.isSettled ? nothing : howToPay,
+      figures.isSettled ? nothing : padded(0, 4, waysToPay(content, 2)),
       terms(content, brand),
     ]),
     footer: footer(content),

@@ -6,6 +6,7 @@ import {
   nothing,
   padded,
   panel,
+  rule,
   space,
   stack,
   together,
@@ -21,29 +22,28 @@ import { caption, COLOURS, inColour, TYPE } from './styles';
 import { waysToPay } from './waysToPay';
 import { datesLine, orderFacts } from './wording';
 
-const MARGIN = 44;
+const MARGIN = 36;
 const INSET = 16;
-const { brand, brandSoft, brandTint, onBrand, page, success, successTint } = COLOURS;
+const { brand, brandMid, brandSoft, brandTint, onBrand, page, success, successTint } = COLOURS;
 
 function header(content: DocumentContent, figures: OrderFigures, logo?: Picture): Block {
-  const identity = columns(16, [
-    { block: letterhead(content.business, logo, { name: onBrand, contacts: brandTint }) },
-    {
-      block: stack(0, [
-        text('Invoice', inColour(TYPE.name, onBrand), 'right'),
-        text(content.number, inColour(TYPE.figure, brandSoft), 'right'),
-      ]),
-      width: 110,
-    },
-  ]);
   const headline = figures.isSettled ? { label: 'Thank you', amount: 'Paid' } : figures.balance;
   const amount = stack(0, [
-    caption(headline.label, 'left', brandSoft),
-    unbroken(headline.amount, { ...TYPE.title, size: 38, leading: 46, colour: onBrand }, 'left'),
-    text(datesLine(content), inColour(TYPE.detail, brandTint)),
-    space(24),
+    caption(headline.label, 'right', brandSoft),
+    unbroken(headline.amount, { ...TYPE.title, size: 36, leading: 42, colour: onBrand }, 'right'),
   ]);
-  return banner(brand, MARGIN, stack(22, [identity, amount]));
+  const identity = letterhead(content.business, logo, { name: onBrand, contacts: brandTint });
+  const reference = [
+    { block: text(`Invoice ${content.number}`, inColour(TYPE.strong, onBrand)) },
+    { block: text(datesLine(content), inColour(TYPE.detail, brandTint), 'right') },
+  ];
+  const band = stack(0, [
+    columns(20, [{ block: identity }, { block: amount, width: 190 }], 'middle'),
+    space(20),
+    rule(brandMid),
+    padded(0, 14, columns(16, reference, 'middle')),
+  ]);
+  return banner(brand, MARGIN, padded(INSET, 0, band));
 }
 
 function totals({ total, payments, balance, isSettled }: OrderFigures): Block {
@@ -69,21 +69,18 @@ export function modernInvoice(
     orderRows(content, figures, INSET),
   );
   const howToPay = together(
-    panel(
-      { fill: page, radius: 14 },
-      padded(INSET, 14, headed(6, text('How to pay', TYPE.item), waysToPay(content, Infinity))),
-    ),
+    panel({ fill: page, radius: 14 }, padded(INSET, 14, waysToPay(content, Infinity))),
   );
   return {
     paper,
     margin: MARGIN,
     body: stack(18, [
       header(content, figures, logo),
-      factColumns(orderFacts(content), brand),
+      padded(INSET, 3, factColumns(orderFacts(content), brand)),
       stack(12, [table, totalsBeside(photo, totals(figures), 270)]),
       figures.isSettled ? nothing : howToPay,
-      terms(content),
+      padded(INSET, 0, terms(content)),
     ]),
-    footer: footer(content),
+    footer: footer(content, INSET),
   };
 }

@@ -1,5 +1,15 @@
 import type { DocumentContent } from '../../shared/records/document';
-import { columns, framed, headed, nothing, padded, rule, stack, together } from '../layout/blocks';
+import {
+  columns,
+  framed,
+  headed,
+  keptWithNext,
+  nothing,
+  padded,
+  rule,
+  stack,
+  together,
+} from '../layout/blocks';
 import type { Block, Picture } from '../layout/marks';
 import { text, unbroken } from '../layout/textBlocks';
 import type { TextStyle } from '../text/lines';
@@ -50,7 +60,7 @@ export function orderRows({ order }: DocumentContent, figures: OrderFigures, ins
     headed(2, caption('Allergies noted'), text(lengthyAllergies(order), TYPE.description)),
   ]);
   const cake = stack(4, [
-    figureRow(figures.cake, TYPE.item, amountStyle, AMOUNT_WIDTH),
+    keptWithNext(4, figureRow(figures.cake, TYPE.item, amountStyle, AMOUNT_WIDTH)),
     columns(30, [{ block: about }, { block: nothing, width: AMOUNT_WIDTH }]),
   ]);
   const extras = figures.extras.map(extra =>

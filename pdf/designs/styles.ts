@@ -18,7 +18,7 @@ export const TYPE = {
   body: { family: 'plain', size: 11, leading: 15.5, colour: ink },
   description: { family: 'plain', size: 10.5, leading: 15, colour: muted },
   detail: { family: 'plain', size: 10, leading: 14, colour: muted },
-  terms: { family: 'plain', size: 10, leading: 16, colour: muted },
+  terms: { family: 'plain', size: 10, leading: 16, colour: muted, paragraphGap: 5 },
   footer: { family: 'plain', size: 8.5, leading: 12, colour: muted },
   caption: { family: 'strong', size: 8, leading: 12, colour: muted, tracking: 0.06 },
 } satisfies Record<string, TextStyle>;

@@ -1,6 +1,15 @@
 import { httpsLink } from '../../shared/records/fields';
 import type { DocumentContent } from '../../shared/records/document';
-import { columns, headed, linked, padded, panel, stack, together } from '../layout/blocks';
+import {
+  columns,
+  headed,
+  keptWithNext,
+  linked,
+  padded,
+  panel,
+  stack,
+  together,
+} from '../layout/blocks';
 import type { Block, Surface } from '../layout/marks';
 import { text, unbroken } from '../layout/textBlocks';
 import { caption, COLOURS, inColour, TYPE } from './styles';
@@ -24,15 +33,18 @@ export function waysToPay(content: DocumentContent, buttonRadius: number): Block
     .filter(({ url }) => httpsLink.safeParse(url).success)
     .map(({ label, url }, index) => button(label, url, index === 0, buttonRadius));
 
+  const title = text('How to pay', TYPE.item);
+
   if (!content.bankDetails.trim()) {
-    return columns(
-      10,
-      buttons.map(block => ({ block, width: BUTTON_WIDTH })),
-    );
+    const cells = buttons.map(block => ({ block, width: BUTTON_WIDTH }));
+    return headed(10, title, columns(10, cells));
   }
-  const bank = headed(3, caption('Bank transfer'), text(content.bankDetails, TYPE.body));
+  const bank = stack(7, [
+    keptWithNext(7, title),
+    headed(3, caption('Bank transfer'), text(content.bankDetails, TYPE.body)),
+  ]);
   if (buttons.length === 0) return together(bank);
   return together(
-    columns(24, [{ block: bank }, { block: stack(8, buttons), width: BUTTON_WIDTH }]),
+    columns(24, [{ block: bank }, { block: stack(8, buttons), width: BUTTON_WIDTH }], 'middle'),
   );
 }

@@ -1,14 +1,4 @@
-import {
-  indentFor,
-  moved,
-  tie,
-  type Align,
-  type Block,
-  type Mark,
-  type Picture,
-  type Size,
-  type Surface,
-} from './marks';
+import { moved, tie, type Block, type Mark, type Picture, type Size, type Surface } from './marks';
 
 /** Stands for a part that a document does not have. */
 export const nothing: Block = () => ({ height: 0, marks: [] });
@@ -50,6 +40,16 @@ export const columns =
     return { height, marks };
   };
 
+/** The first of the choices that is no taller than `height`, or else the last. */
+export const firstWithin =
+  (height: number, [first = nothing, ...others]: Block[]): Block =>
+  (width, typesetter) => {
+    const box = first(width, typesetter);
+    return box.height <= height || others.length === 0
+      ? box
+      : firstWithin(height, others)(width, typesetter);
+  };
+
 export const padded =
   (sides: number, ends: number, block: Block): Block =>
   (width, typesetter) => {
@@ -69,13 +69,13 @@ const backed =
 export const panel = (surface: Surface, block: Block): Block =>
   backed(block, size => ({ kind: 'shape', x: 0, y: 0, ...size, ...surface }));
 
-/** A panel at the head of the first page, whose colour runs on to the edges of the paper. */
+/** A panel at the head of the first page, whose colour runs off the edges of the paper. */
 export const banner = (fill: string, margin: number, block: Block): Block =>
   backed(block, ({ width, height }) => ({
     kind: 'shape',
     x: -margin,
     y: -margin,
-    width: width + 2 * margin,
+    width: width + 3 * margin,
     height: height + margin,
     fill,
   }));
@@ -108,6 +108,10 @@ export const headed =
     };
   };
 
+/** Stays on the same page as whatever starts within `gap` below it. */
+export const keptWithNext = (gap: number, block: Block): Block =>
+  backed(block, ({ height }) => tie(0, height + gap + 1));
+
 export const space =
   (height: number): Block =>
   () => ({ height, marks: [] });
@@ -121,9 +125,11 @@ export function fitWithin(size: Size, bounds: Size): Size {
 
 /** The whole picture, as large as fits: never cropped or stretched. */
 export const framed =
-  (picture: Picture, maxHeight: number, radius: number, align: Align = 'left'): Block =>
+  (picture: Picture, maxHeight: number, radius: number): Block =>
   width => {
     const size = fitWithin(picture, { width, height: maxHeight });
-    const x = indentFor(align, width - size.width);
-    return { height: size.height, marks: [{ kind: 'picture', x, y: 0, ...size, picture, radius }] };
+    return {
+      height: size.height,
+      marks: [{ kind: 'picture', x: 0, y: 0, ...size, picture, radius }],
+    };
   };

@@ -1,4 +1,5 @@
 import { wrap, type Line, type TextStyle } from '../text/lines';
+import { firstWithin } from './blocks';
 import { indentFor, tie, type Align, type Block, type Mark } from './marks';
 
 const lineMark = ({ glyphs, width }: Line, style: TextStyle, x: number, y: number): Mark => ({
@@ -15,10 +16,13 @@ const lineMark = ({ glyphs, width }: Line, style: TextStyle, x: number, y: numbe
 export const text =
   (content: string, style: TextStyle, align: Align = 'left'): Block =>
   (width, typesetter) => {
-    const { leading } = style;
+    const { leading, paragraphGap = 0 } = style;
     const marks: Mark[] = [];
     let y = 0;
+    let gap = 0;
     for (const lines of content.trim() ? wrap(content, style, width, typesetter) : []) {
+      y += gap;
+      gap = lines.length > 1 ? paragraphGap : 0;
       if (lines.length > 1) {
         marks.push(tie(y, 2 * leading), tie(y + (lines.length - 2) * leading, 2 * leading));
       }
@@ -30,6 +34,17 @@ export const text =
     }
     return { height: y, marks };
   };
+
+const HEADING_SCALES = [1, 0.85, 0.72];
+
+/** Large type that steps down in size when it would run past two lines. */
+export const heading = (content: string, style: TextStyle, align?: Align): Block =>
+  firstWithin(
+    2 * style.leading,
+    HEADING_SCALES.map(scale =>
+      text(content, { ...style, size: style.size * scale, leading: style.leading * scale }, align),
+    ),
+  );
 
 /** One line, such as an amount, that shrinks to fit where other text would wrap. */
 export const unbroken =

@@ -10,6 +10,8 @@ export interface TextStyle {
   colour: string;
   /** Extra room after each letter, in ems. */
   tracking?: number;
+  /** Extra room after a typed line that had to wrap, to show where the next one starts. */
+  paragraphGap?: number;
 }
 
 export interface Line {

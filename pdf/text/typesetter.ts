@@ -79,18 +79,21 @@ export class Typesetter {
   }
 }
 
+/** Kept from one document to the next, since reading their kerning is a third of the work. */
+let mainFaces: Face[] | undefined;
+
 /** Runs a layout, and again with the large fallback font only if the text turns out to need it. */
 export async function withTypesetter<Result>(
   readFont: DocumentSources['readFont'],
   layOut: (typesetter: Typesetter) => Result,
 ): Promise<{ result: Result; undrawable: string[] }> {
   const open = async (file: FontFile): Promise<Face> => openFace(file, await readFont(file));
-  const faces = await Promise.all(Object.values(FONTS_BY_PREFERENCE).map(([file]) => open(file)));
+  mainFaces ??= await Promise.all(Object.values(FONTS_BY_PREFERENCE).map(([file]) => open(file)));
 
-  let typesetter = new Typesetter(faces);
+  let typesetter = new Typesetter(mainFaces);
   let result = layOut(typesetter);
   if (typesetter.lacksGlyphs) {
-    typesetter = new Typesetter([...faces, await open(FALLBACK)]);
+    typesetter = new Typesetter([...mainFaces, await open(FALLBACK)]);
     result = layOut(typesetter);
   }
   return { result, undrawable: [...typesetter.undrawable] };

@@ -1,16 +1,13 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { Picture } from '../layout/marks';
 import type { DocumentImage, DocumentSources } from '../types';
-import { jpegOrientation, liesOnItsSide, UPRIGHT } from './orientation';
+import { isJpeg, jpegOrientation, liesOnItsSide, UPRIGHT } from './jpeg';
 
 export type Pictures = Partial<Record<DocumentImage, Picture>>;
 
-const FIRST_BYTE_OF_JPEG = 0xff;
-
 async function embed(pdf: PDFDocument, bytes: Uint8Array): Promise<Picture> {
-  const isJpeg = bytes[0] === FIRST_BYTE_OF_JPEG;
-  const orientation = isJpeg ? jpegOrientation(bytes) : UPRIGHT;
-  const image = await (isJpeg ? pdf.embedJpg(bytes) : pdf.embedPng(bytes));
+  const orientation = isJpeg(bytes) ? jpegOrientation(bytes) : UPRIGHT;
+  const image = await (isJpeg(bytes) ? pdf.embedJpg(bytes) : pdf.embedPng(bytes));
   const { width, height } = image;
   return liesOnItsSide(orientation)
     ? { image, orientation, width: height, height: width }

@@ -18,7 +18,7 @@ import {
   type RGB,
 } from '@cantoo/pdf-lib';
 import type { Area, PictureMark, ShapeMark } from '../layout/marks';
-import { uprightMatrix } from './orientation';
+import { uprightMatrix } from './jpeg';
 
 const BORDER_WIDTH = 0.75;
 /** How far from a corner a Bézier handle sits to draw a quarter circle, as a share of the radius. */

@@ -22,7 +22,7 @@ import { colourOf } from './shapeOperators';
 
 /** In ems. Capitals are centred on their line, whichever font they come from. */
 const CAP_HEIGHT = 0.72;
-const THICKENING = 0.03;
+const THICKENING = 0.025;
 
 interface Run {
   face: Face;

@@ -42,6 +42,7 @@ const documentContentSchema = z.object({
   payments: z
     .array(z.object({ date: field.plainDate, amount: field.signedDecimal }))
     .max(LIMITS.listLength),
+  /** The ways to pay are printed only on an invoice that payments do not yet cover. */
   paymentLink: field.optional(field.httpsLink),
   paypalLink: field.optional(field.httpsLink),
   bankDetails: field.longText,

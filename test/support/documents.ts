@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { drawDocument } from '../../pdf/drawDocument';
+import type { DrawnDocument } from '../../pdf/types';
 import type { FontFile } from '../../services/files';
 import type { DocumentContent } from '../../shared/records/document';
+import { readPdfs, type ReadPdf } from './readPdf';
 
 type Part = 'business' | 'customer' | 'order';
 export type ContentChanges = Partial<Omit<DocumentContent, Part>> & {
@@ -52,3 +55,16 @@ export const quoteContent = (changes: ContentChanges = {}): DocumentContent => (
 
 export const invoiceContent = (changes: ContentChanges = {}) =>
   quoteContent({ kind: 'invoice', number: 'INV-0007', dueOn: '2027-01-16', ...changes });
+
+/** Draws a document whose pictures, if it has any, are found by address in `images`. */
+export const draw = (content: DocumentContent, images: Record<string, Uint8Array> = {}) =>
+  drawDocument(content, { readFont, readImage: async url => images[url] ?? null });
+
+/** Draws each document and reads it back as a customer's PDF viewer would. */
+export async function drawAndRead<Contents extends DocumentContent[]>(...contents: Contents) {
+  const drawn = await Promise.all(contents.map(content => draw(content)));
+  const read = await readPdfs(drawn.map(({ bytes }) => bytes));
+  return read.map((pdf, index) => ({ ...pdf, ...drawn[index] })) as {
+    [Index in keyof Contents]: ReadPdf & DrawnDocument;
+  };
+}

@@ -14,6 +14,8 @@ const CORRECTIONS: Record<number, Matrix> = {
   8: [0, 1, -1, 0, 1, 0],
 };
 
+const MARKER = 0xff;
+const END_OF_IMAGE = 0xd9;
 const APP1_SEGMENT = 0xffe1;
 const START_OF_SCAN = 0xffda;
 const EXIF_SIGNATURE = 0x45786966;
@@ -36,9 +38,22 @@ function orientationTag(view: DataView, tiff: number, end: number): number {
   return UPRIGHT;
 }
 
-/** Cameras store a JPEG as the sensor saw it, with a note of which way is up that PDFs ignore. */
+function hasEndMarker(bytes: Uint8Array, from: number): boolean {
+  let at = bytes.length;
+  do at = bytes.lastIndexOf(END_OF_IMAGE, at - 1);
+  while (at > from && bytes[at - 1] !== MARKER);
+  return at > from;
+}
+
+export const isJpeg = (bytes: Uint8Array): boolean => bytes[0] === MARKER;
+
+/**
+ * Cameras store a JPEG as the sensor saw it, with a note of which way is up that PDFs ignore.
+ * Throws for a file that is cut short, which pdf-lib would embed as half a picture.
+ */
 export function jpegOrientation(bytes: Uint8Array): number {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  let orientation = UPRIGHT;
   let segment = 2;
   while (view.getUint16(segment) !== START_OF_SCAN) {
     const end = segment + 2 + view.getUint16(segment + 2);
@@ -46,9 +61,10 @@ export function jpegOrientation(bytes: Uint8Array): number {
       view.getUint16(segment) === APP1_SEGMENT &&
       view.getUint32(segment + 4) === EXIF_SIGNATURE
     ) {
-      return orientationTag(view, segment + 10, end);
+      orientation = orientationTag(view, segment + 10, end);
     }
     segment = end;
   }
-  return UPRIGHT;
+  if (!hasEndMarker(bytes, segment)) throw new Error('The JPEG is cut short');
+  return orientation;
 }
