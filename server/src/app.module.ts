@@ -14,12 +14,21 @@ import { DocumentsModule } from './documents/documents.module';
 import { HealthModule } from './health/health.module';
 import { MediaModule } from './media/media.module';
 import { throttlerOptions } from './rate-limit/throttler-options';
+import { RecipeImportModule } from './recipe-import/recipe-import.module';
 import type { ServerOptions } from './settings/server-options';
 import { SettingsModule } from './settings/settings.module';
 import { SyncModule } from './sync/sync.module';
 
 @Module({
-  imports: [SyncModule, AuthModule, AccountModule, DocumentsModule, MediaModule, HealthModule],
+  imports: [
+    SyncModule,
+    AuthModule,
+    AccountModule,
+    DocumentsModule,
+    MediaModule,
+    RecipeImportModule,
+    HealthModule,
+  ],
   providers: [
     { provide: APP_FILTER, useClass: ErrorReplyFilter },
     { provide: APP_PIPE, useClass: RequestValidationPipe },

@@ -1,0 +1,101 @@
+import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
+import { mentionsFood } from '../line/foods';
+import { anyOf, countWords, lastWord, pattern } from '../words';
+import type { PageLine } from './classify';
+import { namesPart } from './labels';
+import { isInstruction } from './sentences';
+
+/** An unbroken stretch of lines that could each be an entry. */
+interface Run {
+  lines: PageLine[];
+  above?: PageLine;
+  below?: PageLine;
+}
+
+const PURPOSE = anyOf(`optional to_(?:taste|serve|decorate|garnish|dust|finish) for_\\w+ing
+  (?:as|if)_(?:needed|desired|required)`);
+const A_LITTLE = anyOf('some a_few a_little (?:a_)?(?:handful|splash|dash|knob)');
+const AS_NEEDED = pattern`[ (]${PURPOSE}\b|^${A_LITTLE} `;
+
+/** Sure to be an ingredient wherever in the list's area it stands. */
+function isCertain({ found: [item] }: PageLine): boolean {
+  if (!item?.amount) return false;
+  if (item.amount.unit !== 'each') return item.amountLeads || mentionsFood(item.name);
+  return mentionsFood(item.name) && (item.amountLeads || !namesPart(item.name));
+}
+
+/** A blog may discuss its ingredients under one heading and list them under a later one. */
+function listHeadingAt(page: PageLine[]): number {
+  const isListed = (line: PageLine): boolean => line.section === 'ingredients';
+  let at = page.findIndex(line => isListed(line) && isCertain(line));
+  if (at < 0 && !page.some(isCertain)) at = page.findIndex(line => isListed(line) && line.found[0]);
+  while (at > 0 && page[at - 1]?.section === 'ingredients') at -= 1;
+  return at;
+}
+
+/** The lines of the page on which its list may stand. */
+function listArea(page: PageLine[]): PageLine[] {
+  const start = listHeadingAt(page);
+  let resumed = false;
+  return page.filter((line, at) => {
+    if (at < start || (start >= 0 && line.section === 'notes')) return false;
+    if (line.kind === 'sentence' || line.kind === 'heading') resumed = false;
+    if (!line.section || line.section === 'ingredients' || line.kind === 'heading') return true;
+    // A later part, such as the icing, may list its own ingredients after the cake's method.
+    if (!resumed && line.marker !== 'number' && isCertain(line)) {
+      const above = page[at - 1]?.kind;
+      resumed = above === 'subheading' || above === 'bare' || start < 0;
+    }
+    return resumed;
+  });
+}
+
+function runsOf(area: PageLine[]): Run[] {
+  let run: Run = { lines: [] };
+  const runs = [run];
+  for (const line of area) {
+    if (line.found.length > 0) run.lines.push(line);
+    else if (run.lines.length === 0) run.above = line;
+    else {
+      run.below = line;
+      run = { lines: [], above: line };
+      runs.push(run);
+    }
+  }
+  return runs;
+}
+
+const isHeading = (line?: PageLine): boolean =>
+  line?.kind === 'heading' || line?.kind === 'subheading';
+
+/** "Whipped cream" does, where "lovely with cream" only mentions it. */
+const namesFood = (name: string): boolean => isName(name) && mentionsFood(lastWord(name));
+
+const isName = (name: string): boolean => countWords(name) < 6 && !name.includes(' with ');
+
+function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageLine[] {
+  const certain = lines.map(isCertain);
+  const [first, last] = [certain.indexOf(true), certain.lastIndexOf(true)];
+  const isUnderListHeading = above?.section === 'ingredients' && !isInstruction(above.spelled);
+  const isExpected = isUnderListHeading || isHeading(above) || !pageHasAmounts;
+  if (first < 0 && !isExpected) return [];
+  const isEnclosed = isUnderListHeading && isHeading(below);
+  const listMarker = (lines[first] ?? lines.at(-1))?.marker;
+
+  return lines.filter(({ marker, spelled, found: [item] }, at) => {
+    if (certain[at]) return true;
+    if (!item || marker !== listMarker || marker === 'heading') return false;
+    if (item.amountLeads) return true;
+    if (at < last && namesPart(item.name)) return findCommonIngredient(item.name) !== undefined;
+    if (listMarker !== 'none' || AS_NEEDED.test(spelled)) return true;
+    if (namesFood(item.name)) return (first < at && at < last) || !/[.!]$/.test(spelled);
+    return at > first && (at < last || isEnclosed) && isName(item.name) && !/[.!]$/.test(spelled);
+  });
+}
+
+/** The lines that make up the list of ingredients. */
+export function findIngredientList(page: PageLine[]): PageLine[] {
+  if (page.length === 1) return page.filter(line => line.found.length > 0);
+  const hasAmounts = page.some(isCertain);
+  return runsOf(listArea(page)).flatMap(run => entriesIn(run, hasAmounts));
+}
