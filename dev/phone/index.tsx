@@ -6,7 +6,7 @@ import { createPhoneServices } from '../../native/phoneServices';
 import { createBilling } from './billing';
 
 const phone = createPhoneServices(
-  process.env.EXPO_PUBLIC_DEV_SERVER_URL || 'http://localhost:3000',
+  process.env.EXPO_PUBLIC_DEV_SERVER_URL || 'http://localhost:8401',
 );
 const services = { ...phone, billing: createBilling(phone.storage) };
 
