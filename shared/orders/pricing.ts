@@ -1,5 +1,14 @@
 import { dec, type Decimal, type Numeric } from '../numbers/decimal';
-import type { CostGap, Materials } from './materials';
+import type { Business } from '../records/business';
+import type { Delivery, Order } from '../records/order';
+import {
+  costMaterials,
+  frozenMaterials,
+  type CostGap,
+  type Materials,
+  type OrderLines,
+  type PriceBook,
+} from './materials';
 
 export interface PricingTerms {
   trackedMinutes: number;
@@ -67,3 +76,27 @@ export function priceOrder(materials: Materials, terms: PricingTerms): Pricing {
     gaps: lacksRate ? [...materials.gaps, { kind: 'noHourlyRate' }] : materials.gaps,
   };
 }
+
+export type PricedFields = Pick<Order, 'extraCost' | 'estHours' | 'targetMarginPct' | 'price'>;
+
+/** What an order's price depends on besides the order itself. */
+export interface PricingBasis {
+  book: PriceBook;
+  business: Pick<Business, 'hourlyRate' | 'defaultMarginPct'>;
+  delivery: Delivery | undefined;
+  trackedMinutes: number;
+}
+
+/** At today's prices until it is delivered, and at the frozen ones after. */
+export const priceOnBasis = (
+  order: PricedFields,
+  lines: OrderLines,
+  { book, business, delivery, trackedMinutes }: PricingBasis,
+): Pricing =>
+  priceOrder(delivery ? frozenMaterials(delivery) : costMaterials(lines, order.extraCost, book), {
+    trackedMinutes,
+    estHours: order.estHours,
+    hourlyRate: delivery?.hourlyRate ?? business.hourlyRate,
+    targetMarginPct: order.targetMarginPct ?? business.defaultMarginPct,
+    price: order.price,
+  });

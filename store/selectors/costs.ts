@@ -1,12 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  costMaterials,
-  frozenMaterials,
-  stockNeeds,
-  type OrderLines,
-  type PriceBook,
-} from '../../shared/orders/materials';
-import { priceOrder, type Pricing } from '../../shared/orders/pricing';
+import { stockNeeds, type OrderLines, type PriceBook } from '../../shared/orders/materials';
+import { priceOnBasis, type Pricing, type PricingBasis } from '../../shared/orders/pricing';
 import { costRecipe, type RecipeCost } from '../../shared/recipes/cost';
 import type { Ingredient } from '../../shared/records/pantry';
 import type { Recipe, RecipeLine } from '../../shared/records/recipe';
@@ -67,23 +61,18 @@ export const selectOrderSessions = createSelector(
 export const selectTrackedMinutes = (state: RootState, orderId: string): number =>
   trackedMinutes(selectOrderSessions(state, orderId));
 
+export const selectPricingBasis = createSelector(
+  [selectPriceBook, selectBusiness, selectDelivery, selectTrackedMinutes],
+  (book, business, delivery, minutes): PricingBasis => ({
+    book,
+    business,
+    delivery,
+    trackedMinutes: minutes,
+  }),
+);
+
 /** At today's prices until it is delivered, and at the frozen ones after. */
 export const selectOrderPricing = createSelector(
-  [
-    selectOrder,
-    selectDelivery,
-    selectOrderLines,
-    selectPriceBook,
-    selectBusiness,
-    selectTrackedMinutes,
-  ],
-  (order, delivery, lines, book, business, minutes): Pricing | undefined =>
-    order &&
-    priceOrder(delivery ? frozenMaterials(delivery) : costMaterials(lines, order.extraCost, book), {
-      trackedMinutes: minutes,
-      estHours: order.estHours,
-      hourlyRate: delivery?.hourlyRate ?? business.hourlyRate,
-      targetMarginPct: order.targetMarginPct ?? business.defaultMarginPct,
-      price: order.price,
-    }),
+  [selectOrder, selectOrderLines, selectPricingBasis],
+  (order, lines, basis): Pricing | undefined => order && priceOnBasis(order, lines, basis),
 );
