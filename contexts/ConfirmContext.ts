@@ -41,7 +41,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
     () =>
       confirm({
         title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
+        message: 'What you entered isn’t saved yet.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         danger: true,

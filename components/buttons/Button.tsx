@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '../../theme/usePalette';
 import type { Action } from '../action';
 import { Icon } from '../graphics/Icon';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { Text } from '../text/Text';
 import { Tappable } from './Tappable';
 
@@ -44,6 +45,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const tight = useIsNarrow() && size === 'regular';
   const { shape, colour } = VARIANTS[variant];
   return (
     <Tappable
@@ -52,7 +54,8 @@ export function Button({
       disabled={disabled || busy}
       onPress={onPress}
       className={clsx(
-        'max-w-full flex-row items-center justify-center gap-2 rounded-full px-4 py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-full py-2',
+        tight ? 'px-2.5' : 'px-4',
         shape,
         SIZES[size].shape,
         disabled && 'opacity-40',

@@ -2,6 +2,7 @@ import CakeSlice from 'lucide-react-native/icons/cake-slice';
 import { Component, type ReactNode } from 'react';
 import { Page } from '../layout/Page';
 import { PageBody } from '../layout/PageBody';
+import { Text } from '../text/Text';
 import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps {
@@ -9,11 +10,15 @@ interface ErrorBoundaryProps {
   onError: () => void;
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
-  override state = { failed: false };
+interface ErrorBoundaryState {
+  reason: string | null;
+}
 
-  static getDerivedStateFromError(): { failed: boolean } {
-    return { failed: true };
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { reason: null };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { reason: error instanceof Error ? error.message : '' };
   }
 
   override componentDidCatch(): void {
@@ -21,7 +26,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
   }
 
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
+    if (this.state.reason === null) return this.props.children;
     return (
       <Page>
         <PageBody>
@@ -29,8 +34,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
             icon={CakeSlice}
             title="Something went wrong"
             hint="Everything that you saved is still here. If this keeps happening, close Crumbcoat and open it again."
-            action={{ label: 'Try again', onPress: () => this.setState({ failed: false }) }}
+            action={{ label: 'Try again', onPress: () => this.setState({ reason: null }) }}
           />
+          <Text selectable variant="secondary" numberOfLines={4} className="text-center">
+            {this.state.reason}
+          </Text>
         </PageBody>
       </Page>
     );

@@ -16,7 +16,7 @@ export interface FieldProps {
 }
 
 export function fieldBox(state: { invalid: boolean; focused: boolean }): string {
-  return clsx('min-h-12 flex-row items-center gap-2 rounded-field border bg-card px-3.5', {
+  return clsx('min-h-12 flex-row items-center gap-2.5 rounded-field border bg-card px-3.5', {
     'border-danger': state.invalid,
     'border-brand': !state.invalid && state.focused,
     'border-field-border': !state.invalid && !state.focused,

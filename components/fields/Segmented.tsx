@@ -38,6 +38,7 @@ export function Segmented<Value extends string>({
               onPress={() => onChange(option.value)}
               className={clsx(
                 'min-h-target min-w-target grow flex-row items-center justify-center gap-1.5 rounded-xl border px-1.5',
+                options.length <= 3 && 'basis-1/4',
                 chosen ? 'border-brand bg-card' : 'border-well',
               )}
             >

@@ -1,14 +1,16 @@
 import clsx from 'clsx';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { initialsOf } from '../../shared/text';
 import { Text } from '../text/Text';
+import { Icon } from './Icon';
 import { Picture } from './Picture';
 
 const SIZES = {
-  regular: { box: 'h-target w-target', corners: 'rounded-field', text: 'monogram' },
-  large: { box: 'h-16 w-16', corners: 'rounded-card', text: 'subhead' },
-  huge: { box: 'h-24 w-24', corners: 'rounded-sheet', text: 'title' },
+  regular: { box: 'h-target w-target', corners: 'rounded-field', text: 'monogram', icon: 20 },
+  large: { box: 'h-16 w-16', corners: 'rounded-card', text: 'subhead', icon: 28 },
+  huge: { box: 'h-24 w-24', corners: 'rounded-sheet', text: 'title', icon: 36 },
 } as const;
 
 interface AvatarProps {
@@ -21,7 +23,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, logoUri, size = 'regular', square }: AvatarProps): ReactElement {
-  const { box, corners, text } = SIZES[size];
+  const { box, corners, text, icon } = SIZES[size];
   const shape = clsx(box, square ? corners : 'rounded-full');
   if (logoUri) {
     return (
@@ -33,11 +35,17 @@ export function Avatar({ name, logoUri, size = 'regular', square }: AvatarProps)
       />
     );
   }
+
+  const initials = initialsOf(name);
   return (
     <View aria-hidden className={clsx(shape, 'items-center justify-center bg-brand-tint')}>
-      <Text variant={text} colour="brand" allowFontScaling={false}>
-        {initialsOf(name)}
-      </Text>
+      {initials ? (
+        <Text variant={text} colour="brand" allowFontScaling={false}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={CakeSlice} size={icon} colour="brand" />
+      )}
     </View>
   );
 }

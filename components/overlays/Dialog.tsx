@@ -39,7 +39,6 @@ export function Dialog({ question, onAnswered }: DialogProps): ReactElement {
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
-      navigationBarTranslucent
       customBackdrop={
         <Pressable accessible={false} tabIndex={-1} onPress={cancel} className="flex-1 bg-scrim" />
       }

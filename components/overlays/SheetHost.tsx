@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetPlaceContext, SheetStackContext, SLIDE_MS, type SheetStack } from './sheetContexts';
+import { ToastOutlet } from './ToastOutlet';
 
 interface Layer {
   id: string;
@@ -54,9 +55,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
             <SheetPlaceContext value={layer.leaving ? 'leaving' : place}>
               {layer.sheet}
             </SheetPlaceContext>
+            {/* Takes the second tap of a double tap, which would save twice. */}
+            {layer.leaving && <View collapsable={false} className="absolute inset-0" />}
           </View>
         );
       })}
+      <ToastOutlet atTop={layers.length > 0} />
     </SheetStackContext>
   );
 }

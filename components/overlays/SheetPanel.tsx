@@ -43,7 +43,7 @@ export function SheetPanel({ onClose, dirty, steady, ...content }: SheetProps): 
   const frame = useSafeAreaFrame();
   const topInset = useSafeAreaInsets().top + GAP_ABOVE;
   const [contentHeight, setContentHeight] = useState(content.full ? Infinity : UNMEASURED_HEIGHT);
-  const height = Math.min(contentHeight + HANDLE_HEIGHT, frame.height - topInset);
+  const height = Math.min(contentHeight + HANDLE_HEIGHT, Math.floor(frame.height - topInset));
   const snapPoints = useMemo(() => [height], [height]);
 
   const position = useSharedValue(-1);
@@ -81,6 +81,8 @@ export function SheetPanel({ onClose, dirty, steady, ...content }: SheetProps): 
         topInset={topInset}
         animatedIndex={position}
         animationConfigs={SLIDE}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!dirty}
         enableContentPanningGesture={!steady}
         keyboardBlurBehavior="restore"

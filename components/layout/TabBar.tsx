@@ -1,0 +1,101 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { LIFT } from '../../theme/shape';
+import { usePalette } from '../../theme/usePalette';
+import { Tappable } from '../buttons/Tappable';
+import { Icon } from '../graphics/Icon';
+import { Text } from '../text/Text';
+import { TAB_BAR_HEIGHT, useBottomMargin } from './clearance';
+import { TOUCHES } from './touches';
+
+const LARGEST_BADGE = 99;
+
+interface Tab {
+  label: string;
+  icon: LucideIcon;
+  selected: boolean;
+  badge?: { count: number; meaning: string };
+  onPress: () => void;
+}
+
+function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement {
+  const colour = selected ? 'onBrand' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      aria-label={badge?.count ? `${label}, ${badge.count} ${badge.meaning}` : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className={clsx(
+        'flex-1 items-center justify-center gap-px rounded-full',
+        selected ? 'bg-brand' : 'bg-card',
+      )}
+    >
+      <View>
+        <Icon icon={icon} colour={colour} />
+        {badge?.count ? (
+          <View aria-hidden className="absolute -top-1.5 left-3.5 w-9 items-start">
+            <View className="min-w-4 items-center rounded-full border border-card bg-warning px-1">
+              <Text variant="caption" colour="onBrand" allowFontScaling={false}>
+                {badge.count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge.count}
+              </Text>
+            </View>
+          </View>
+        ) : null}
+      </View>
+      <Text variant="caption" colour={colour} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Rows fade out as they pass under the bar. */
+function Fade(): ReactElement {
+  const { page } = usePalette();
+  return (
+    <View aria-hidden className="absolute inset-0" style={TOUCHES.none}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tabBarFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={page} stopOpacity={0} />
+            <Stop offset={0.45} stopColor={page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tabBarFade)" />
+      </Svg>
+    </View>
+  );
+}
+
+interface TabBarProps {
+  tabs: readonly Tab[];
+  above: ReactNode;
+}
+
+export function TabBar({ tabs, above }: TabBarProps): ReactElement {
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 items-center px-4"
+      style={[TOUCHES.childrenOnly, { paddingBottom: useBottomMargin() }]}
+    >
+      <Fade />
+      {above}
+      <View
+        role="tablist"
+        aria-label="Sections"
+        className="w-full max-w-md flex-row rounded-full bg-card p-1.5"
+        style={[LIFT.floating, { height: TAB_BAR_HEIGHT }]}
+      >
+        {tabs.map(tab => (
+          <TabButton key={tab.label} {...tab} />
+        ))}
+      </View>
+    </View>
+  );
+}

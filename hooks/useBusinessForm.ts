@@ -1,0 +1,28 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
+import type { BusinessForm, TypedFields } from '../shared/forms/businessForms';
+import type { Business } from '../shared/records/business';
+import { selectBusiness } from '../store/selectors/account';
+import { selectLocale } from '../store/selectors/phone';
+import { useAppSelector } from './useStore';
+
+type OpenForm<Name extends keyof Business> = UseFormReturn<
+  TypedFields<Name>,
+  unknown,
+  Pick<Business, Name>
+>;
+
+export type BusinessFieldsProps<Name extends keyof Business> = Pick<OpenForm<Name>, 'control'>;
+
+/** A form for one group of the business's fields, filled in with what is saved. */
+export function useBusinessForm<Name extends keyof Business>(
+  form: BusinessForm<Name>,
+): OpenForm<Name> {
+  const business = useAppSelector(selectBusiness);
+  const locale = useAppSelector(selectLocale);
+  return useForm({
+    resolver: useMemo(() => zodResolver(form.rules(locale)), [form, locale]),
+    defaultValues: form.valuesOf(business, locale) as DefaultValues<TypedFields<Name>>,
+  });
+}

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cake from 'lucide-react-native/icons/cake';
+import House from 'lucide-react-native/icons/house';
+import Package from 'lucide-react-native/icons/package';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { TabBar } from '../components/layout/TabBar';
+import { BusinessScreen } from '../screens/business/BusinessScreen';
+import { DashboardScreen } from '../screens/home/DashboardScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { PantryScreen } from '../screens/pantry/PantryScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import type { TabParams } from './params';
+import { SyncIndicator } from './SyncIndicator';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const TABS = [
+  { name: 'Home', icon: House },
+  { name: 'Orders', icon: Cake },
+  { name: 'Pantry', icon: Package },
+  { name: 'Recipes', icon: BookOpen },
+  { name: 'Business', icon: Store },
+] as const;
+
+function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const tabs = TABS.map(({ name, icon }, index) => ({
+    label: name,
+    icon,
+    selected: index === state.index,
+    onPress: () => {
+      const target = state.routes[index]?.key;
+      const press = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      if (index !== state.index && !press.defaultPrevented) navigation.navigate(name);
+    },
+  }));
+  return <TabBar tabs={tabs} above={<SyncIndicator />} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <ConnectedTabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={DashboardScreen} />
+      <Tabs.Screen name="Orders" component={OrdersScreen} />
+      <Tabs.Screen name="Pantry" component={PantryScreen} />
+      <Tabs.Screen name="Recipes" component={RecipesScreen} />
+      <Tabs.Screen name="Business" component={BusinessScreen} />
+    </Tabs.Navigator>
+  );
+}

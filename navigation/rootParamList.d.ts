@@ -1,0 +1,9 @@
+import type { RootParams } from './params';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {
+      Tabs: RootParams['Tabs'];
+    }
+  }
+}

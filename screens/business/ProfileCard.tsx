@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Icon } from '../../components/graphics/Icon';
+import { Card } from '../../components/surfaces/Card';
+import { Text } from '../../components/text/Text';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectAccount, selectBusiness } from '../../store/selectors/account';
+
+export function ProfileCard(): ReactElement {
+  const navigation = useNavigation();
+  const { name, logoUrl, contactEmail } = useAppSelector(selectBusiness);
+  const account = useAppSelector(selectAccount);
+  const { uri } = usePhotoUri(logoUrl);
+
+  return (
+    <Card
+      padding="snug"
+      spokenLabel={`${name}, business profile`}
+      onPress={() => navigation.navigate('ProfileSettings')}
+      className="flex-row items-center gap-3"
+    >
+      <Avatar square size="large" name={name} logoUri={uri} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="section" numberOfLines={2}>
+          {name || 'Your bakery'}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {contactEmail ?? account?.email}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} colour="muted" />
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
+import { StepBar } from '../../components/graphics/StepBar';
+import { InnerScreen } from '../../components/layout/InnerScreen';
+import { useHardwareBack } from '../../components/layout/useHardwareBack';
+import { Text } from '../../components/text/Text';
+import { useAct } from '../../hooks/useAct';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useAppSelector } from '../../hooks/useStore';
+import { countryOf } from '../../shared/money/currency';
+import type { Business } from '../../shared/records/business';
+import { updateBusiness } from '../../store/actions/business';
+import { selectLocale } from '../../store/selectors/phone';
+import { useSetupSteps } from './useSetupSteps';
+
+export function BusinessSetupScreen(): ReactElement {
+  const act = useAct();
+  const { signOut, isSigningOut } = useSignOut();
+  const locale = useAppSelector(selectLocale);
+  const answers = useRef<Partial<Business>>({ phoneCountry: countryOf(locale) });
+
+  const steps = useSetupSteps();
+  const [index, setIndex] = useState(0);
+  const step = steps[index] ?? steps[0];
+  const isLast = index === steps.length - 1;
+
+  const stepBack = useCallback(() => setIndex(index - 1), [index]);
+  const onBack = index > 0 ? stepBack : null;
+  useHardwareBack(onBack);
+
+  const advance = async (): Promise<void> => {
+    const given = await step.read();
+    if (!given) return;
+    answers.current = { ...answers.current, ...given };
+    if (isLast) act(updateBusiness(answers.current), { done: 'Your bakery is ready' });
+    else setIndex(index + 1);
+  };
+
+  return (
+    <InnerScreen
+      key={index}
+      title="Business setup"
+      onBack={onBack}
+      action={
+        index === 0 && <TextButton label="Sign out" disabled={isSigningOut} onPress={signOut} />
+      }
+      pinned={<StepBar label="Progress" reached={index + 1} total={steps.length} />}
+      footer={<Button label={isLast ? 'Finish setup' : 'Continue'} onPress={advance} />}
+    >
+      <View className="gap-1 pb-1 pt-2">
+        <Text variant="headline" role="heading" aria-level={2}>
+          {step.title}
+        </Text>
+        <Text variant="note">{step.purpose}</Text>
+      </View>
+      {step.fields}
+    </InnerScreen>
+  );
+}

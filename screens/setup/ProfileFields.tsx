@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { FormText } from '../../components/fields/formFields';
+import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
+import type { ProfileField } from '../../shared/forms/businessForms';
+import { LogoField } from './LogoField';
+
+export function ProfileFields({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
+  return (
+    <>
+      <FormText control={control} name="name" label="Business name" kind="name" />
+      <LogoField control={control} />
+      <FormText
+        optional
+        control={control}
+        name="contactPhone"
+        label="Phone"
+        kind="phone"
+        autoComplete="tel"
+      />
+      <FormText
+        optional
+        control={control}
+        name="contactEmail"
+        label="Contact email"
+        kind="email"
+        autoComplete="email"
+      />
+      <FormText
+        optional
+        control={control}
+        name="address"
+        label="Address"
+        kind="name"
+        autoComplete="street-address"
+      />
+    </>
+  );
+}

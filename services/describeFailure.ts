@@ -1,0 +1,9 @@
+import { RefusedError, UnreachableError } from './api';
+
+export const UNREACHABLE = 'Couldn’t reach Crumbcoat. Check your connection and try again.';
+
+/** Why a call to the server failed, in words for the baker. */
+export function describeFailure(error: unknown): string {
+  if (error instanceof UnreachableError) return UNREACHABLE;
+  return error instanceof RefusedError ? error.message : 'Something went wrong. Please try again.';
+}
