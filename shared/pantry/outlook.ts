@@ -1,0 +1,77 @@
+import { dec, ZERO, type Decimal } from '../numbers/decimal';
+import type { StockNeed } from '../orders/materials';
+import type { Order } from '../records/order';
+import { isLowAt, type PantryItem } from './items';
+
+/** What one active order will take of an item. */
+export interface Demand {
+  order: Order;
+  qty: Decimal;
+  /** With that of every order due before it. */
+  runningTotal: Decimal;
+}
+
+export interface Shortage {
+  item: PantryItem;
+  qty: Decimal;
+}
+
+/** An item's stock, set against the orders still to be made. */
+export interface Outlook {
+  item: PantryItem;
+  stock: Decimal;
+  isLow: boolean;
+  /** Soonest due first. */
+  demands: readonly Demand[];
+  needed: Decimal;
+  /** Zero when the stock covers every order. */
+  short: Decimal;
+  /** The first order that the stock does not cover. */
+  firstUnmet: Demand | undefined;
+}
+
+/** Too little to show or to weigh: what is left over when thirds of a cup are added up. */
+const CRUMB = dec('0.005');
+
+export function shortfall(needed: Decimal, stock: Decimal): Decimal {
+  const short = needed.minus(stock);
+  return short.gt(CRUMB) ? short : ZERO;
+}
+
+/** The whole packs that cover an amount. */
+export const packsFor = (qty: Decimal, item: PantryItem): Decimal =>
+  qty.minus(CRUMB).div(item.packSize).ceil();
+
+export const totalOf = (demands: readonly Demand[]): Decimal =>
+  demands.at(-1)?.runningTotal ?? ZERO;
+
+/** `orders` come soonest due first. */
+export function demandsByItem(
+  orders: readonly Order[],
+  needsOf: (order: Order) => readonly StockNeed[],
+): ReadonlyMap<string, readonly Demand[]> {
+  const byItem = new Map<string, Demand[]>();
+  for (const order of orders) {
+    for (const { itemId, qty } of needsOf(order)) {
+      const demands = byItem.get(itemId) ?? [];
+      demands.push({ order, qty, runningTotal: totalOf(demands).plus(qty) });
+      byItem.set(itemId, demands);
+    }
+  }
+  return byItem;
+}
+
+export function outlookOf(item: PantryItem, stock: Decimal, demands: readonly Demand[]): Outlook {
+  const needed = totalOf(demands);
+  const short = needed.isZero() ? ZERO : shortfall(needed, stock);
+  const covered = short.isZero() ? undefined : stock.plus(CRUMB);
+  const firstUnmet = covered && demands.find(({ runningTotal }) => runningTotal.gt(covered));
+  return { item, stock, isLow: isLowAt(stock, item), demands, needed, short, firstUnmet };
+}
+
+/** What an order needs of an item beyond what the other active orders leave. */
+export function lackOf(outlook: Outlook, orderId: string, need: Decimal): Decimal {
+  const counted = outlook.demands.find(({ order }) => order.id === orderId)?.qty ?? ZERO;
+  const short = shortfall(outlook.needed.minus(counted).plus(need), outlook.stock);
+  return short.gt(need) ? need : short;
+}

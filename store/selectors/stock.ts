@@ -1,0 +1,114 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Decimal, Numeric } from '../../shared/numbers/decimal';
+import { stockNeeds, type OrderLines, type PriceBook } from '../../shared/orders/materials';
+import { asPantryItem, isLowAt, type PantryItem } from '../../shared/pantry/items';
+import { stockIn } from '../../shared/pantry/ledger';
+import {
+  demandsByItem,
+  lackOf,
+  outlookOf,
+  type Demand,
+  type Outlook,
+  type Shortage,
+} from '../../shared/pantry/outlook';
+import type { Instant } from '../../shared/records/fields';
+import { laterThan } from '../../shared/time/days';
+import type { RootState } from '../state';
+import { selectRecord } from '../tables/views';
+import { selectOrderNeeds, selectPriceBook } from './costs';
+import { ledgerOf, selectLedger, selectLedgers } from './ledgers';
+import { selectActiveOrders } from './orders';
+import {
+  selectIngredients,
+  selectRecipesByOrder,
+  selectSupplies,
+  selectSuppliesByOrder,
+} from './relations';
+
+const NO_DEMANDS: readonly Demand[] = [];
+
+/** Finds an archived item too. */
+export function selectPantryItem(state: RootState, itemId: string): PantryItem | undefined {
+  const record =
+    selectRecord(state, 'ingredients', itemId) ?? selectRecord(state, 'supplies', itemId);
+  return record && asPantryItem(record);
+}
+
+/** Ingredients and then supplies, each by name. */
+export const selectPantryItems = createSelector(
+  [selectIngredients, selectSupplies],
+  (ingredients, supplies): readonly PantryItem[] => [...ingredients, ...supplies].map(asPantryItem),
+);
+
+/** Today's stock, in the item's base unit. */
+export const selectStock = (state: RootState, itemId: string): Decimal =>
+  stockIn(selectLedger(state, itemId));
+
+/** The time for a new stock event: `now`, or just after the latest that any of these items has. */
+export const selectNextEventTime = (
+  state: RootState,
+  itemIds: readonly string[],
+  now: Instant,
+): Instant =>
+  itemIds.reduce((time, id) => laterThan(selectLedger(state, id).at(-1)?.event.at, time), now);
+
+const needsOf = weakMapMemoize(
+  (book: PriceBook, recipes: OrderLines['recipes'], supplies: OrderLines['supplies']) =>
+    stockNeeds({ recipes, supplies }, book),
+);
+
+const selectDemands = createSelector(
+  [selectActiveOrders, selectPriceBook, selectRecipesByOrder, selectSuppliesByOrder],
+  (orders, book, recipes, supplies) =>
+    demandsByItem(orders, ({ id }) => needsOf(book, recipes.of(id), supplies.of(id))),
+);
+
+const rememberedOutlook = weakMapMemoize(outlookOf);
+
+/** One for each item in the pantry, and the same object for as long as nothing in it changes. */
+export const selectOutlooks = createSelector(
+  [selectPantryItems, selectLedgers, selectDemands],
+  (items, ledgers, demands): readonly Outlook[] =>
+    items.map(item =>
+      rememberedOutlook(
+        item,
+        stockIn(ledgerOf(ledgers, item.id)),
+        demands.get(item.id) ?? NO_DEMANDS,
+      ),
+    ),
+);
+
+export function selectOutlook(state: RootState, itemId: string): Outlook | undefined {
+  const item = selectPantryItem(state, itemId);
+  const demands = selectDemands(state).get(itemId) ?? NO_DEMANDS;
+  return item && rememberedOutlook(item, selectStock(state, itemId), demands);
+}
+
+export const selectLowOutlooks = createSelector([selectOutlooks], (outlooks): readonly Outlook[] =>
+  outlooks.filter(outlook => outlook.isLow),
+);
+
+export const selectLowCount = (state: RootState): number => selectLowOutlooks(state).length;
+
+/** What the pantry lacks for an order, confirmed or not yet, once other active orders have theirs. */
+export const selectOrderShortages = createSelector(
+  [selectOrderNeeds, selectOutlooks, (_: RootState, orderId: string) => orderId],
+  (needs, outlooks, orderId): readonly Shortage[] =>
+    needs.flatMap(need => {
+      const outlook = outlooks.find(({ item }) => item.id === need.itemId);
+      if (!outlook) return [];
+      const qty = lackOf(outlook, orderId, need.qty);
+      return qty.isZero() ? [] : [{ item: outlook.item, qty }];
+    }),
+);
+
+/** The items that will be low once these amounts have left. Ask before they have. */
+export const selectLeftLow = (
+  state: RootState,
+  used: readonly { itemId: string; qty: Numeric }[],
+): PantryItem[] =>
+  used.flatMap(({ itemId, qty }) => {
+    const item = selectPantryItem(state, itemId);
+    const left = selectStock(state, itemId).minus(qty);
+    return item && !item.deletedAt && isLowAt(left, item) ? [item] : [];
+  });
