@@ -1,8 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { Client, escapeIdentifier } from 'pg';
 
+const ENV_FILE = join(__dirname, '../.env');
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const CONNECT_TIMEOUT_MS = 5_000;
 const ADVICE =
@@ -12,8 +14,8 @@ const ADVICE =
 export class DatabaseSetupError extends Error {}
 
 function configuredUrl(): string | undefined {
-  const file: { DATABASE_URL?: string } = existsSync('.env')
-    ? parseEnv(readFileSync('.env', 'utf8'))
+  const file: { DATABASE_URL?: string } = existsSync(ENV_FILE)
+    ? parseEnv(readFileSync(ENV_FILE, 'utf8'))
     : {};
   return process.env.DATABASE_URL || file.DATABASE_URL || undefined;
 }

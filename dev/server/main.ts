@@ -1,5 +1,5 @@
 import { runProgram } from '../../server/src/common/run-program';
-import { createServer } from '../../server/src/create-server';
+import { createServer, serveUntilSignalled } from '../../server/src/create-server';
 import { readSettings } from '../../server/src/settings/settings';
 import { acceptDevReceipt } from './receipt-check';
 import { roomyLimits } from './roomy-limits';
@@ -14,5 +14,5 @@ runProgram(async () => {
     receiptCheck: acceptDevReceipt,
   });
   app.enableCors({ origin: LOOPBACK_ORIGIN, maxAge: 3_600 });
-  await app.enableShutdownHooks([], { useProcessExit: true }).listen(settings.PORT, settings.HOST);
+  await serveUntilSignalled(app, settings);
 });

@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { constants as zlib } from 'node:zlib';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
@@ -11,6 +11,7 @@ import { LIMITS } from '../../shared/limits';
 import { AppModule } from './app.module';
 import { withMigratedDatabase } from './database/migrated-database';
 import type { ServerOptions } from './settings/server-options';
+import type { Settings } from './settings/settings';
 
 const OTHER_JSON_BYTES = 256 * 1024;
 /** Longer than a proxy's own, so that it never reuses a connection just as we close it. */
@@ -48,4 +49,18 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.useBodyParser('json', { limit: LIMITS.pushBytes, type: isPush });
   app.useBodyParser('json', { limit: OTHER_JSON_BYTES });
   return app;
+}
+
+/** On SIGTERM or SIGINT it finishes the requests in hand, then exits. */
+export async function serveUntilSignalled(
+  app: NestExpressApplication,
+  { PORT, HOST }: Settings,
+): Promise<void> {
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
+  const server = await app.listen(PORT, HOST);
+  // Closing ends only the connections that are idle at that moment. The rest would be kept alive.
+  server.on('request', (_request, response: ServerResponse) => {
+    response.once('close', () => server.listening || server.closeIdleConnections());
+  });
+  app.get(Logger).log(`Listening on ${await app.getUrl()}`);
 }

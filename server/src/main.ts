@@ -1,5 +1,5 @@
 import { runProgram } from './common/run-program';
-import { createServer } from './create-server';
+import { createServer, serveUntilSignalled } from './create-server';
 import { STANDARD_RATE_LIMITS } from './rate-limit/rate-limits';
 import { readSettings } from './settings/settings';
 
@@ -10,5 +10,5 @@ runProgram(async () => {
     rateLimits: STANDARD_RATE_LIMITS,
     receiptCheck: null,
   });
-  await app.enableShutdownHooks([], { useProcessExit: true }).listen(settings.PORT, settings.HOST);
+  await serveUntilSignalled(app, settings);
 });

@@ -1,0 +1,3 @@
+import '../../test/support/seedProperties';
+
+jest.setTimeout(60_000);
