@@ -1,4 +1,4 @@
-import type { PDFImage } from '@cantoo/pdf-lib';
+import type { PDFRef } from '@cantoo/pdf-lib';
 import type { SetGlyph } from '../text/face';
 import type { TextStyle } from '../text/lines';
 import type { Typesetter } from '../text/typesetter';
@@ -22,7 +22,7 @@ export interface Surface {
 
 /** Its size is as seen, once turned the way that its EXIF orientation (1 to 8) says. */
 export interface Picture extends Size {
-  image: PDFImage;
+  ref: PDFRef;
   orientation: number;
 }
 

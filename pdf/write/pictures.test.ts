@@ -26,6 +26,13 @@ test('a JPEG logo replaces the monogram, and with a PNG photo the file stays sma
   expect(bytes.length).toBeLessThan(150_000);
 });
 
+test('an opaque PNG goes in as it was packed', async () => {
+  const photo = await speckled(30, 90).png().toBuffer();
+  const start = photo.indexOf('IDAT') + 4;
+  const packed = photo.subarray(start, start + photo.readUInt32BE(start - 8));
+  expect(Buffer.from((await draw(illustrated, { photo })).bytes).includes(packed)).toBe(true);
+});
+
 test.each([
   ['absent', async () => null],
   ['unreachable', () => Promise.reject(new Error('Offline'))],

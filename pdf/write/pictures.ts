@@ -2,16 +2,16 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { Picture } from '../layout/marks';
 import type { DocumentImage, DocumentSources } from '../types';
 import { isJpeg, jpegOrientation, liesOnItsSide, UPRIGHT } from './jpeg';
+import { embedPng } from './png';
 
 export type Pictures = Partial<Record<DocumentImage, Picture>>;
 
 async function embed(pdf: PDFDocument, bytes: Uint8Array): Promise<Picture> {
   const orientation = isJpeg(bytes) ? jpegOrientation(bytes) : UPRIGHT;
-  const image = await (isJpeg(bytes) ? pdf.embedJpg(bytes) : pdf.embedPng(bytes));
-  const { width, height } = image;
+  const { ref, width, height } = await (isJpeg(bytes) ? pdf.embedJpg(bytes) : embedPng(pdf, bytes));
   return liesOnItsSide(orientation)
-    ? { image, orientation, width: height, height: width }
-    : { image, orientation, width, height };
+    ? { ref, orientation, width: height, height: width }
+    : { ref, orientation, width, height };
 }
 
 /** A picture that is absent or damaged is reported, and the document goes ahead without it. */

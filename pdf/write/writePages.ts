@@ -49,7 +49,7 @@ function writePage(page: PDFPage, marks: Mark[], fonts: Map<Face, EmbeddedFont>)
     else if (mark.kind === 'shape') draw(shapeOperators(mark));
     else if (mark.kind === 'link') addLink(page, mark);
     else if (mark.kind === 'picture') {
-      draw(pictureOperators(mark, page.node.newXObject('Picture', mark.picture.image.ref)));
+      draw(pictureOperators(mark, page.node.newXObject('Picture', mark.picture.ref)));
     }
   }
   fonts.forEach((font, face) => page.node.setFontDictionary(PDFName.of(face.file), font.ref));
