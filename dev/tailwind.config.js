@@ -1,4 +1,4 @@
 const app = require('../tailwind.config');
 
 /** The app's styles, and the classes of the panel around it. */
-module.exports = { ...app, content: [...app.content.files, './dev/browser/**/*.tsx'] };
+module.exports = { ...app, content: [...app.content.files, './dev/browser/**/*.{ts,tsx}'] };

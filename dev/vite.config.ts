@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import tailwind from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, type ProxyOptions } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { API_PATH, INBOX_PATH } from './paths';
+import { API_PATH, CONTROLS_PATH, INBOX_PATH } from './addresses';
 import { worklets } from './vite/worklets';
 
 /** Declared up front, because Vite reloads the page whenever it meets a new one. */
@@ -42,7 +42,10 @@ const PREBUNDLED = [
 /** Imported one file at a time, and served as they are. */
 const UNBUNDLED = ['date-fns', 'lucide-react-native'];
 
-const { SERVER_URL, INBOX_URL } = process.env;
+const forward = (prefix: string, target?: string): Record<string, ProxyOptions> => ({
+  [`${prefix}/`]: { target, rewrite: path => path.slice(prefix.length) },
+});
+
 const compileWorklets = worklets(resolve('.cache/worklets'));
 
 export default defineConfig({
@@ -61,8 +64,9 @@ export default defineConfig({
     host: '127.0.0.1',
     strictPort: true,
     proxy: {
-      [`${API_PATH}/`]: { target: SERVER_URL, rewrite: path => path.slice(API_PATH.length) },
-      [`${INBOX_PATH}/`]: { target: INBOX_URL, rewrite: path => path.slice(INBOX_PATH.length) },
+      ...forward(API_PATH, process.env.SERVER_URL),
+      ...forward(INBOX_PATH, process.env.INBOX_URL),
+      ...forward(CONTROLS_PATH, process.env.CONTROLS_URL),
     },
   },
   build: {

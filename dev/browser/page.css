@@ -22,3 +22,16 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A frame has no notch of its own, so the app is told of the one that is drawn over it. */
+.framed [style*='safe-area-inset-top'] {
+  padding: 47px 0 24px !important;
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: theme('colors.page');
+}

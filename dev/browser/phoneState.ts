@@ -1,6 +1,6 @@
 import type { Notice, NotificationSubject, ScheduledNotice } from '../../services/notifications';
 import type { ShareOutcome, ShareTarget } from '../../services/sharing';
-import type { Account } from '../../shared/contract';
+import type { Account, SignInReply } from '../../shared/contract';
 
 export interface Switches {
   offline: boolean;
@@ -35,14 +35,18 @@ export interface PhoneState extends Switches {
   shares: readonly Share[];
   openedLinks: readonly string[];
   clipboard: string;
-  purchased: boolean;
   /** As the server last described it to the app. */
   account: Account | null;
+  /** What turning off the trial switch puts back. */
+  planBeforeExpiry: Account | null;
+  /** A sign-in made outside the app, which it takes over when it next starts. */
+  handedSession: SignInReply | null;
+  handleHidden: boolean;
   /** Goes up each time the app is brought back to the front. */
   foregrounds: number;
 }
 
-const NEW_PHONE: PhoneState = {
+export const NEW_PHONE: PhoneState = {
   offline: false,
   photosDenied: false,
   notificationsDenied: false,
@@ -60,11 +64,13 @@ const NEW_PHONE: PhoneState = {
   shares: [],
   openedLinks: [],
   clipboard: '',
-  purchased: false,
   account: null,
+  planBeforeExpiry: null,
+  handedSession: null,
+  handleHidden: false,
   foregrounds: 0,
 };
-const KEY = 'phone';
+export const PHONE_KEY = 'phone';
 
 const listeners = new Set<() => void>();
 let saved: string | null = null;
@@ -72,7 +78,7 @@ let state = NEW_PHONE;
 
 /** Kept in localStorage, which outlives a reload and is shared by the panel and the app's frame. */
 export function phoneState(): PhoneState {
-  const latest = localStorage.getItem(KEY);
+  const latest = localStorage.getItem(PHONE_KEY);
   if (latest !== saved) {
     saved = latest;
     state = { ...NEW_PHONE, ...(JSON.parse(latest ?? '{}') as Partial<PhoneState>) };
@@ -81,7 +87,7 @@ export function phoneState(): PhoneState {
 }
 
 export function updatePhone(change: Partial<PhoneState>): void {
-  localStorage.setItem(KEY, JSON.stringify({ ...phoneState(), ...change }));
+  localStorage.setItem(PHONE_KEY, JSON.stringify({ ...phoneState(), ...change }));
   listeners.forEach(listener => listener());
 }
 

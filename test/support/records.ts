@@ -27,13 +27,13 @@ export const aBusiness = builder('businesses', () => ({ name: 'Rye & Rose', hour
 export const aCustomer = builder('customers', () => ({ name: 'Priya Raman' }));
 export const anIngredient = builder('ingredients', () => ({
   name: 'Flour',
-  unit: 'g',
+  unit: 'g' as const,
   packSize: '1000',
   packPrice: '2',
 }));
 export const aSupply = builder('supplies', () => ({
   name: 'Cake box',
-  category: 'box',
+  category: 'box' as const,
   unitCost: '1.5',
 }));
 export const aRecipe = builder('recipes', () => ({ name: 'Vanilla sponge', yieldServings: 10 }));
@@ -41,7 +41,7 @@ export const aRecipeLine = builder('recipeLines', () => ({
   recipeId: randomUUID(),
   ingredientId: randomUUID(),
   qty: '500',
-  unit: 'g',
+  unit: 'g' as const,
 }));
 export const anOrder = builder('orders', () => ({
   customerId: randomUUID(),
@@ -59,24 +59,24 @@ export const anOrderSupply = builder('orderSupplies', () => ({
 }));
 export const aTimeSession = builder('timeSessions', () => ({
   ...ofSomeOrder(),
-  type: 'bake',
+  type: 'bake' as const,
   startedAt: LONG_AGO,
 }));
 export const aDocument = builder('documents', () => ({
   ...ofSomeOrder(),
-  kind: 'quote',
+  kind: 'quote' as const,
   number: 'Q-0001',
   total: '60',
   issuedAt: LONG_AGO,
 }));
-export const aReminder = builder('reminders', () => ({ kind: 'prep', fireAt: LONG_AGO }));
+export const aReminder = builder('reminders', () => ({ kind: 'prep' as const, fireAt: LONG_AGO }));
 export const aShoppingTick = builder('shoppingTicks', () => ({
   ...ofSomeItem(),
   tickedAt: LONG_AGO,
 }));
 export const aStockAdjustment = builder('stockAdjustments', () => ({
   ...ofSomeItem(),
-  reason: 'count',
+  reason: 'count' as const,
   adjustedAt: LONG_AGO,
 }));
 export const aDelivery = builder('deliveries', () => ({ ...ofSomeOrder(), deliveredAt: LONG_AGO }));

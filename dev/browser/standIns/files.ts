@@ -1,6 +1,8 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import type { Files } from '../../../services/files';
+import { postFile } from '../../postFile';
 import type { FontBytes } from '../fonts';
+import { phoneFetch } from './network';
 
 const folder = createStore('files', 'files');
 
@@ -23,8 +25,12 @@ export function createFiles(fonts: FontBytes): Files {
       await del(name, folder);
       uris.delete(name);
     },
-    async clear() {
-      await clear(folder);
+    async clear(prefix) {
+      const names = await keys<string>(folder);
+      await delMany(
+        names.filter(name => name.startsWith(prefix)),
+        folder,
+      );
       uris.clear();
     },
     async uriOf(name) {
@@ -32,13 +38,7 @@ export function createFiles(fonts: FontBytes): Files {
       uris.set(name, uri);
       return uri;
     },
-    async upload({ url, headers, fields, fileName }) {
-      const body = new FormData();
-      Object.entries(fields).forEach(([field, value]) => body.append(field, value));
-      body.append('file', new File([await read(fileName)], fileName));
-      const response = await fetch(url, { method: 'POST', headers, body });
-      return { status: response.status, body: await response.text() };
-    },
+    upload: async request => postFile(request, await read(request.fileName), phoneFetch),
     readFont(font) {
       const bytes = fonts.get(font);
       return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`No such font: ${font}`));

@@ -1,0 +1,20 @@
+import type { Baker } from '../../test/journeys/support/Baker';
+import type { Phone } from '../../test/journeys/support/Phone';
+
+/** Goes from the Dashboard of a fresh demo bakery to what the picture shows. */
+type Scene = (phone: Phone, baker: Baker) => Promise<void>;
+
+const tapping =
+  (...controls: (string | RegExp)[]): Scene =>
+  async phone => {
+    for (const control of controls) await phone.control(control).first().click();
+  };
+
+/** Each is saved as docs/screenshots/<name>.png. */
+export const SCENES: Record<string, Scene> = {
+  home: tapping('Home'),
+  orders: tapping('Orders'),
+  pantry: tapping('Pantry'),
+  recipes: tapping('Recipes'),
+  business: tapping('Business'),
+};
