@@ -6,11 +6,13 @@ import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { TabBar } from '../components/layout/TabBar';
+import { useAppSelector } from '../hooks/useStore';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
 import { DashboardScreen } from '../screens/home/DashboardScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import { selectLowCount } from '../store/selectors/stock';
 import type { TabParams } from './params';
 import { SyncIndicator } from './SyncIndicator';
 
@@ -25,10 +27,12 @@ const TABS = [
 ] as const;
 
 function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const lowCount = useAppSelector(selectLowCount);
   const tabs = TABS.map(({ name, icon }, index) => ({
     label: name,
     icon,
     selected: index === state.index,
+    badge: name === 'Pantry' ? { count: lowCount, meaning: 'running low' } : undefined,
     onPress: () => {
       const target = state.routes[index]?.key;
       const press = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });

@@ -29,7 +29,7 @@ type Bound<Props extends Controlled> = <Values extends FieldValues, Output>(
 ) => ReactElement;
 
 /** Gives a field its value and error from react-hook-form, which also focuses the first error. */
-function bind<Props extends Controlled>(Field: ComponentType<Props>): Bound<Props> {
+export function bind<Props extends Controlled>(Field: ComponentType<Props>): Bound<Props> {
   return function FormField({ control, name, onChange, ...rest }) {
     const { field, fieldState } = useController({ control, name });
     const props = {
