@@ -16,6 +16,9 @@ export type TabParams = {
   Business: undefined;
 };
 
+/** What can be started from an order. Its screen starts one that it is handed. */
+export type OrderTask = 'quote' | 'timer' | 'status' | 'invoice' | 'again';
+
 /** Params carry ids, never records. An editor without an id makes a new record. */
 export type RootParams = {
   Welcome: undefined;
@@ -24,7 +27,7 @@ export type RootParams = {
   BusinessSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  Order: { orderId: string };
+  Order: { orderId: string; task?: OrderTask };
   OrderEditor:
     { orderId?: string; copyOfId?: string; customerId?: string; dueOn?: PlainDate } | undefined;
   Calendar: undefined;

@@ -1,3 +1,5 @@
+import { OrderEditorScreen } from '../../screens/orders/OrderEditorScreen';
+import { OrderScreen } from '../../screens/orders/OrderScreen';
 import type { Area } from '../area';
 
-export const ordersArea: Area = {};
+export const ordersArea: Area = { Order: OrderScreen, OrderEditor: OrderEditorScreen };

@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import { documentTotals } from '../documents/totals';
 import { LIMITS } from '../limits';
 import { moneyForEditing, type MoneyStyle } from '../money/money';
-import { dec } from '../numbers/decimal';
+import { dec, ZERO, type Decimal } from '../numbers/decimal';
 import { numberForEditing } from '../numbers/formatNumber';
 import type { OrderDetails, RecipeEntry, SupplyEntry } from '../orders/details';
 import { lacksDateFor } from '../orders/moves';
 import type { PricedFields } from '../orders/pricing';
-import type { DecimalText } from '../records/fields';
 import * as field from '../records/fields';
+import type { DecimalText } from '../records/fields';
 import {
   fulfilment,
   type Fulfilment,
@@ -126,6 +127,22 @@ export const pricedSoFar = (
     price: typedPrice(style).catch(null).parse(values.price),
   };
 };
+
+/** By how much the extras typed so far pass the price. A document prints that as a discount. */
+export function extrasOverPrice(
+  values: Pick<OrderValues, 'price' | 'extras'>,
+  style: MoneyStyle,
+): Decimal {
+  const charge = typedPrice(style).catch(null);
+  const total = charge.parse(values.price);
+  if (total === null) return ZERO;
+  const extras = values.extras.map(({ name, amount }) => ({
+    name,
+    amount: charge.parse(amount) ?? '0',
+  }));
+  return documentTotals({ currency: style.currency, total, extras, depositPct: '0', payments: [] })
+    .discount;
+}
 
 const unlessZero = (value: DecimalText): DecimalText | null => (dec(value).isZero() ? null : value);
 

@@ -1,5 +1,7 @@
-import type { DecimalText } from '../records/fields';
-import type { Order } from '../records/order';
+import type { Numeric } from '../numbers/decimal';
+import { formatNumber } from '../numbers/formatNumber';
+import type { DecimalText, Instant } from '../records/fields';
+import type { Fulfilment, Order } from '../records/order';
 
 /** Null until the line has been saved. */
 interface Line {
@@ -36,3 +38,20 @@ export interface OrderDetails extends OrderFields {
 
 /** An enquiry may not have a cake yet. */
 export const titleOf = ({ title }: Pick<Order, 'title'>): string => title || 'Untitled order';
+
+export const FULFILMENT_NAMES: Record<Fulfilment, string> = {
+  collection: 'Collection',
+  delivery: 'Delivery',
+};
+
+/** The name of a customer, recipe or supply. One that was deleted stays on its orders. */
+export function nameOnOrder(
+  record: { name: string; deletedAt: Instant | null } | undefined,
+): string {
+  if (!record) return 'Not synced yet';
+  return record.deletedAt ? `${record.name} (archived)` : record.name;
+}
+
+/** "× 2.78". */
+export const formatTimes = (times: Numeric, locale: string): string =>
+  `× ${formatNumber(times, locale)}`;

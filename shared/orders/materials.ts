@@ -41,6 +41,11 @@ type FrozenCosts = Pick<
   'ingredientCost' | 'supplyCost' | 'extraCost' | 'recipeCosts' | 'costIncomplete'
 >;
 
+export const supplyLineCost = (
+  { supplyId, qty }: OrderLines['supplies'][number],
+  book: PriceBook,
+): Decimal => dec(book.supply(supplyId)?.unitCost ?? 0).times(qty);
+
 export function costMaterials(lines: OrderLines, extraCost: Numeric, book: PriceBook): Materials {
   const byRecipe = lines.recipes.map(({ recipeId, scale }) => ({
     recipeId,
@@ -48,11 +53,7 @@ export function costMaterials(lines: OrderLines, extraCost: Numeric, book: Price
   }));
   return {
     ingredients: sum(byRecipe.map(({ cost }) => cost)),
-    supplies: sum(
-      lines.supplies.map(({ supplyId, qty }) =>
-        dec(book.supply(supplyId)?.unitCost ?? 0).times(qty),
-      ),
-    ),
+    supplies: sum(lines.supplies.map(line => supplyLineCost(line, book))),
     extra: dec(extraCost),
     byRecipe,
     gaps: gapsIn(lines, book),

@@ -1,24 +1,26 @@
-import { refundsTooMuch, type PaymentDetails } from '../../shared/orders/payments';
+import {
+  REFUNDS_TOO_MUCH,
+  refundsTooMuch,
+  type PaymentDetails,
+} from '../../shared/orders/payments';
 import type { Payment } from '../../shared/records/order';
-import { selectPaymentsByOrder } from '../selectors/relations';
+import { selectOrderPayments } from '../selectors/orderDetail';
 import { defineAction } from '../writing/defineAction';
 import { RuleError } from '../writing/draft';
 
-/** With a `paymentId`, corrects that payment. */
+/** With the id of a payment that exists, corrects it. */
 export const savePayment = defineAction(
   (draft, orderId: string, details: PaymentDetails, paymentId?: string): Payment => {
-    const before = selectPaymentsByOrder(draft.state).of(orderId);
-    if (refundsTooMuch(before, [...before.filter(({ id }) => id !== paymentId), details])) {
-      throw new RuleError('That would refund more than was paid.');
+    if (refundsTooMuch(selectOrderPayments(draft.state, orderId), paymentId, details)) {
+      throw new RuleError(`${REFUNDS_TOO_MUCH}.`);
     }
     return draft.create('payments', { ...details, id: paymentId, orderId });
   },
 );
 
 export const deletePayment = defineAction((draft, paymentId: string): void => {
-  const before = selectPaymentsByOrder(draft.state).of(draft.get('payments', paymentId).orderId);
-  const after = before.filter(({ id }) => id !== paymentId);
-  if (refundsTooMuch(before, after)) {
+  const { orderId } = draft.get('payments', paymentId);
+  if (refundsTooMuch(selectOrderPayments(draft.state, orderId), paymentId)) {
     throw new RuleError('This payment has been refunded. Delete the refund first.');
   }
   draft.remove('payments', paymentId);

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { OrderDetails } from '../../shared/orders/details';
-import type { Draft } from '../writing/draft';
+import { Draft } from '../writing/draft';
 
 type Lines = Pick<OrderDetails, 'recipes' | 'supplies'>;
 type Entry = Lines[keyof Lines][number];

@@ -2,7 +2,7 @@ import { moveRefusal, statusBefore } from '../../shared/orders/moves';
 import { statusOf } from '../../shared/orders/status';
 import type { Order, OrderStatus } from '../../shared/records/order';
 import { selectDeliveriesByOrder } from '../selectors/relations';
-import { RuleError, type Draft } from '../writing/draft';
+import { Draft, RuleError } from '../writing/draft';
 
 /** The order as this action has left it so far, with its true status. */
 export function liveOrder(draft: Draft, orderId: string): Order {

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Notice } from '../../../components/feedback/Notice';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { useWhenWritable } from '../../../hooks/useAct';
+import type { OrderTask } from '../../../navigation/params';
+import type { Pricing } from '../../../shared/orders/pricing';
+import type { Order } from '../../../shared/records/order';
+import { OrderPayments } from '../payments/OrderPayments';
+import { PaymentSheet } from '../payments/PaymentSheet';
+import { SavedPriceSheet } from '../price/SavedPriceSheet';
+import { TaskTiles } from '../TaskTiles';
+import { CustomerCard } from './CustomerCard';
+import { DeleteOrderButton } from './DeleteOrderButton';
+import { DeliverSheet } from './DeliverSheet';
+import { DueDateSheet } from './DueDateSheet';
+import { MoneyCard } from './MoneyCard';
+import { OrderFooter, tasksBesideFooter } from './OrderFooter';
+import { OrderHeading } from './OrderHeading';
+import { OrderNotes } from './OrderNotes';
+import { OrderPhotos } from './OrderPhotos';
+import { StatusMenu } from './StatusMenu';
+import { ToMake } from './ToMake';
+import { useOrderMoves, type OrderSheet } from './useOrderMoves';
+import { useOrderTasks } from './useOrderTasks';
+
+interface OrderDetailProps {
+  order: Order;
+  pricing: Pricing;
+  /** What the baker asked for in the editor, which saved the order first. */
+  arrivalTask: OrderTask | undefined;
+}
+
+export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): ReactElement {
+  const navigation = useNavigation();
+  const whenWritable = useWhenWritable();
+  const [sheet, setSheet] = useState<OrderSheet | null>(null);
+  const open = (name: OrderSheet): void => whenWritable(() => setSheet(name));
+  const close = (): void => setSheet(null);
+  const edit = (): void =>
+    whenWritable(() => navigation.navigate('OrderEditor', { orderId: order.id }));
+  const moves = useOrderMoves(order, open);
+  const start = useOrderTasks(order, arrivalTask, open);
+
+  return (
+    <InnerScreen
+      title="Order"
+      action={<TextButton label="Edit" onPress={edit} />}
+      footer={<OrderFooter order={order} moves={moves} onTask={start} />}
+    >
+      <OrderHeading order={order} />
+      <CustomerCard order={order} />
+      {order.allergies ? <Notice tone="warning" title={`Allergies: ${order.allergies}`} /> : null}
+      <MoneyCard
+        order={order}
+        pricing={pricing}
+        onPrice={() => setSheet('price')}
+        onPay={() => open('payment')}
+      />
+      <TaskTiles tasks={tasksBesideFooter(order.status)} onPress={start} />
+      <ToMake order={order} onEdit={edit} />
+      <OrderNotes order={order} />
+      <OrderPhotos order={order} />
+      <OrderPayments orderId={order.id} />
+      <DeleteOrderButton order={order} />
+
+      {sheet === 'price' && (
+        <SavedPriceSheet order={order} onQuote={() => start('quote')} onClose={close} />
+      )}
+      {sheet === 'payment' && <PaymentSheet orderId={order.id} onClose={close} />}
+      {sheet === 'status' && <StatusMenu order={order} moves={moves} onClose={close} />}
+      {sheet === 'dueDate' && <DueDateSheet onConfirm={moves.confirm} onClose={close} />}
+      {sheet === 'deliver' && <DeliverSheet order={order} onClose={close} />}
+    </InnerScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import pluralize from 'pluralize';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StepBar } from '../../../components/graphics/StepBar';
+import { Text } from '../../../components/text/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { FULFILMENT_NAMES, titleOf } from '../../../shared/orders/details';
+import { nextStatus, ORDER_STEPS } from '../../../shared/orders/moves';
+import { STATUS_NAMES } from '../../../shared/orders/status';
+import type { Order } from '../../../shared/records/order';
+import { formatMoment } from '../../../shared/time/wording';
+import { selectDelivery } from '../../../store/selectors/orders';
+import { selectToday } from '../../../store/selectors/phone';
+
+export function OrderHeading({ order }: { order: Order }): ReactElement {
+  const today = useAppSelector(selectToday);
+  const deliveredAt = useAppSelector(state => selectDelivery(state, order.id)?.deliveredAt);
+  const { status, dueAt, servings } = order;
+  const next = nextStatus(status);
+  const closedAt = deliveredAt ?? order.cancelledAt;
+  const facts = [
+    dueAt ? formatMoment(dueAt, today) : 'No date yet',
+    FULFILMENT_NAMES[order.fulfilment],
+    servings && pluralize('serving', servings, true),
+  ];
+
+  return (
+    <View className="gap-2">
+      <View className="gap-0.5 pb-1">
+        <Text variant="headline" role="heading" aria-level={2}>
+          {titleOf(order)}
+        </Text>
+        <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
+      </View>
+      <StepBar
+        label="Order progress"
+        reached={ORDER_STEPS.indexOf(status) + 1}
+        total={ORDER_STEPS.length}
+      />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="link" colour={status === 'cancelled' ? 'danger' : 'brand'}>
+          {STATUS_NAMES[status]}
+        </Text>
+        <Text variant="secondary" className="grow text-right">
+          {next ? `Next: ${STATUS_NAMES[next]}` : closedAt && formatMoment(closedAt, today)}
+        </Text>
+      </View>
+    </View>
+  );
+}

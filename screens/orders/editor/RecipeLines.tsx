@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { PickerSheet } from '../../../components/overlays/PickerSheet';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { Numeric } from '../../../shared/numbers/decimal';
+import { servingsAt } from '../../../shared/orders/scaling';
+import type { Recipe } from '../../../shared/records/recipe';
+import { selectPriceBook } from '../../../store/selectors/costs';
+import { selectRecipes } from '../../../store/selectors/relations';
+import { findIn } from '../../../store/tables/table';
+import { LineRow } from './LineRow';
+import { LinesSection } from './LinesSection';
+import { ScaleSheet } from './ScaleSheet';
+import type { OrderControl } from './useOrderEditor';
+
+export function RecipeLines({ control }: { control: OrderControl }): ReactElement {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const library = useAppSelector(selectRecipes);
+  const table = useAppSelector(state => state.tables.recipes);
+  const book = useAppSelector(selectPriceBook);
+  const servings = useWatch({ control, name: 'servings' });
+  const { fields, append, update, remove } = useFieldArray({ control, name: 'recipes' });
+  const [isPicking, setIsPicking] = useState(false);
+  const [scaling, setScaling] = useState(-1);
+  const scaled = fields[scaling];
+  const scaledRecipe = scaled && findIn(table, scaled.recipeId);
+
+  function describe(recipe: Recipe | undefined, scale: Numeric): string {
+    const cost = recipe && book.recipeCost(recipe.id);
+    if (!cost) return '';
+    const amount = money(cost.batch.times(scale));
+    return `${cost.isComplete ? amount : `${amount}, incomplete`} · serves ${servingsAt(scale, recipe.yieldServings)}`;
+  }
+
+  function writeRecipe(): void {
+    navigation.navigate('RecipeEditor');
+    // The picker is up again, with the new recipe in it, when the baker comes back.
+    setIsPicking(true);
+  }
+
+  return (
+    <>
+      <LinesSection
+        title="Recipes"
+        addLabel="Add recipe"
+        hint={fields.length === 0 ? 'Costed from your pantry’s prices' : ''}
+        onAdd={() => setIsPicking(true)}
+      >
+        {fields.map(({ id, recipeId, scale }, index) => (
+          <LineRow
+            key={id}
+            subject={findIn(table, recipeId)}
+            detail={describe(findIn(table, recipeId), scale)}
+            times={scale}
+            measure="scale"
+            onEdit={() => setScaling(index)}
+            onRemove={() => remove(index)}
+          />
+        ))}
+      </LinesSection>
+      {isPicking && (
+        <PickerSheet
+          title="Add recipe"
+          options={library.map(recipe => ({
+            value: recipe.id,
+            label: recipe.name,
+            detail: describe(recipe, 1),
+          }))}
+          create={{ label: 'New recipe', onPress: writeRecipe }}
+          onChange={recipeId => append({ lineId: null, recipeId, scale: '1' })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      {scaledRecipe && (
+        <ScaleSheet
+          recipe={scaledRecipe}
+          scale={scaled.scale}
+          orderServings={servings}
+          describe={scale => describe(scaledRecipe, scale)}
+          onChange={scale =>
+            update(scaling, { lineId: scaled.lineId, recipeId: scaled.recipeId, scale })
+          }
+          onClose={() => setScaling(-1)}
+        />
+      )}
+    </>
+  );
+}

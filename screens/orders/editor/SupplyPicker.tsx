@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { PickerSheet } from '../../../components/overlays/PickerSheet';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectSupplies } from '../../../store/selectors/relations';
+import { selectStock } from '../../../store/selectors/stock';
+
+interface SupplyPickerProps {
+  isOpen: boolean;
+  onPick: (supplyId: string) => void;
+  onClose: () => void;
+}
+
+export function SupplyPicker({ isOpen, onPick, onClose }: SupplyPickerProps): ReactElement {
+  const money = useMoney();
+  const supplies = useAppSelector(selectSupplies);
+  const stocks = useAppSelector(
+    state => supplies.map(({ id }) => selectStock(state, id).toFixed()),
+    shallowEqual,
+  );
+  return (
+    <>
+      {isOpen && (
+        <PickerSheet
+          title="Add supply"
+          options={supplies.map(({ id, name, unitCost }, index) => ({
+            value: id,
+            label: name,
+            detail: `${money(unitCost)} each · ${stocks[index]} in stock`,
+          }))}
+          onChange={onPick}
+          onClose={onClose}
+        />
+      )}
+    </>
+  );
+}

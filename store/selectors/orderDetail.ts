@@ -1,0 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
+import pluralize from 'pluralize';
+import type { Decimal } from '../../shared/numbers/decimal';
+import { likelyPayments, type LikelyAmount } from '../../shared/orders/payments';
+import type { PantryItem } from '../../shared/pantry/items';
+import type { DecimalText } from '../../shared/records/fields';
+import type { Payment } from '../../shared/records/order';
+import type { RootState } from '../state';
+import { selectBusiness, selectCurrency } from './account';
+import { selectOrderNeeds } from './costs';
+import { selectOrder } from './orders';
+import { selectDocumentsByOrder, selectPaymentsByOrder, selectSessionsByOrder } from './relations';
+import { selectOutlooks } from './stock';
+
+export const selectOrderPayments = (state: RootState, orderId: string): readonly Payment[] =>
+  selectPaymentsByOrder(state).of(orderId);
+
+/** The deposit is the one on the latest quote that was sent, or else the business's usual one. */
+const selectDepositPct = (state: RootState, orderId: string): DecimalText =>
+  selectDocumentsByOrder(state)
+    .of(orderId)
+    .findLast(({ kind, status }) => kind === 'quote' && status !== 'draft')?.content?.depositPct ??
+  selectBusiness(state).depositPct;
+
+export const selectLikelyPayments = createSelector(
+  [selectOrder, selectDepositPct, selectCurrency, selectOrderPayments],
+  (order, depositPct, currency, payments): LikelyAmount[] =>
+    order && order.status !== 'cancelled'
+      ? likelyPayments({ price: order.price, depositPct, currency }, payments)
+      : [],
+);
+
+interface Outgoing {
+  item: PantryItem;
+  qty: Decimal;
+  stock: Decimal;
+}
+
+/** What delivering the order would take from the pantry. */
+export const selectOutgoingStock = createSelector(
+  [selectOrderNeeds, selectOutlooks],
+  (needs, outlooks): Outgoing[] =>
+    outlooks.flatMap(({ item, stock }) => {
+      const need = needs.find(({ itemId }) => itemId === item.id);
+      return need ? [{ item, qty: need.qty, stock }] : [];
+    }),
+);
+
+/** What refers to the order, in words: "1 quote", "2 payments". */
+export function selectOrderUses(state: RootState, orderId: string): string[] {
+  const documents = selectDocumentsByOrder(state).of(orderId);
+  const counts = {
+    quote: documents.filter(({ kind }) => kind === 'quote').length,
+    invoice: documents.filter(({ kind }) => kind === 'invoice').length,
+    payment: selectOrderPayments(state, orderId).length,
+    'time entry': selectSessionsByOrder(state).of(orderId).length,
+  };
+  return Object.entries(counts).flatMap(([noun, count]) =>
+    count > 0 ? pluralize(noun, count, true) : [],
+  );
+}
