@@ -12,7 +12,7 @@ async function writeFixture(surroundings: Surroundings, server: ServerProcess) {
   const phone = await signIn(server, 'baker@example.com');
   await phone.push(everyKindOfRecord(phone.account.businessId));
   await phone.takeNumber('quote', { atLeast: 12 });
-  const held = { refreshToken: phone.tokens.refreshToken, records: await phone.pullAll() };
+  const held = { account: phone.account, tokens: phone.tokens, records: await phone.pullAll() };
 
   const flags = ['--column-inserts', '--no-owner', '--no-privileges', '--encoding=UTF8'];
   const dump = execFileSync('pg_dump', [...flags, surroundings.databaseUrl], { encoding: 'utf8' });

@@ -35,7 +35,12 @@ const trustedProxies = z.union(
 );
 
 const settingsSchema = z.object({
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/crumbcoat'),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be an address such as postgres://user:password@host/crumbcoat',
+    ),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be a sender such as Crumbcoat <hello@example.com>'),
   JWT_SECRET: z.string().min(32, 'must be at least 32 random characters'),

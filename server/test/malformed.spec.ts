@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import type { Response } from 'supertest';
+import { listChanges } from '../../shared/sync/changes';
+import { checkPush } from '../../shared/sync/checkPush';
+import { useServer } from './harness';
+import type { Phone } from './phone';
+import { routesOf } from './routes';
+import { aJpeg, aPicture, everyKindOfRecord } from './samples';
+
+const server = useServer();
+let phone: Phone;
+beforeAll(async () => {
+  phone = await server.signIn();
+});
+
+const anyValue = fc.oneof(
+  fc.jsonValue({ maxDepth: 2 }),
+  fc.constantFrom<unknown>(
+    ...[
+      '',
+      '\0',
+      '\ud83c',
+      '1e400',
+      '0000-01-01',
+      '2023-02-29',
+      '1900-01-01T00:00:00+14:00',
+      'x'.repeat(20_001),
+    ],
+    ...[-1, 0.5, 2 ** 31, 1e308, ['\0'], { constructor: null }, { toString: 1, valueOf: 1 }],
+  ),
+);
+
+const jsonRoutes = () =>
+  routesOf(server).flatMap(({ method, path }) =>
+    method === 'post' && !path.startsWith('/b/') ? [path] : [],
+  );
+
+function expectAnAnswer({ status, body }: Response) {
+  expect(status).toBeLessThan(500);
+  if (status < 400) return;
+  expect(body).toMatchObject({
+    statusCode: status,
+    code: expect.any(String),
+    message: expect.stringMatching(/\w/),
+  });
+}
+
+it('answers any value in any field of any request', async () => {
+  const valid = {
+    email: 'a@nowhere.example',
+    code: '123456',
+    refreshToken: 'a.b.c',
+    changes: {},
+    documentId: randomUUID(),
+    kind: 'quote',
+    atLeast: 1,
+    receipt: 'x',
+    text: '1 egg',
+  };
+  const faults = fc.dictionary(fc.constantFrom(...Object.keys(valid)), anyValue, { minKeys: 3 });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...jsonRoutes()), faults, async (path, fields) =>
+      expectAnAnswer(await phone.post(path, { ...valid, ...fields })),
+    ),
+    { numRuns: 200 },
+  );
+});
+
+it('answers a body that is not a JSON object', async () => {
+  const nested = '['.repeat(50_000) + ']'.repeat(50_000);
+  const bodies = [
+    '',
+    '{',
+    'null',
+    '7',
+    '[]',
+    '[{}]',
+    '{"__proto__":{"email":1}}',
+    `{"email":${nested},"changes":{"orders":${nested}}}`,
+  ];
+  const types = [
+    'application/json',
+    'application/json; charset=x',
+    'text/plain',
+    'multipart/form-data',
+  ];
+  for (const path of jsonRoutes()) {
+    const replies = bodies.flatMap(body =>
+      types.map(type => phone.call('post', path).type(type).send(body)),
+    );
+    (await Promise.all(replies)).forEach(expectAnAnswer);
+    expectAnAnswer(await phone.post(path, {}).set('Content-Encoding', 'gzip'));
+  }
+});
+
+it('answers any address and any token', async () => {
+  const piece = fc.oneof(
+    fc.webSegment(),
+    fc.constantFrom('%', '%00', '-1', '1e99', '1.5', '1&since=2', 'e30.e30.'),
+  );
+  await fc.assert(
+    fc.asyncProperty(piece, async text => {
+      const replies = [
+        `/sync/pull?since=${text}`,
+        `/sync/pull?epoch=${text}`,
+        `/media/${text}`,
+      ].map(path => phone.get(path));
+      replies.push(server.http.get('/sync/pull').auth(text, { type: 'bearer' }));
+      (await Promise.all(replies)).forEach(expectAnAnswer);
+    }),
+    { numRuns: 50 },
+  );
+});
+
+it('stores or rejects, by name, a record with any value in any field', async () => {
+  const { businessId } = phone.account;
+  const values = fc.sample(anyValue, 60);
+  const { businesses, ...others } = everyKindOfRecord(businessId);
+  for (const { table, record } of listChanges(others)) {
+    const records = Object.keys(record).flatMap(field =>
+      values.map(value => ({ ...record, id: randomUUID(), [field]: value })),
+    );
+    const sent = JSON.parse(JSON.stringify({ [table]: records }));
+    const { accepted, rejected } = checkPush(sent, businessId);
+    const { head } = await phone.pull(Number.MAX_SAFE_INTEGER);
+    expect((await phone.push(sent)).rejected).toEqual(rejected);
+    const byId = (changes: object) =>
+      Object.fromEntries(listChanges(changes).map(change => [change.record.id, change]));
+    expect(byId((await phone.pull(head)).changes)).toEqual(byId(accepted));
+  }
+});
+
+it('answers an upload that is damaged anywhere', async () => {
+  const formOf = (photo: Buffer) =>
+    Buffer.concat([
+      Buffer.from(`--x\r\nContent-Disposition: form-data; name="id"\r\n\r\n${randomUUID()}\r\n`),
+      Buffer.from('--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'),
+      photo,
+      Buffer.from('\r\n--x--\r\n'),
+    ]);
+  const photos = fc.constantFrom(await aJpeg(), await aPicture().png().toBuffer());
+  await fc.assert(
+    fc.asyncProperty(photos, fc.nat(), fc.option(fc.nat(255)), async (photo, place, byte) => {
+      const form = formOf(photo);
+      const at = place % form.length;
+      const damaged = byte === null ? form.subarray(0, at) : form.fill(byte, at, at + 1);
+      expectAnAnswer(
+        await phone.call('post', '/media').type('multipart/form-data; boundary=x').send(damaged),
+      );
+    }),
+  );
+});
