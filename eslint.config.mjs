@@ -29,6 +29,7 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-community/netinfo',
   'expo-clipboard',
   'expo-crypto',
+  'expo-image-manipulator',
   'react-native-blob-util',
   'react-native-bootsplash',
   'react-native-image-crop-picker',

@@ -1,3 +1,4 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PermissionsAndroid, Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -41,6 +42,11 @@ export function createPhotoLibrary(asked: InstallFlag): PhotoLibrary {
         cropperActiveWidgetColor: PALETTES.dark.brand,
       });
       return cropped.path;
+    },
+    async toJpeg(uri) {
+      const image = await ImageManipulator.manipulate(uri).renderAsync();
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+      return saved.uri;
     },
   };
 }

@@ -6,13 +6,15 @@ const GIF = Uint8Array.of(0x47, 0x49, 0x46, 0x38);
 
 function choosing(pictures: Uint8Array[], overrides: Partial<PhotoLibrary> = {}) {
   const copies = new Map(pictures.map((bytes, index) => [`file:///tmp/${index}`, bytes]));
+  const saveJpeg = async (uri: string) => {
+    copies.set(`${uri}.jpg`, JPEG);
+    return `${uri}.jpg`;
+  };
   const picker = createPhotoPicker({
     isDenied: async () => false,
     choose: async () => ({ assets: [...copies.keys()].map(uri => ({ uri })) }),
-    async crop(uri) {
-      copies.set(`${uri}-cropped`, JPEG);
-      return `${uri}-cropped`;
-    },
+    crop: saveJpeg,
+    toJpeg: saveJpeg,
     read: async uri => copies.get(uri)!,
     discard: async uri => void copies.delete(uri),
     ...overrides,
@@ -30,10 +32,10 @@ test.each([
   expect(copies.size).toBe(0);
 });
 
-test('keeps to the limit when the picker does not', async () => {
-  const { picker, copies } = choosing([JPEG, PNG, JPEG]);
+test('photos come as JPEGs, within the limit even when the picker ignores it', async () => {
+  const { picker, copies } = choosing([GIF, PNG, JPEG]);
 
-  expect(await picker.pickPhotos(2)).toEqual({ outcome: 'picked', photos: [JPEG, PNG] });
+  expect(await picker.pickPhotos(2)).toEqual({ outcome: 'picked', photos: [JPEG, JPEG] });
   expect(copies.size).toBe(0);
 });
 

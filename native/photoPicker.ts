@@ -6,6 +6,8 @@ export interface PhotoLibrary {
   choose(most: number, longerSide: number): Promise<ImagePickerResponse>;
   /** The cropped copy's address. Rejects with the cropper's error code. */
   crop(uri: string, side: number): Promise<string>;
+  /** The address of an upright JPEG copy. */
+  toJpeg(uri: string): Promise<string>;
   read(uri: string): Promise<Uint8Array>;
   discard(uri: string): Promise<void>;
 }
@@ -21,7 +23,7 @@ function isJpegOrPng(bytes: Uint8Array): boolean {
   return JPEG_AND_PNG_SIGNATURES.some(start => start.every((byte, at) => bytes[at] === byte));
 }
 
-function cropperOutcome(error: unknown): PhotoPick {
+function outcomeOfRejection(error: unknown): PhotoPick {
   const code = error instanceof Object && 'code' in error ? error.code : null;
   if (code === 'E_PICKER_CANCELLED') return { outcome: 'cancelled' };
   if (code === 'E_NO_LIBRARY_PERMISSION') return { outcome: 'denied' };
@@ -39,12 +41,17 @@ export function createPhotoPicker(library: PhotoLibrary): PhotoPicker {
     return Promise.allSettled(uris.map(uri => library.discard(uri)));
   }
 
-  function cropAndLoad(uris: string[]): Promise<PhotoPick> {
-    return Promise.all(uris.map(uri => library.crop(uri, LOGO_PIXELS))).then(
-      cropped => load(cropped).finally(() => discard(cropped)),
-      cropperOutcome,
-    );
+  function loadAfter(edit: (uri: string) => Promise<string>): typeof load {
+    return uris =>
+      Promise.all(uris.map(edit)).then(
+        edited => load(edited).finally(() => discard(edited)),
+        outcomeOfRejection,
+      );
   }
+
+  const loadCropped = loadAfter(uri => library.crop(uri, LOGO_PIXELS));
+  // A screenshot left as a PNG takes seconds to draw into a PDF.
+  const loadAsJpeg = loadAfter(uri => library.toJpeg(uri));
 
   async function pick(most: number, longerSide: number, finish: typeof load): Promise<PhotoPick> {
     const response = await library.choose(most, longerSide);
@@ -60,7 +67,7 @@ export function createPhotoPicker(library: PhotoLibrary): PhotoPicker {
   return {
     isDenied: () => library.isDenied(),
     pickLogo: ({ crop }) =>
-      crop ? pick(1, PHOTO_PIXELS, cropAndLoad) : pick(1, LOGO_PIXELS, load),
-    pickPhotos: most => pick(most, PHOTO_PIXELS, load),
+      crop ? pick(1, PHOTO_PIXELS, loadCropped) : pick(1, LOGO_PIXELS, load),
+    pickPhotos: most => pick(most, PHOTO_PIXELS, loadAsJpeg),
   };
 }
