@@ -1,6 +1,6 @@
 import type { ExtractedLine, ExtractedRecipe } from '../../../shared/contract';
 import { LIMITS } from '../../../shared/limits';
-import type { Region } from './line/measures';
+import { measureFinder, type FindMeasures } from './line/measures';
 import { classify, type PageLine } from './page/classify';
 import { findIngredientList } from './page/ingredient-list';
 import { splitRows } from './page/lines';
@@ -27,23 +27,23 @@ function toExtractedLine({ name, amount, text }: Found): ExtractedLine {
 }
 
 /** With no list of amounts, the recipe is in its sentences. */
-function findIngredients(page: PageLine[], list: PageLine[], region: Region): Found[] {
+function findIngredients(page: PageLine[], list: PageLine[], findMeasures: FindMeasures): Found[] {
   const listed = list.flatMap(line => line.found);
   if (listed.some(item => item.amount)) return listed;
   const sentences = page.filter(line => line.kind === 'sentence' && line.section !== 'notes');
-  const told = readProse(sentences.map(line => line.text).join('\n'), region);
+  const told = readProse(sentences.map(line => line.text).join('\n'), findMeasures);
   return told.length > listed.length ? told : listed;
 }
 
 export function extractRecipe(paste: string): ExtractedRecipe {
   const pastedLines = joinSplitAmounts(readRows(splitRows(paste)));
-  const region = findRegion(pastedLines);
-  const page = classify(pastedLines, region);
+  const findMeasures = measureFinder(findRegion(pastedLines));
+  const page = classify(pastedLines, findMeasures);
   const title = findTitle(page);
   const body = page.filter(line => line !== title);
   const list = findIngredientList(body);
 
-  const lines = findIngredients(body, list, region).map(toExtractedLine);
+  const lines = findIngredients(body, list, findMeasures).map(toExtractedLine);
   if (lines.length === 0) return { lines };
   return {
     lines,

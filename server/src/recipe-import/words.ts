@@ -23,6 +23,11 @@ export function withoutBrackets(text: string): string {
   return text.replace(INNERMOST_BRACKETS, '').replace(INNERMOST_BRACKETS, '').trim();
 }
 
+/** Two English letters, as in "oj" or "b.p.", or any letter of another alphabet. */
+export function hasWord(spelled: string): boolean {
+  return /[a-z]\.?[a-z]|[^\P{L}a-z]/u.test(spelled);
+}
+
 export function countWords(text: string): number {
   return text.split(' ').length;
 }

@@ -5,6 +5,7 @@ import {
   type UnitOfMeasure,
 } from 'parse-ingredient';
 import type { Unit } from '../../../../shared/records/pantry';
+import { remember } from '../../../../shared/remember';
 import { pattern } from '../words';
 
 export interface Amount {
@@ -87,23 +88,30 @@ const NOT_A_COUNT =
   /^(?:[^\s(]|[ -](?:%|°|x \d+(?:[ -]?in\b|[ -]?inch| ?cm|")|(?:percent|inch(?:es)?|in|cm|mm)\b))/;
 
 /** Every number with a unit, in our units. A range reads as its upper end, so costs aren't low. */
-export function findMeasures(line: string, region: Region): Measure[] {
-  const text = WORTH_SCANNING.exec(line)?.[0];
-  if (!text || ENDLESS_NUMBER.test(text)) return [];
-  return extractMeasurements(text, { additionalUOMs: DEFINITIONS, round: false }).flatMap(found => {
-    const known = KNOWN_UNITS[found.unitOfMeasureID];
-    if (!known || (found.unitOfMeasureID === 'stick' && !SOLD_IN_STICKS.test(line))) return [];
-    const [size, unit]: KnownUnit['worth'] =
-      region === 'uk' && known.britishMl ? [known.britishMl, 'ml'] : known.worth;
-    const qty = Math.max(found.quantity, found.quantity2 ?? 0) * size;
-    return [{ qty, unit, start: found.startIndex, end: found.endIndex }];
-  });
+export type FindMeasures = (line: string) => Measure[];
+
+export function measureFinder(region: Region): FindMeasures {
+  const scan = remember((text: string) =>
+    extractMeasurements(text, { additionalUOMs: DEFINITIONS, round: false }),
+  );
+  return line => {
+    const text = WORTH_SCANNING.exec(line)?.[0];
+    if (!text || ENDLESS_NUMBER.test(text)) return [];
+    return scan(text).flatMap(found => {
+      const known = KNOWN_UNITS[found.unitOfMeasureID];
+      if (!known || (found.unitOfMeasureID === 'stick' && !SOLD_IN_STICKS.test(line))) return [];
+      const [size, unit]: KnownUnit['worth'] =
+        region === 'uk' && known.britishMl ? [known.britishMl, 'ml'] : known.worth;
+      const qty = Math.max(found.quantity, found.quantity2 ?? 0) * size;
+      return [{ qty, unit, start: found.startIndex, end: found.endIndex }];
+    });
+  };
 }
 
 /** The number that starts "2-3 eggs", but not "70% chocolate" or "9-inch pastry case". */
-export function findCount(text: string): Measure | undefined {
+export function findCount(text: string, findMeasures: FindMeasures): Measure | undefined {
   const number = LEADING_COUNT.exec(text)?.[0];
   if (!number || number.startsWith('00') || NOT_A_COUNT.test(text.slice(number.length))) return;
-  const qty = Number(number) || findMeasures(`${number} each`, 'us')[0]?.qty;
+  const qty = findMeasures(`${number} each`)[0]?.qty;
   return qty ? { qty, unit: 'each', start: 0, end: number.length } : undefined;
 }

@@ -8,6 +8,7 @@ const MEASURE = anyOf(`cups? c tsp tbsp teaspoo?ns? tablespoons? dessertspoons? 
 const HEAPED = anyOf(`${SIZE} additional extra more full tiny us metric (?:\\w+ly_)?packed`);
 const COUNTED = anyOf(`${PACK} egg lemon lime orange apple banana`);
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const NUMBER_WORD = NUMBER_WORDS.join('|');
 const OF_A = '(?: of)?(?: an?\\b)?';
 
 const SYMBOLS: Rewrite[] = [
@@ -33,7 +34,7 @@ const PUNCTUATION: Rewrite[] = [
   [/ \+ /g, ' plus '],
   // "One 1/4-ounce envelope" holds a quarter of an ounce, not one and a quarter.
   [pattern`^(\w+) (?=\d/\d-ounce ${PACK}\b)`, '$1 x '],
-  [pattern`^(${NUMBER_WORDS.join('|')}) (?=\d/\d)`, '$1 x '],
+  [pattern`^(${NUMBER_WORD}) (?=\d/\d)`, '$1 x '],
 ];
 
 const WORDS_TO_DIGITS: Rewrite[] = [
@@ -54,13 +55,15 @@ const WORDS_TO_DIGITS: Rewrite[] = [
   [/^(?=(?:pinch|dash|(?:cup|teaspoon|tablespoon|tsp|tbsp|pint|stick) of) )/, '1 '],
   [/(?<=[a-z][,:]? (?:- )?)pinch$/, '1 pinch'],
 ];
-const HAS_AMOUNT_IN_WORDS = pattern`\b(?:an?|half|quarter|pinch|dash|of|${NUMBER_WORDS.join('|')}|${HEAPED})\b`;
+const AMOUNT_WORD = pattern`\b(?:an?|half|quarter|pinch|dash|of|${NUMBER_WORD}|${HEAPED})\b`;
 
 // parse-ingredient wants a space on each side of a number: "225g", "2x400g", "1lb4oz".
 const SPACING: Rewrite[] = [
   [/\d(?=[a-z])/g, '$& '],
   [/\b(?:lb|x|to|approx\.)(?=\d)/g, '$& '],
   [/\bfl\.? ?oz\b/g, 'floz'],
+  // In a table that has lost its tabs, "eggs 2 100 g" is a count and a weight.
+  [/\b(?:egg|yolk|white)s? \d{1,2}(?= \d+ g\b)/g, '$&,'],
   [everyMatch(pattern`(?<![\d/.])([1-9])[ .](\d{3})(?= (?:g|grams|ml)\b(?! ${PACK}\b))`), '$1$2'],
 ];
 
@@ -82,5 +85,5 @@ export function standardSpelling(line: string): string {
   text = text.replace(/(\d ?|\d [a-z]{4,10} )T\b(?!-)/g, '$1tbsp').toLowerCase();
   if (/\d/.test(text)) text = rewrite(text, SPACING);
   if (/[^\w ]/.test(text)) text = rewrite(text, PUNCTUATION);
-  return HAS_AMOUNT_IN_WORDS.test(text) ? rewrite(text, WORDS_TO_DIGITS) : text;
+  return AMOUNT_WORD.test(text) ? rewrite(text, WORDS_TO_DIGITS) : text;
 }

@@ -24,9 +24,8 @@ export const FILLER = anyOf(
 export const MANNER = anyOf(`coarsely finely firmly freshly fully gently lightly loosely roughly
   slightly thickly thinly tightly very well`);
 
-export const PREPARED = anyOf(`beaten boiled broken chilled chopped cooled cored crumbled
-  crushed cubed cut defrosted deseeded diced dissolved divided drained grated halved hard-boiled
-  hard-cooked hulled juiced mashed melted minced packed peeled quartered rinsed
-  room[-_]temp(?:erature)? scalded seeded separated shelled sieved sifted skinned soaked soft-boiled
-  softened split squeezed stemmed stoned strained thawed toasted trimmed warmed washed whisked
-  zested`);
+export const PREPARED = anyOf(`beaten boiled broken chilled chopped cooled cored crumbled crushed
+  cubed cut defrosted deseeded diced dissolved divided drained grated halved hard-boiled hard-cooked
+  hulled juiced mashed melted minced packed peeled quartered rinsed room[-_]temp(?:erature)? scalded
+  seeded separated shelled sieved sifted skinned soaked soft-boiled softened split squeezed stemmed
+  stoned strained thawed toasted trimmed warmed washed whisked zested`);

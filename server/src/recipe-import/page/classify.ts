@@ -1,15 +1,10 @@
+import { remember } from '../../../../shared/remember';
 import { mentionsFood } from '../line/foods';
 import { readIngredient } from '../line/ingredient';
-import type { Region } from '../line/measures';
-import { countWords, withoutBrackets } from '../words';
-import {
-  introducesPart,
-  isEquipment,
-  isFact,
-  isNutrient,
-  sectionOpenedBy,
-  type Section,
-} from './labels';
+import type { FindMeasures } from '../line/measures';
+import { countWords, hasWord, withoutBrackets } from '../words';
+import { isEquipment, isFact, isNutrient } from './asides';
+import { introducesPart, sectionOpenedBy, type Section } from './headings';
 import { toLine, type Line } from './lines';
 import type { Found } from './prose';
 import { isInstruction, isSentence } from './sentences';
@@ -36,12 +31,12 @@ const SUGAR_OR_SALT = /^(?:(?:sugar|salt):? [\d.]+ g|[\d.]+ g (?:sugar|salt))$/;
 
 const plain = (kind: Kind): Reading => ({ kind, found: [] });
 
-function read(line: Line, region: Region): Reading {
+function read(line: Line, findMeasures: FindMeasures): Reading {
   const { spelled } = line;
-  if (!/\p{L}{3}/u.test(spelled) || isFact(spelled)) return plain('aside');
+  if (!hasWord(spelled) || isFact(spelled)) return plain('aside');
   if (isNutrient(spelled)) return plain('nutrient');
 
-  const item = readIngredient(spelled.replace(ASKS_FOR, ''), region);
+  const item = readIngredient(spelled.replace(ASKS_FOR, ''), findMeasures);
   if (item?.amountLeads) {
     if (CONTINUES_A_STEP.test(spelled)) return plain('sentence');
   } else if (introducesPart(spelled)) return plain('subheading');
@@ -49,7 +44,7 @@ function read(line: Line, region: Region): Reading {
   if (!item || isEquipment(item.name)) return plain('aside');
 
   const { name, amount, amountLeads } = item;
-  const found = allOnLine(line, { name, amount, amountLeads, text: line.pasted }, region);
+  const found = allOnLine(line, { name, amount, amountLeads, text: line.pasted }, findMeasures);
   return { kind: found.some(each => each.amount) ? 'measured' : 'bare', found };
 }
 
@@ -79,20 +74,21 @@ function isWordyEntry(line: PageLine, above?: PageLine, below?: PageLine): boole
   return (endsList || isMidList) && isInList && isPhrase && mentionsFood(words);
 }
 
-export function classify(lines: Line[], region: Region): PageLine[] {
+export function classify(lines: Line[], findMeasures: FindMeasures): PageLine[] {
+  const readingOf = remember((line: Line) => read(line, findMeasures));
   let section: Section | undefined;
   const page = lines.flatMap(splitHeading).map((line): PageLine => {
     const { pasted, text, spelled, marker } = line;
     const opened = sectionOpenedBy(spelled);
     section = opened ?? section;
-    const { kind, found } = opened ? plain('heading') : read(line, region);
+    const { kind, found } = opened ? plain('heading') : readingOf(line);
     return { pasted, text, spelled, marker, section, kind, found };
   });
 
   page.forEach((line, at) => {
     const [above, below] = [page[at - 1], page[at + 1]];
     if (isAmongNutrients(line, above, below)) page[at] = { ...line, ...plain('nutrient') };
-    const item = isWordyEntry(line, above, below) && readIngredient(line.spelled, region);
+    const item = isWordyEntry(line, above, below) && readIngredient(line.spelled, findMeasures);
     if (item) page[at] = { ...line, kind: 'bare', found: [{ ...item, text: line.pasted }] };
   });
   return page;

@@ -2,7 +2,7 @@ import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
 import { mentionsFood } from '../line/foods';
 import { anyOf, countWords, lastWord, pattern } from '../words';
 import type { PageLine } from './classify';
-import { namesPart } from './labels';
+import { namesPart } from './headings';
 import { isInstruction } from './sentences';
 
 /** An unbroken stretch of lines that could each be an entry. */
@@ -86,7 +86,10 @@ function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageL
     if (certain[at]) return true;
     if (!item || marker !== listMarker || marker === 'heading') return false;
     if (item.amountLeads) return true;
-    if (at < last && namesPart(item.name)) return findCommonIngredient(item.name) !== undefined;
+    const mayBeSubheading =
+      marker === 'bullet' ? at < last && !AS_NEEDED.test(spelled) : at < last || first < 0;
+    if (mayBeSubheading && namesPart(item.name))
+      return findCommonIngredient(item.name) !== undefined;
     if (listMarker !== 'none' || AS_NEEDED.test(spelled)) return true;
     if (namesFood(item.name)) return (first < at && at < last) || !/[.!]$/.test(spelled);
     return at > first && (at < last || isEnclosed) && isName(item.name) && !/[.!]$/.test(spelled);

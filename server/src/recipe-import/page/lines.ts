@@ -12,7 +12,7 @@ export interface Line {
 }
 
 const READ_LENGTH = 240;
-const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]|(?<=\s)(?=[•▢☐])/;
 const INVISIBLE = /(?!\t)[\p{Cc}\p{Cs}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;
 const CHAT_STAMP =
   /^(?:\[[\d/.:, apm-]{5,28}\]|[\d/.]{6,10},? [\d:]{4,8}(?: ?[ap]m)? -) [^:]{1,40}: ?/i;
@@ -23,6 +23,8 @@ const NUMBER = /^(?:step \d{1,2}\b[.:)]?|\(?\d{1,2}[.)](?= |[a-z]{3}|$)|\d\uFE0F
 const LINK = /\[([^[\]]{1,200})\]\([^()\s]{1,300}\)/g;
 const DECORATION =
   /[*_`]+|={2,}|(?![®™©])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D/gu;
+const PLAIN_TEXT = /^(?!step |o )[a-z\d]+(?: [a-z\d]+)*$/i;
+const CODE_FENCE = /^\s*```\w*\s*$/;
 
 const tidySpaces = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
@@ -31,7 +33,7 @@ export function splitRows(paste: string): string[] {
   return paste
     .normalize('NFC')
     .split(LINE_BREAK)
-    .filter(row => /[\p{L}\p{N}]/u.test(row))
+    .filter(row => /[\p{L}\p{N}]/u.test(row) && !CODE_FENCE.test(row))
     .map(row => row.replace(INVISIBLE, ''));
 }
 
@@ -45,9 +47,19 @@ export function spell(text: string): string {
   return standardSpelling(clip(text, READ_LENGTH));
 }
 
+export function withoutMarkup(text: string): string {
+  if (PLAIN_TEXT.test(text)) return text;
+  const unmarked = tidySpaces(text).replace(/^#+ /, '').replace(BULLET, '').replace(NUMBER, '');
+  return tidySpaces(unmarked.replace(LINK, '$1').replace(DECORATION, ''));
+}
+
 export function toLine(row: string): Line {
   const pasted = tidySpaces(row).replace(CHAT_STAMP, '');
-  const unmarked = pasted.replace(/^#+ /, '').replace(BULLET, '').replace(NUMBER, '');
-  const text = tidySpaces(unmarked.replace(LINK, '$1').replace(DECORATION, ''));
-  return { pasted, text, spelled: spell(text), marker: markerOf(pasted) };
+  const text = withoutMarkup(pasted);
+  return {
+    pasted,
+    text,
+    spelled: spell(text),
+    marker: text === pasted ? 'none' : markerOf(pasted),
+  };
 }

@@ -1,9 +1,9 @@
 import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
 import { mentionsFood } from '../line/foods';
 import { readIngredient, type Ingredient } from '../line/ingredient';
-import type { Region } from '../line/measures';
+import type { FindMeasures } from '../line/measures';
 import { anyOf, ignoringCase, lastWord, pattern } from '../words';
-import { isEquipment, isFact, isNutrient } from './labels';
+import { isEquipment, isFact, isNutrient } from './asides';
 import { spell } from './lines';
 
 export interface Found extends Ingredient {
@@ -36,10 +36,10 @@ function withoutLeadIn(spelled: string): string {
   return !mentionsFood(fromAmount) && findCommonIngredient(before) ? spelled : fromAmount;
 }
 
-function readPhrase(text: string, region: Region): Found | undefined {
+function readPhrase(text: string, findMeasures: FindMeasures): Found | undefined {
   const phrase = withoutLeadIn(spell(text));
   if (isFact(phrase) || isNutrient(phrase)) return;
-  const found = readIngredient(phrase, region);
+  const found = readIngredient(phrase, findMeasures);
   if (!found || isEquipment(found.name)) return;
 
   const { amount, amountLeads } = found;
@@ -72,11 +72,11 @@ function phrasesOf(sentence: string): string[] {
 }
 
 /** The ingredients in running text: "Cream 200g butter with 200g sugar, then add 4 eggs." */
-export function readProse(text: string, region: Region): Found[] {
+export function readProse(text: string, findMeasures: FindMeasures): Found[] {
   const all: Found[] = [];
   const mentioned = new Set<string>();
   for (const sentence of text.split(SENTENCE_END)) {
-    const found = phrasesOf(sentence).flatMap(phrase => readPhrase(phrase, region) ?? []);
+    const found = phrasesOf(sentence).flatMap(phrase => readPhrase(phrase, findMeasures) ?? []);
     if (!found.some(item => item.amount)) continue;
     for (const item of found) {
       const refersBack = !item.amount && mentioned.has(lastWord(item.name));

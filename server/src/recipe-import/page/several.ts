@@ -1,5 +1,5 @@
 import { mentionsFood } from '../line/foods';
-import type { Region } from '../line/measures';
+import type { FindMeasures } from '../line/measures';
 import { readName } from '../line/name';
 import { withoutBrackets } from '../words';
 import type { Line } from './lines';
@@ -18,14 +18,14 @@ function shareAmount(first: Found, names: string): Found[] {
     .map(name => ({ ...first, name }));
 }
 
-/** A line may hold more than its first: "3 eggs, plus 1 yolk" does, "2 oranges, 1 sliced" doesn't. */
-export function allOnLine(line: Line, first: Found, region: Region): Found[] {
+/** "3 eggs, plus 1 yolk" is two ingredients, where "2 oranges, 1 sliced" is one. */
+export function allOnLine(line: Line, first: Found, findMeasures: FindMeasures): Found[] {
   const words = withoutBrackets(line.spelled);
   const names = EACH_OF.exec(words)?.[1];
   let found: Found[] = [];
   if (names) found = shareAmount(first, names);
   else if (SEVERAL_AMOUNTS.test(words) && !ALTERNATIVE_AMOUNT.test(words)) {
-    found = readProse(line.text, region);
+    found = readProse(line.text, findMeasures);
   }
   const measured = found.filter(item => item.amount && mentionsFood(item.name));
   return measured.length > 1 ? found : [first];

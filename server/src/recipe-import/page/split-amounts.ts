@@ -3,11 +3,12 @@ import { mentionsFood } from '../line/foods';
 import { UNIT } from '../line/measures';
 import { SIZE } from '../line/vocabulary';
 import { countWords, pattern } from '../words';
-import { isFact, isNutrient } from './labels';
+import { isFact, isNutrient } from './asides';
 import type { Line } from './lines';
 import { isSentence } from './sentences';
 
-const AMOUNT_ALONE = pattern`^\d[\d ./-]{0,10}(?:x|${SIZE}|${UNIT}\.?(?: [(/] ?\d[\d ./]{0,8}${UNIT}\)?)?)?$`;
+const EQUIVALENT = ` [(/] ?\\d[\\d ./]{0,8}${UNIT}\\)?`;
+const AMOUNT_ALONE = pattern`^\d[\d ./-]{0,10}(?:x|${SIZE}|${UNIT}\.?(?:${EQUIVALENT})?)?$`;
 const UNIT_ALONE = pattern`^(?:${SIZE}|${UNIT}\.?)$`;
 
 function join(first: Line, second: Line, separator: string): Line {
@@ -57,7 +58,10 @@ export function joinSplitAmounts(pastedLines: Line[]): Line[] {
   lines.forEach((line, at) => {
     if (at === taken) return;
     const [previous, next] = [lines[at - 1], lines[at + 1]];
-    if (!isAmount(line)) return void joined.push(line);
+    if (!isAmount(line)) {
+      joined.push(line);
+      return;
+    }
     if (!isAmount(lines[at - 2])) namesFirst = namesComeFirst(lines, at);
 
     if (at - 1 !== taken && isName(previous) && (namesFirst || isLabel(previous))) {

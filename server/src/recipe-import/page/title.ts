@@ -2,7 +2,7 @@ import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
 import { mentionsFood } from '../line/foods';
 import { countWords } from '../words';
 import type { PageLine } from './classify';
-import { namesPart } from './labels';
+import { namesPart } from './headings';
 import { isInstruction } from './sentences';
 
 const TOP_OF_PAGE = 100;
