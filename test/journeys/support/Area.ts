@@ -5,11 +5,12 @@ type Role = Parameters<Locator['getByRole']>[0];
 
 const TAPPABLE: Role[] = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'menuitem'];
 
+const startingWith = (text: string, then: string) =>
+  new RegExp(`^${text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')}${then}`);
+
 /** "Pantry" finds "Pantry" and "Pantry, 3 running low", but not "Pantry settings". */
 const wholeOrFirstPart = (name: Name) =>
-  typeof name === 'string'
-    ? new RegExp(`^${name.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')}($|, )`)
-    : name;
+  typeof name === 'string' ? startingWith(name, '($|, )') : name;
 
 /** Finds only what is showing: React Navigation keeps the screens underneath in the page. */
 export class Area {
@@ -28,8 +29,12 @@ export class Area {
     return this.showing(this.root.getByLabel(wholeOrFirstPart(label)));
   }
 
+  /** A string also finds a row by its title. */
   control(name: Name) {
-    return TAPPABLE.map(role => this.role(role, name)).reduce((any, next) => any.or(next));
+    const named = TAPPABLE.map(role => this.role(role, name)).reduce((any, next) => any.or(next));
+    if (typeof name !== 'string') return named;
+    const title = this.root.page().getByText(name, { exact: true });
+    return named.or(this.role('button', startingWith(name, ' ')).filter({ has: title }));
   }
 
   field(label: Name) {
