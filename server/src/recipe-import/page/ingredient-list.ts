@@ -73,6 +73,7 @@ const namesFood = (name: string): boolean => isName(name) && mentionsFood(lastWo
 
 const isName = (name: string): boolean => countWords(name) < 6 && !name.includes(' with ');
 
+/** A doubtful line is an entry if it is marked like the certain ones and reads like a name. */
 function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageLine[] {
   const certain = lines.map(isCertain);
   const [first, last] = [certain.indexOf(true), certain.lastIndexOf(true)];
@@ -88,11 +89,11 @@ function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageL
     if (item.amountLeads) return true;
     const mayBeSubheading =
       marker === 'bullet' ? at < last && !AS_NEEDED.test(spelled) : at < last || first < 0;
-    if (mayBeSubheading && namesPart(item.name))
-      return findCommonIngredient(item.name) !== undefined;
+    if (mayBeSubheading && namesPart(item.name) && !findCommonIngredient(item.name)) return false;
     if (listMarker !== 'none' || AS_NEEDED.test(spelled)) return true;
-    if (namesFood(item.name)) return (first < at && at < last) || !/[.!]$/.test(spelled);
-    return at > first && (at < last || isEnclosed) && isName(item.name) && !/[.!]$/.test(spelled);
+    const endsLikeRemark = /[.!]$/.test(spelled);
+    if (namesFood(item.name)) return (first < at && at < last) || !endsLikeRemark;
+    return at > first && (at < last || isEnclosed) && isName(item.name) && !endsLikeRemark;
   });
 }
 
