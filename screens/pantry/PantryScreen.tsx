@@ -1,15 +1,115 @@
-import Package from 'lucide-react-native/icons/package';
-import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { FilterPills } from '../../components/buttons/FilterPills';
+import { IconButton } from '../../components/buttons/IconButton';
+import { NoResults } from '../../components/feedback/NoResults';
+import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { List } from '../../components/lists/List';
+import { useWhenWritable } from '../../hooks/useAct';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { TabParams } from '../../navigation/params';
+import { shelvesFor, type PantryFilter } from '../../shared/pantry/shelves';
+import { selectUnpriced } from '../../store/selectors/pantry';
+import { selectLowCount, selectOutlooks } from '../../store/selectors/stock';
+import { syncNow } from '../../store/sync/syncNow';
+import { EmptyShelf } from './list/EmptyShelf';
+import { PantryRow } from './list/PantryRow';
+import { ShoppingBanner } from './list/ShoppingBanner';
 
-export function PantryScreen(): ReactElement {
+export function PantryScreen({
+  route,
+  navigation: tab,
+}: BottomTabScreenProps<TabParams, 'Pantry'>): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const whenWritable = useWhenWritable();
+  const outlooks = useAppSelector(selectOutlooks);
+  const lowCount = useAppSelector(selectLowCount);
+  const unpricedCount = useAppSelector(state => selectUnpriced(state).length);
+  const [query, setQuery] = useState('');
+
+  const filters: { value: PantryFilter; label: string; count?: number }[] = [
+    { value: 'ingredients', label: 'Ingredients' },
+    { value: 'supplies', label: 'Supplies' },
+    { value: 'low', label: 'Low stock', count: lowCount },
+  ];
+  if (unpricedCount > 0)
+    filters.push({ value: 'needsPrice', label: 'Needs price', count: unpricedCount });
+  const filter =
+    filters.find(({ value }) => value === route.params?.filter)?.value ?? 'ingredients';
+
+  const add = (): void =>
+    whenWritable(() =>
+      navigation.navigate('PantryItemEditor', {
+        itemKind: filter === 'supplies' ? 'supply' : 'ingredient',
+      }),
+    );
+  const isStocked = outlooks.length > 0;
+
   return (
-    <TabScreen title="Pantry">
-      <EmptyState
-        icon={Package}
-        title="Your pantry is empty"
-        hint="Add what you bake with to cost your recipes."
+    <TabScreen
+      title="Pantry"
+      scroll={false}
+      actions={
+        <>
+          {isStocked && (
+            <IconButton
+              icon={ClipboardCheck}
+              label="Stock take"
+              onPress={() => whenWritable(() => navigation.navigate('StockTake'))}
+            />
+          )}
+          <IconButton
+            icon={Plus}
+            label={filter === 'supplies' ? 'New supply' : 'New ingredient'}
+            variant="primary"
+            onPress={add}
+          />
+        </>
+      }
+      pinned={
+        <>
+          {isStocked && query === '' && <ShoppingBanner />}
+          {isStocked && <SearchField label="Search the pantry" value={query} onChange={setQuery} />}
+          <FilterPills
+            label="Show"
+            options={filters}
+            value={filter}
+            onChange={chosen => tab.setParams({ filter: chosen })}
+          />
+        </>
+      }
+    >
+      <List
+        key={filter}
+        groups={shelvesFor(outlooks, filter, query)}
+        keyOf={({ item }) => item.id}
+        renderItem={outlook => <PantryRow outlook={outlook} />}
+        onRefresh={() => dispatch(syncNow())}
+        header={
+          filter === 'needsPrice' && (
+            <Button
+              label="Add the missing prices"
+              icon={Tag}
+              variant="soft"
+              size="small"
+              onPress={() => whenWritable(() => navigation.navigate('MissingPrices'))}
+            />
+          )
+        }
+        empty={
+          query ? (
+            <NoResults query={query} onClear={() => setQuery('')} />
+          ) : (
+            <EmptyShelf filter={filter} onAdd={add} />
+          )
+        }
       />
     </TabScreen>
   );

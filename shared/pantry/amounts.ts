@@ -1,7 +1,7 @@
 import { dec, type Numeric } from '../numbers/decimal';
 import { formatNumber } from '../numbers/formatNumber';
 import type { BaseUnit, Unit } from '../records/pantry';
-import { fromBaseUnit } from './units';
+import { baseUnitOf, fromBaseUnit } from './units';
 
 export const UNIT_NAMES: Record<Unit, string> = {
   g: 'g',
@@ -49,14 +49,23 @@ export function formatAmount(qty: Numeric, unit: Unit, locale: string): string {
   return `${number} ${UNIT_NAMES[unit]}${unit === 'cup' && dec(qty).gt(1) ? 's' : ''}`;
 }
 
+export interface Shelved {
+  unit: BaseUnit;
+  packUnit?: Unit | null;
+}
+
+export const shelvedAs = (packUnit: Unit): Shelved => ({ unit: baseUnitOf(packUnit), packUnit });
+
+export const shelfUnitsOf = (item: Shelved): [small: Unit, large: Unit] =>
+  SHELF_UNITS[item.packUnit ?? item.unit] ?? SHELF_UNITS[item.unit] ?? [item.unit, item.unit];
+
+export function shelfUnitFor(qty: Numeric, item: Shelved): Unit {
+  const [small, large] = shelfUnitsOf(item);
+  return fromBaseUnit(qty, large).abs().gte(1) ? large : small;
+}
+
 /** An amount in the item's base unit, as it reads on a shelf: "1.5 kg", "750 g", "5 lb", "12". */
-export function formatStock(
-  qty: Numeric,
-  item: { unit: BaseUnit; packUnit?: Unit | null },
-  locale: string,
-): string {
-  const [small, large] = SHELF_UNITS[item.packUnit ?? item.unit] ??
-    SHELF_UNITS[item.unit] ?? [item.unit, item.unit];
-  const unit = fromBaseUnit(qty, large).abs().gte(1) ? large : small;
+export function formatStock(qty: Numeric, item: Shelved, locale: string): string {
+  const unit = shelfUnitFor(qty, item);
   return formatAmount(fromBaseUnit(qty, unit), unit, locale);
 }

@@ -1,4 +1,4 @@
-import { dec, round, type Numeric } from '../numbers/decimal';
+import { dec, round, type Decimal, type Numeric } from '../numbers/decimal';
 import type { DecimalText, Instant } from '../records/fields';
 import type {
   BaseUnit,
@@ -47,3 +47,18 @@ export const asPantryItem = rememberPerObject((record: Ingredient | Supply): Pan
 /** An item with no low-stock level never warns. */
 export const isLowAt = (stock: Numeric, { lowStockAt }: PantryItem): boolean =>
   lowStockAt !== null && dec(stock).lte(lowStockAt);
+
+/** Of one gram, millilitre or piece. */
+export const unitPriceOf = (pack: Pick<PantryItem, 'packPrice' | 'packSize'>): Decimal =>
+  dec(pack.packPrice).div(pack.packSize);
+
+/** Rounded, since a pack in ounces is no exact number of grams. */
+export const packsIn = (qty: Numeric, item: PantryItem): Decimal =>
+  round(dec(qty).div(item.packSize), 3);
+
+export const CATEGORY_NAMES: Record<SupplyCategory, { one: string; many: string }> = {
+  packaging: { one: 'Packaging', many: 'Packaging' },
+  box: { one: 'Box', many: 'Boxes' },
+  board: { one: 'Board', many: 'Boards' },
+  equipment: { one: 'Equipment', many: 'Equipment' },
+};

@@ -1,4 +1,4 @@
-import { dec, ZERO, type Decimal } from '../numbers/decimal';
+import { atLeastZero, dec, ZERO, type Decimal } from '../numbers/decimal';
 import type { StockNeed } from '../orders/materials';
 import type { Order } from '../records/order';
 import { isLowAt, type PantryItem } from './items';
@@ -75,3 +75,12 @@ export function lackOf(outlook: Outlook, orderId: string, need: Decimal): Decima
   const short = shortfall(outlook.needed.minus(counted).plus(need), outlook.stock);
   return short.gt(need) ? need : short;
 }
+
+/** From 0 to 1. A shelf is full with a pack, all that orders need, and four times the low level. */
+export function levelOf({ item, stock, needed }: Outlook): number {
+  const full = Math.max(Number(item.packSize), needed.toNumber(), 4 * Number(item.lowStockAt));
+  return Math.min(stock.toNumber() / full, 1);
+}
+
+/** What no active order has a claim on. */
+export const freeOf = ({ stock, needed }: Outlook): Decimal => atLeastZero(stock.minus(needed));

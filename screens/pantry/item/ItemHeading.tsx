@@ -1,0 +1,43 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Text } from '../../../components/text/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { CATEGORY_NAMES, type PantryItem } from '../../../shared/pantry/items';
+import { formatPackPrice, formatUnitPrice } from '../../../shared/pantry/prices';
+import { selectMoneyStyle } from '../../../store/selectors/account';
+
+export function ItemHeading({
+  item,
+  onDelete,
+}: {
+  item: PantryItem;
+  onDelete: () => void;
+}): ReactElement {
+  const style = useAppSelector(selectMoneyStyle);
+  const prices = item.needsPrice
+    ? ['No price yet']
+    : [formatPackPrice(item, style), formatUnitPrice(item, style)];
+  const facts = new Set(item.category ? [CATEGORY_NAMES[item.category].one, ...prices] : prices);
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1 gap-1 pt-1">
+        <Text variant="headline" role="heading" aria-level={2}>
+          {item.name}
+        </Text>
+        <Text variant="note">{[...facts].join(' · ')}</Text>
+      </View>
+      {!item.deletedAt && (
+        <IconButton
+          icon={Trash2}
+          label={`Delete ${item.kind}`}
+          variant="quiet"
+          onPress={onDelete}
+          className="-mr-2"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { Notice } from '../../../components/feedback/Notice';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAppSelector } from '../../../hooks/useStore';
+import { titleOf } from '../../../shared/orders/details';
+import type { Outlook } from '../../../shared/pantry/outlook';
+import { describeShortfall } from '../../../shared/pantry/warnings';
+import { restorePantryItem } from '../../../store/actions/pantry';
+import { selectLocale, selectToday } from '../../../store/selectors/phone';
+
+/** Whatever about the item needs the baker's attention. */
+export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
+  const navigation = useNavigation();
+  const act = useAct();
+  const whenWritable = useWhenWritable();
+  const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
+  const { item, firstUnmet } = outlook;
+
+  if (item.deletedAt) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Archive}
+        title="Archived"
+        message="It has left your pantry, but still counts in the recipes and orders that use it."
+        action={{
+          label: 'Put it back',
+          onPress: () => void act(restorePantryItem(item), { done: 'Back in your pantry' }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {firstUnmet && (
+        <Notice
+          tone="danger"
+          icon={ShoppingBasket}
+          title={describeShortfall(outlook, today, locale)}
+          message={`Runs out at ${titleOf(firstUnmet.order)}`}
+          onPress={() => navigation.navigate('ShoppingList')}
+        />
+      )}
+      {item.needsPrice && (
+        <Notice
+          icon={Tag}
+          title="Needs price"
+          message="Costs that use it are incomplete until it has one."
+          onPress={() =>
+            whenWritable(() =>
+              navigation.navigate('PantryItemEditor', { itemId: item.id, itemKind: item.kind }),
+            )
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import Package from 'lucide-react-native/icons/package';
+import { useMemo, type ReactElement } from 'react';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { Section } from '../../../components/layout/Section';
+import { List } from '../../../components/lists/List';
+import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import type { ScreenProps } from '../../../navigation/params';
+import { describeDeletion } from '../../../shared/pantry/itemRules';
+import { deletePantryItem } from '../../../store/actions/pantry';
+import { selectLedger } from '../../../store/selectors/ledgers';
+import { selectItemUses } from '../../../store/selectors/pantry';
+import { selectOutlook } from '../../../store/selectors/stock';
+import { DemandRows } from '../DemandRows';
+import { HistoryRow } from './HistoryRow';
+import { ItemHeading } from './ItemHeading';
+import { ItemNotices } from './ItemNotices';
+import { RecipesUsing } from './RecipesUsing';
+import { StockActions } from './StockActions';
+import { StockCard } from './StockCard';
+
+export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'>): ReactElement {
+  const { itemId, itemKind } = route.params;
+  const store = useAppStore();
+  const act = useAct();
+  const confirm = useConfirm();
+  const whenWritable = useWhenWritable();
+  const outlook = useAppSelector(state => selectOutlook(state, itemId));
+  const ledger = useAppSelector(state => selectLedger(state, itemId));
+  const history = useMemo(() => ledger.toReversed(), [ledger]);
+  const title = itemKind === 'supply' ? 'Supply' : 'Ingredient';
+
+  if (!outlook) {
+    return (
+      <InnerScreen title={title}>
+        <EmptyState
+          icon={Package}
+          title="Not on this phone yet"
+          hint="It will appear here after the next sync."
+        />
+      </InnerScreen>
+    );
+  }
+  const { item } = outlook;
+
+  async function askToDelete(): Promise<void> {
+    const agreed = await confirm({
+      title: `Delete ${item.name}?`,
+      message: describeDeletion(selectItemUses(store.getState(), itemId)),
+      confirmLabel: 'Delete',
+      danger: true,
+    });
+    if (agreed && act(deletePantryItem(item), { done: `${item.name} deleted`, undo: true }))
+      navigation.goBack();
+  }
+
+  return (
+    <InnerScreen
+      title={title}
+      scroll={false}
+      action={
+        !item.deletedAt && (
+          <TextButton
+            label="Edit"
+            onPress={() =>
+              whenWritable(() => navigation.navigate('PantryItemEditor', route.params))
+            }
+          />
+        )
+      }
+      footer={!item.deletedAt && <StockActions outlook={outlook} />}
+    >
+      <List
+        items={history}
+        keyOf={({ event }) => event.id}
+        renderItem={entry => <HistoryRow entry={entry} item={item} />}
+        header={
+          <>
+            <ItemHeading item={item} onDelete={() => whenWritable(() => void askToDelete())} />
+            <ItemNotices outlook={outlook} />
+            <StockCard outlook={outlook} />
+            {outlook.demands.length > 0 && (
+              <Section title="Needed for">
+                <DemandRows item={item} demands={outlook.demands} />
+              </Section>
+            )}
+            <RecipesUsing item={item} />
+            <Section title="History" className="-mb-2" />
+          </>
+        }
+      />
+    </InnerScreen>
+  );
+}

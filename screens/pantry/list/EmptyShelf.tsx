@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Box from 'lucide-react-native/icons/box';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Wheat from 'lucide-react-native/icons/wheat';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { useWhenWritable } from '../../../hooks/useAct';
+import type { PantryFilter } from '../../../shared/pantry/shelves';
+
+interface EmptyShelfProps {
+  filter: PantryFilter;
+  onAdd: () => void;
+}
+
+export function EmptyShelf({ filter, onAdd }: EmptyShelfProps): ReactElement {
+  const navigation = useNavigation();
+  const whenWritable = useWhenWritable();
+
+  if (filter === 'low') {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        tone="success"
+        title="Nothing is running low"
+        hint="An item shows here once it is down to its low-stock level."
+      />
+    );
+  }
+  if (filter === 'supplies') {
+    return (
+      <EmptyState
+        icon={Box}
+        title="No supplies yet"
+        hint="Keep count of boxes, boards, packaging and equipment."
+        action={{ label: 'Add a supply', onPress: onAdd }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={Wheat}
+      title="No ingredients yet"
+      hint="Add what you bake with, and every recipe gets its real cost."
+      action={{
+        label: 'Start with the basics',
+        onPress: () => whenWritable(() => navigation.navigate('StarterPantry')),
+      }}
+      secondaryAction={{ label: 'Add an ingredient', onPress: onAdd }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Chip } from '../../../components/surfaces/Chip';
+import { Text } from '../../../components/text/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { formatStock } from '../../../shared/pantry/amounts';
+import type { Outlook } from '../../../shared/pantry/outlook';
+import { formatPackPrice } from '../../../shared/pantry/prices';
+import { selectMoneyStyle } from '../../../store/selectors/account';
+import { ItemTile } from '../ItemTile';
+import { StockBar } from '../StockBar';
+
+export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
+  const navigation = useNavigation();
+  const style = useAppSelector(selectMoneyStyle);
+  const { item, stock, isLow, short } = outlook;
+
+  return (
+    <ListRow
+      leading={<ItemTile item={item} />}
+      title={item.name}
+      value={formatStock(stock, item, style.locale)}
+      onPress={() => navigation.navigate('PantryItem', { itemId: item.id, itemKind: item.kind })}
+      below={
+        <View className="-mt-1 gap-1">
+          <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-1">
+            <Text variant="secondary" className="shrink">
+              {item.needsPrice ? 'No price yet' : formatPackPrice(item, style)}
+            </Text>
+            <View className="shrink flex-row flex-wrap gap-1">
+              {item.needsPrice && <Chip label="Needs price" tone="info" />}
+              {isLow && <Chip label="Low stock" tone="warning" />}
+              {!short.isZero() && (
+                <Chip label={`${formatStock(short, item, style.locale)} short`} tone="danger" />
+              )}
+            </View>
+          </View>
+          <StockBar outlook={outlook} thin />
+        </View>
+      }
+    />
+  );
+}

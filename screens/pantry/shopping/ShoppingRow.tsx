@@ -1,0 +1,61 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Checkbox } from '../../../components/fields/Checkbox';
+import { useAct } from '../../../hooks/useAct';
+import { useAppSelector } from '../../../hooks/useStore';
+import { formatMoney } from '../../../shared/money/money';
+import { titleOf } from '../../../shared/orders/details';
+import { formatStock } from '../../../shared/pantry/amounts';
+import type { ShoppingLine } from '../../../shared/pantry/shopping';
+import { formatPacks, lineTitle } from '../../../shared/pantry/shoppingText';
+import { listOf } from '../../../shared/text';
+import { removeStockEvent, tickOff } from '../../../store/actions/stock';
+import { selectMoneyStyle } from '../../../store/selectors/account';
+import { selectStock } from '../../../store/selectors/stock';
+
+export function ShoppingRow({
+  line,
+  onOpen,
+}: {
+  line: ShoppingLine;
+  onOpen: () => void;
+}): ReactElement {
+  const act = useAct();
+  const style = useAppSelector(selectMoneyStyle);
+  const { item, qty, cost, demands, tick } = line;
+  const stock = useAppSelector(state => selectStock(state, item.id));
+  const amount = formatStock(qty, item, style.locale);
+  const orders = listOf(
+    demands.map(({ order }) => titleOf(order)),
+    demands.length > 2 ? 1 : 2,
+  );
+  const why =
+    line.short && orders ? `For ${orders}` : `${formatStock(stock, item, style.locale)} in stock`;
+
+  function toggle(): void {
+    if (tick) act(removeStockEvent(tick.id), { done: `${amount} taken back out of stock` });
+    else act(tickOff(line), { done: `${amount} added to stock` });
+  }
+
+  return (
+    <View className="flex-row items-center">
+      <Checkbox
+        label={lineTitle(line, style.locale)}
+        hint={`${tick ? 'Bought' : 'Buy'} ${formatPacks(qty, item, style.locale)} · ${cost ? formatMoney(cost, style) : 'needs price'}\n${why}`}
+        value={tick !== null}
+        struck={tick !== null}
+        onChange={toggle}
+        className="flex-1"
+      />
+      <IconButton
+        icon={Pencil}
+        label={`Change amount of ${item.name}`}
+        variant="quiet"
+        onPress={onOpen}
+        className="-mr-3"
+      />
+    </View>
+  );
+}

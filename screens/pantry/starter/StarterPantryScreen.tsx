@@ -1,0 +1,70 @@
+import pluralize from 'pluralize';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Checkbox } from '../../../components/fields/Checkbox';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { Rows } from '../../../components/lists/Rows';
+import { Text } from '../../../components/text/Text';
+import { useAct } from '../../../hooks/useAct';
+import type { ScreenProps } from '../../../navigation/params';
+import { STARTER_INGREDIENTS } from '../../../shared/pantry/commonItems';
+import { addCommonIngredients } from '../../../store/actions/pantry';
+import { ItemTile } from '../ItemTile';
+
+export function StarterPantryScreen({ navigation }: ScreenProps<'StarterPantry'>): ReactElement {
+  const act = useAct();
+  const [chosen, setChosen] = useState(STARTER_INGREDIENTS);
+  const hasChosen = chosen.length > 0;
+
+  function add(): void {
+    if (act(addCommonIngredients(chosen))) navigation.replace('MissingPrices');
+  }
+
+  return (
+    <InnerScreen
+      title="The basics"
+      action={
+        <TextButton
+          label={hasChosen ? 'None' : 'All'}
+          spokenLabel={hasChosen ? 'Choose none' : 'Choose all'}
+          onPress={() => setChosen(hasChosen ? [] : STARTER_INGREDIENTS)}
+        />
+      }
+      footer={
+        <Button
+          label={
+            hasChosen
+              ? `Add ${pluralize('ingredient', chosen.length, true)}`
+              : 'Choose at least one'
+          }
+          disabled={!hasChosen}
+          onPress={add}
+        />
+      }
+    >
+      <View className="gap-1">
+        <Text variant="headline" role="heading" aria-level={2}>
+          What do you bake with?
+        </Text>
+        <Text variant="note">Untick what you don’t use. Their prices come next.</Text>
+      </View>
+      <Rows card>
+        {STARTER_INGREDIENTS.map(item => (
+          <View key={item.name} className="flex-row items-center gap-3 py-1">
+            <Checkbox
+              label={item.name}
+              value={chosen.includes(item)}
+              onChange={ticked =>
+                setChosen(ticked ? [...chosen, item] : chosen.filter(other => other !== item))
+              }
+              className="flex-1"
+            />
+            <ItemTile item={item} size="small" />
+          </View>
+        ))}
+      </Rows>
+    </InnerScreen>
+  );
+}

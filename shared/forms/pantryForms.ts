@@ -1,0 +1,165 @@
+import { z } from 'zod';
+import { moneyForEditing, type MoneyStyle } from '../money/money';
+import { dec, toDecimalText, type Decimal } from '../numbers/decimal';
+import { numberForEditing } from '../numbers/formatNumber';
+import { readNumber } from '../numbers/readNumber';
+import { asPantryItem } from '../pantry/items';
+import { baseUnitOf, toBaseUnit } from '../pantry/units';
+import * as field from '../records/fields';
+import {
+  SUPPLY_CATEGORIES,
+  UNITS,
+  type Ingredient,
+  type Supply,
+  type SupplyCategory,
+  type Unit,
+} from '../records/pantry';
+import { amountForEditing, amountIn, typedAmountOrBlank, type TypedAmount } from './stockForms';
+import { orBlank, typedCount, typedDecimal, typedText, type Typed } from './typed';
+
+export interface IngredientValues {
+  name: string;
+  packSize: string;
+  packUnit: Unit;
+  packPrice: string;
+  stockQty: TypedAmount;
+  lowStockAt: TypedAmount;
+  gramsPerCup: string;
+}
+
+export interface SupplyValues {
+  name: string;
+  category: SupplyCategory;
+  packSize: string;
+  packPrice: string;
+  stockQty: string;
+  lowStockAt: string;
+}
+
+/** `stockQty` is what the baker says is in stock now. */
+export type IngredientFields = Pick<Ingredient, keyof IngredientValues | 'unit' | 'needsPrice'>;
+export type SupplyFields = Pick<Supply, Exclude<keyof SupplyValues, 'packPrice'> | 'unitCost'>;
+
+/** What the rest of the pantry has against a name or a unit, if anything. */
+export interface ItemChecks {
+  name: (name: string) => string | null;
+  unit: (unit: Unit) => string | null;
+}
+
+const refusing =
+  <Value>(refusalOf: (value: Value) => string | null) =>
+  (value: Value, context: z.RefinementCtx): void => {
+    const refusal = refusalOf(value);
+    if (refusal) context.addIssue(refusal);
+  };
+
+const itemName = (checks: ItemChecks): Typed<string> =>
+  typedText(field.name.superRefine(refusing(checks.name)));
+
+export const ingredientForm = (
+  locale: string,
+  checks: ItemChecks,
+): z.ZodType<IngredientFields, IngredientValues> =>
+  z
+    .object({
+      name: itemName(checks),
+      packSize: typedDecimal(locale, field.positiveDecimal),
+      packUnit: z.enum(UNITS).superRefine(refusing(checks.unit)),
+      packPrice: orBlank(typedDecimal(locale), null),
+      stockQty: typedAmountOrBlank(locale),
+      lowStockAt: typedAmountOrBlank(locale),
+      gramsPerCup: orBlank(typedDecimal(locale, field.positiveDecimal), null),
+    })
+    .transform(typed => ({
+      ...typed,
+      unit: baseUnitOf(typed.packUnit),
+      packSize: toDecimalText(toBaseUnit(typed.packSize, typed.packUnit)),
+      packPrice: typed.packPrice ?? '0',
+      // A price of 0 that was typed, as for water, is a price.
+      needsPrice: typed.packPrice === null,
+      stockQty: typed.stockQty ?? '0',
+    }));
+
+export const supplyForm = (
+  locale: string,
+  checks: ItemChecks,
+): z.ZodType<SupplyFields, SupplyValues> =>
+  z
+    .object({
+      name: itemName(checks),
+      category: z.enum(SUPPLY_CATEGORIES),
+      packSize: orBlank(typedCount(locale, field.wholeNumber(1)), 1),
+      packPrice: typedDecimal(locale),
+      stockQty: orBlank(typedCount(locale), 0),
+      lowStockAt: orBlank(typedCount(locale), null),
+    })
+    .transform(({ packPrice, ...typed }) => ({
+      ...typed,
+      unitCost: toDecimalText(dec(packPrice).div(typed.packSize)),
+    }));
+
+export type TypedPack = Pick<IngredientValues, 'packSize' | 'packUnit' | 'packPrice'>;
+
+/** The price of one gram, millilitre or piece, or null while the pack is half typed. */
+export function readUnitPrice(pack: TypedPack, locale: string): Decimal | null {
+  const size = readNumber(pack.packSize, locale)?.value;
+  const price = readNumber(pack.packPrice, locale)?.value;
+  if (!size || !price || price.isNegative()) return null;
+  const stored = dec(toDecimalText(toBaseUnit(size, pack.packUnit)));
+  return stored.gt(0) ? price.div(stored) : null;
+}
+
+export const newIngredientValues = (name: string): IngredientValues => ({
+  name,
+  packSize: '',
+  packUnit: 'g',
+  packPrice: '',
+  stockQty: { text: '', unit: 'g' },
+  lowStockAt: { text: '', unit: 'g' },
+  gramsPerCup: '',
+});
+
+export const newSupplyValues = (name: string): SupplyValues => ({
+  name,
+  category: 'packaging',
+  packSize: '1',
+  packPrice: '',
+  stockQty: '',
+  lowStockAt: '',
+});
+
+export function ingredientValues(
+  ingredient: Ingredient,
+  stock: Decimal,
+  style: MoneyStyle,
+): IngredientValues {
+  const { locale } = style;
+  const pack = amountIn(ingredient.packUnit ?? ingredient.unit, ingredient.packSize, locale);
+  return {
+    name: ingredient.name,
+    packSize: pack.text,
+    packUnit: pack.unit,
+    packPrice: moneyForEditing(ingredient.needsPrice ? null : ingredient.packPrice, style),
+    stockQty: amountForEditing(stock.isZero() ? null : stock, ingredient, locale),
+    lowStockAt: amountForEditing(ingredient.lowStockAt, ingredient, locale),
+    gramsPerCup: numberForEditing(ingredient.gramsPerCup, locale),
+  };
+}
+
+export const supplyValues = (supply: Supply, stock: Decimal, style: MoneyStyle): SupplyValues => ({
+  name: supply.name,
+  category: supply.category,
+  packSize: String(supply.packSize),
+  packPrice: moneyForEditing(asPantryItem(supply).packPrice, style),
+  stockQty: stock.isZero() ? '' : stock.toFixed(0),
+  lowStockAt: numberForEditing(supply.lowStockAt, style.locale),
+});
+
+/** Only what the baker changed, so that saving never rounds a figure or recounts the stock. */
+export const changedFields = <Fields extends object>(
+  before: Fields | undefined,
+  after: Fields,
+): Partial<Fields> =>
+  Object.fromEntries(
+    Object.entries(after).filter(([key, value]) => before?.[key as keyof Fields] !== value),
+  ) as Partial<Fields>;

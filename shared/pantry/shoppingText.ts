@@ -1,0 +1,42 @@
+import { formatMoney, type MoneyStyle } from '../money/money';
+import type { Decimal } from '../numbers/decimal';
+import { formatNumber } from '../numbers/formatNumber';
+import { formatStock } from './amounts';
+import { packsIn, type PantryItem } from './items';
+import { formatPack, isSoldSingly } from './prices';
+import type { ShoppingLine, ShoppingList } from './shopping';
+
+/** "2 packs of 1.5 kg", or the plain amount where it is not whole packs. */
+export function formatPacks(qty: Decimal, item: PantryItem, locale: string): string {
+  const packs = packsIn(qty, item);
+  if (isSoldSingly(item) || !packs.isInteger()) return formatStock(qty, item, locale);
+  return `${formatNumber(packs, locale)} ${packs.eq(1) ? 'pack' : 'packs'} of ${formatPack(item, locale)}`;
+}
+
+/** "Flour 500 g", "Cake box, 10 inch × 2", or only the name of an item that is running low. */
+export function lineTitle({ item, short }: ShoppingLine, locale: string): string {
+  if (!short) return item.name;
+  return `${item.name} ${item.unit === 'each' ? '× ' : ''}${formatStock(short, item, locale)}`;
+}
+
+export const describeDays = (days: number): string =>
+  days === 1 ? 'today and tomorrow' : `the next ${days} days`;
+
+/** "About £21.35", or "At least £21.35" while some line has no price. */
+export const describeCost = ({ cost, unpriced }: ShoppingList, style: MoneyStyle): string =>
+  `${unpriced > 0 ? 'At least' : 'About'} ${formatMoney(cost, style)}`;
+
+/** What is still to buy, for whoever is going to the shop. */
+export function shoppingText(list: ShoppingList, days: number, style: MoneyStyle): string {
+  const groups = list.groups.flatMap(({ title, items }) => {
+    const lines = items
+      .filter(line => !line.tick)
+      .map(
+        line =>
+          `• ${lineTitle(line, style.locale)} (buy ${formatPacks(line.qty, line.item, style.locale)})`,
+      );
+    return lines.length > 0 ? [title, ...lines].join('\n') : [];
+  });
+  const total = list.cost.isZero() ? [] : [describeCost(list, style)];
+  return [`Shopping list for ${describeDays(days)}`, ...groups, ...total].join('\n\n');
+}

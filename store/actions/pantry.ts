@@ -1,0 +1,71 @@
+import type { IngredientFields, SupplyFields } from '../../shared/forms/pantryForms';
+import type { CommonIngredient } from '../../shared/pantry/commonIngredients';
+import { unpricedIngredient } from '../../shared/pantry/itemRules';
+import type { PantryItem } from '../../shared/pantry/items';
+import type { Ingredient, Supply } from '../../shared/records/pantry';
+import { selectNameRefusal, selectUnitRefusal } from '../selectors/pantry';
+import { createIngredient, recordAdjustment } from '../steps/pantry';
+import { defineAction } from '../writing/defineAction';
+import { RuleError } from '../writing/draft';
+
+function refuse(refusal: string | null): void {
+  if (refusal) throw new RuleError(refusal);
+}
+
+export const addIngredient = defineAction((draft, fields: IngredientFields): Ingredient => {
+  refuse(selectNameRefusal(draft.state, fields.name));
+  return createIngredient(draft, fields);
+});
+
+export const addSupply = defineAction((draft, fields: SupplyFields): Supply => {
+  refuse(selectNameRefusal(draft.state, fields.name));
+  return draft.create('supplies', { ...fields, createdAt: draft.now });
+});
+
+/** Adds those that the pantry lacks, each needing a price. */
+export const addCommonIngredients = defineAction(
+  (draft, chosen: readonly CommonIngredient[]): Ingredient[] =>
+    chosen
+      .filter(({ name }) => !selectNameRefusal(draft.state, name))
+      .map(({ name, unit }) => createIngredient(draft, unpricedIngredient(name, unit))),
+);
+
+/** A new `stockQty` is recorded as a count. */
+export const editIngredient = defineAction(
+  (draft, itemId: string, { stockQty, ...fields }: Partial<IngredientFields>): Ingredient => {
+    const before = draft.get('ingredients', itemId);
+    const after = draft.update('ingredients', itemId, fields);
+    refuse(selectNameRefusal(draft.state, after.name, itemId));
+    refuse(selectUnitRefusal(draft.state, after.unit, itemId));
+
+    if (after.unit !== before.unit) {
+      // Without a count here, undoing an old delivery would bring grams back as pieces.
+      const note = `Earlier amounts were in ${before.unit === 'each' ? 'pieces' : before.unit}`;
+      recordAdjustment(draft, { itemId, reason: 'count', qty: stockQty ?? '0', note });
+    } else if (stockQty !== undefined) {
+      recordAdjustment(draft, { itemId, reason: 'count', qty: stockQty });
+    }
+    return after;
+  },
+);
+
+/** A new `stockQty` is recorded as a count. */
+export const editSupply = defineAction(
+  (draft, itemId: string, { stockQty, ...fields }: Partial<SupplyFields>): Supply => {
+    const supply = draft.update('supplies', itemId, fields);
+    refuse(selectNameRefusal(draft.state, supply.name, itemId));
+    if (stockQty !== undefined) {
+      recordAdjustment(draft, { itemId, reason: 'count', qty: String(stockQty) });
+    }
+    return supply;
+  },
+);
+
+export const deletePantryItem = defineAction((draft, { id, kind }: PantryItem): void =>
+  draft.remove(kind === 'supply' ? 'supplies' : 'ingredients', id),
+);
+
+export const restorePantryItem = defineAction((draft, { id, kind, name }: PantryItem): void => {
+  refuse(selectNameRefusal(draft.state, name));
+  draft.update(kind === 'supply' ? 'supplies' : 'ingredients', id, { deletedAt: null });
+});

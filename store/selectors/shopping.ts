@@ -1,0 +1,42 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { linesFor, shoppingHorizon, shoppingListOf } from '../../shared/pantry/shopping';
+import type { ShoppingTick } from '../../shared/records/pantry';
+import { compareText } from '../../shared/text';
+import { startOfDay } from '../../shared/time/days';
+import type { RootState } from '../state';
+import { selectLive } from '../tables/views';
+import { correctedTime, selectToday } from './phone';
+import { selectOutlooks } from './stock';
+
+export const selectShoppingDays = (state: RootState): number => state.preferences.shoppingDays;
+
+const selectTodaysTicks = createSelector(
+  [
+    (state: RootState) => selectLive(state, 'shoppingTicks'),
+    (state: RootState) => correctedTime(state, Date.parse(startOfDay(selectToday(state)))),
+  ],
+  (ticks, midnight) => {
+    const byItem = new Map<string, ShoppingTick[]>();
+    ticks
+      .filter(tick => tick.tickedAt >= midnight)
+      .sort((a, b) => compareText(a.tickedAt, b.tickedAt))
+      .forEach(tick => byItem.set(tick.itemId, [...(byItem.get(tick.itemId) ?? []), tick]));
+    return byItem;
+  },
+);
+
+const rememberedLines = weakMapMemoize(linesFor);
+
+export const selectShoppingList = createSelector(
+  [
+    selectOutlooks,
+    (state: RootState) => shoppingHorizon(selectToday(state), selectShoppingDays(state)),
+    selectTodaysTicks,
+  ],
+  (outlooks, horizon, ticks) =>
+    shoppingListOf(
+      outlooks.flatMap(outlook =>
+        rememberedLines(outlook, horizon, ...(ticks.get(outlook.item.id) ?? [])),
+      ),
+    ),
+);
