@@ -26,6 +26,7 @@ export const lacksDateFor = ({ dueAt }: Pick<Order, 'dueAt'>, status: OrderStatu
 
 /** Why the order cannot make that move, in words for the baker. */
 export function moveRefusal(order: Order, to: OrderStatus): string | null {
+  if (order.status === to) return `This order is already marked ${STATUS_NAMES[to]}.`;
   if (!canMove(order.status, to)) {
     return `An order can’t go from ${STATUS_NAMES[order.status]} to ${STATUS_NAMES[to]}.`;
   }

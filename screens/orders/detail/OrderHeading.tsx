@@ -17,6 +17,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
   const deliveredAt = useAppSelector(state => selectDelivery(state, order.id)?.deliveredAt);
   const { status, dueAt, servings } = order;
   const next = nextStatus(status);
+  const nextStep = next === 'quoted' ? 'Send a quote' : next && STATUS_NAMES[next];
   const closedAt = deliveredAt ?? order.cancelledAt;
   const facts = [
     dueAt ? formatMoment(dueAt, today) : 'No date yet',
@@ -42,7 +43,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
           {STATUS_NAMES[status]}
         </Text>
         <Text variant="secondary" className="grow text-right">
-          {next ? `Next: ${STATUS_NAMES[next]}` : closedAt && formatMoment(closedAt, today)}
+          {nextStep ? `Next: ${nextStep}` : closedAt && formatMoment(closedAt, today)}
         </Text>
       </View>
     </View>

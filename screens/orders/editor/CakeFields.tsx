@@ -50,7 +50,22 @@ export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): 
         label="Customer"
         options={customers.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <FormText control={control} name="title" label="Cake" placeholder="Lemon and elderflower" />
+      <View className="flex-row gap-3">
+        <FormText
+          control={control}
+          name="title"
+          label="Cake"
+          placeholder="Birthday cake"
+          className="flex-[5]"
+        />
+        <FormAmount
+          control={control}
+          name="servings"
+          label="Servings"
+          kind="whole"
+          className="flex-[2]"
+        />
+      </View>
       <FieldRow>
         <DateField
           clearable
@@ -78,22 +93,7 @@ export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): 
           icon={MapPin}
         />
       )}
-      <View className="flex-row gap-3">
-        <FormAmount
-          control={control}
-          name="servings"
-          label="Servings"
-          kind="whole"
-          className="flex-1"
-        />
-        <FormText
-          control={control}
-          name="allergies"
-          label="Allergies"
-          lines={1}
-          className="flex-[2]"
-        />
-      </View>
+      <FormText control={control} name="allergies" label="Allergies" lines={1} />
       {isAsking && (
         <DateSheet
           mode="date"

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectSupplies } from '../../../store/selectors/relations';
 import { selectStock } from '../../../store/selectors/stock';
+import { NewItemSheet } from '../../pantry/NewItemSheet';
 
 interface SupplyPickerProps {
   isOpen: boolean;
@@ -19,6 +20,8 @@ export function SupplyPicker({ isOpen, onPick, onClose }: SupplyPickerProps): Re
     state => supplies.map(({ id }) => selectStock(state, id).toFixed()),
     shallowEqual,
   );
+  const [newName, setNewName] = useState<string | null>(null);
+
   return (
     <>
       {isOpen && (
@@ -29,8 +32,17 @@ export function SupplyPicker({ isOpen, onPick, onClose }: SupplyPickerProps): Re
             label: name,
             detail: `${money(unitCost)} each · ${stocks[index]} in stock`,
           }))}
+          create={{ label: 'New supply', onPress: setNewName }}
           onChange={onPick}
           onClose={onClose}
+        />
+      )}
+      {newName !== null && (
+        <NewItemSheet
+          itemKind="supply"
+          name={newName}
+          onAdded={onPick}
+          onClose={() => setNewName(null)}
         />
       )}
     </>
