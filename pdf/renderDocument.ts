@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { documentTitle } from '../shared/documents/names';
 import type { DocumentContent } from '../shared/records/document';
 import { designFor } from './designs/designFor';
-import { documentTitle } from './designs/wording';
 import { layOutPages } from './layout/pages';
 import { withTypesetter } from './text/typesetter';
 import { embedPictures } from './write/pictures';

@@ -1,12 +1,11 @@
 import type { FontFile } from '../services/files';
+import type { DocumentImage } from '../shared/documents/content';
 
 export interface DocumentSources {
   readFont: (font: FontFile) => Promise<Uint8Array>;
   /** The bytes behind a `/media/…` address. Null or a rejection leaves the picture out. */
   readImage: (url: string) => Promise<Uint8Array | null>;
 }
-
-export type DocumentImage = 'logo' | 'photo';
 
 export interface DrawnDocument {
   bytes: Uint8Array;

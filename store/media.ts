@@ -65,3 +65,12 @@ export const fetchPhoto =
     if (workspace.copy === copy) await files.write(fileName, bytes);
     return fileName;
   };
+
+/** A photo's bytes, or null if this phone has not downloaded it. */
+export const readPhoto =
+  (url: string): Thunk<Promise<Uint8Array | null>> =>
+  async (_dispatch, _getState, workspace) => {
+    const { files } = workspace.services;
+    const fileName = mediaFileName(openCopy(workspace), url.slice(MEDIA_PATH.length));
+    return (await files.exists(fileName)) ? files.read(fileName) : null;
+  };

@@ -3,8 +3,8 @@ import type { DocumentContent } from '../../shared/records/document';
 import { formatDay } from '../../shared/time/wording';
 
 const WORDS = {
-  quote: { name: 'Quote', customer: 'Prepared for', deadline: 'valid until' },
-  invoice: { name: 'Invoice', customer: 'Billed to', deadline: 'due' },
+  quote: { customer: 'Prepared for', deadline: 'valid until' },
+  invoice: { customer: 'Billed to', deadline: 'due' },
 };
 const HANDOVER = { collection: 'Collection', delivery: 'Delivery' };
 const LONGEST_ALLERGY_NOTE_IN_A_COLUMN = 90;
@@ -14,9 +14,6 @@ export interface Fact {
   value: string;
   details: string[];
 }
-
-export const documentTitle = ({ kind, number, business }: DocumentContent): string =>
-  `${WORDS[kind].name} ${number} from ${business.name}`;
 
 export function datesLine({ kind, issuedOn, dueOn }: DocumentContent): string {
   const issued = `Issued ${formatDay(issuedOn, 'short')}`;

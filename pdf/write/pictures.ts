@@ -1,6 +1,7 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
+import type { DocumentImage } from '../../shared/documents/content';
 import type { Picture } from '../layout/marks';
-import type { DocumentImage, DocumentSources } from '../types';
+import type { DocumentSources } from '../types';
 import { isJpeg, jpegOrientation, liesOnItsSide, UPRIGHT } from './jpeg';
 import { embedPng } from './png';
 

@@ -40,9 +40,11 @@ export interface Upload {
 /** Choices that belong to this phone. They never sync, and can change after the trial ends. */
 export interface Preferences {
   shoppingDays: number;
+  /** The quotes and invoices that this phone handed to a share sheet. */
+  sharedCopyIds: string[];
 }
 
-export const USUAL_PREFERENCES: Preferences = { shoppingDays: 7 };
+export const USUAL_PREFERENCES: Preferences = { shoppingDays: 7, sharedCopyIds: [] };
 
 export interface StoredBakery {
   tables: Tables;

@@ -1,0 +1,37 @@
+import type { Decimal } from '../numbers/decimal';
+import type { Customer } from '../records/customer';
+import type { DocumentContent, OrderDocument } from '../records/document';
+import type { Order } from '../records/order';
+import { draftContent, type DraftSources } from './content';
+import type { Paperwork } from './paperwork';
+import { leftToPay, standingOf, type Standing } from './standing';
+
+/** A document with all that a screen or a message says about it. */
+export interface DocumentView {
+  document: OrderDocument;
+  /** Frozen once it has been shared, and until then as its order stands. */
+  content: DocumentContent;
+  standing: Standing;
+  balance: Decimal;
+  order: Order;
+  customer: Customer | undefined;
+  replacedBy: OrderDocument | undefined;
+}
+
+export function viewOf(
+  document: OrderDocument,
+  paperwork: Paperwork,
+  sources: DraftSources,
+): DocumentView {
+  const content = document.content ?? draftContent(document, sources);
+  const standing = standingOf(document, { ...sources, paperwork });
+  return {
+    document,
+    content,
+    standing,
+    balance: leftToPay(content, sources.payments),
+    order: sources.order,
+    customer: sources.customer,
+    replacedBy: standing === 'replaced' ? paperwork.sent[document.kind] : undefined,
+  };
+}

@@ -1,0 +1,28 @@
+import { drawDocument } from '../../pdf/drawDocument';
+import type { DrawnDocument } from '../../pdf/types';
+import type { DocumentContent } from '../../shared/records/document';
+import { ownFileName, readPhoto } from '../media';
+import type { Thunk } from '../state';
+
+const PREVIEW_FILES = 4;
+
+/** Uses the pictures that are on the phone, and never waits for the network. */
+export const drawPdf =
+  (content: DocumentContent): Thunk<Promise<DrawnDocument>> =>
+  (dispatch, _getState, { services: { files } }) =>
+    drawDocument(content, {
+      readFont: font => files.readFont(font),
+      readImage: url => dispatch(readPhoto(url)),
+    });
+
+/**
+ * Gives an address for the PDF viewer, which reloads only when that changes. A few files take turns,
+ * so that previews never pile up, however the app is closed.
+ */
+export const keepPreview =
+  (bytes: Uint8Array, turn: number): Thunk<Promise<string>> =>
+  async (dispatch, _getState, { services: { files } }) => {
+    const name = dispatch(ownFileName(`preview-${turn % PREVIEW_FILES}.pdf`));
+    await files.write(name, bytes);
+    return files.uriOf(name);
+  };
