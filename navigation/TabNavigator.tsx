@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { TabBar } from '../components/layout/TabBar';
 import { useAppSelector } from '../hooks/useStore';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
+import { useAskAboutShares } from '../screens/documents/useAskAboutShares';
 import { DashboardScreen } from '../screens/home/DashboardScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
@@ -43,6 +44,7 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement
 }
 
 export function TabNavigator(): ReactElement {
+  useAskAboutShares();
   return (
     <Tabs.Navigator
       backBehavior="history"

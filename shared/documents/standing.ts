@@ -24,6 +24,9 @@ export interface Circumstances {
 export const isChased = (standing: Standing): standing is Chased =>
   CHASED.some(chased => chased === standing);
 
+export const isOwing = (standing: Standing): boolean =>
+  standing === 'unpaid' || standing === 'overdue';
+
 /** Below zero when the customer has paid more than the invoice asks. */
 export const leftToPay = (
   { total }: Pick<OrderDocument, 'total'>,

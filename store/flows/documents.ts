@@ -45,7 +45,7 @@ export const freezeForSharing =
   (draftId: string, leftOut: readonly DocumentImage[]): Action<OrderDocument> =>
   (dispatch, getState, { services }) => {
     const copyId = services.ids.random();
-    const sharedCopyIds = [...selectUnansweredShares(getState()), copyId];
+    const sharedCopyIds = [...selectUnansweredShares(getState()).map(({ id }) => id), copyId];
     dispatch(preferencesChanged({ sharedCopyIds }));
     dispatch(saveToDisk());
     return dispatch(freezeDraft(draftId, copyId, leftOut));

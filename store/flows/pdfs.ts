@@ -1,5 +1,6 @@
 import { drawDocument } from '../../pdf/drawDocument';
 import type { DrawnDocument } from '../../pdf/types';
+import type { DocumentImage } from '../../shared/documents/content';
 import type { DocumentContent } from '../../shared/records/document';
 import { ownFileName, readPhoto } from '../media';
 import type { Thunk } from '../state';
@@ -14,6 +15,18 @@ export const drawPdf =
       readFont: font => files.readFont(font),
       readImage: url => dispatch(readPhoto(url)),
     });
+
+/** The document's pictures that this phone has not downloaded. */
+export const findAbsentImages =
+  ({ business, order }: DocumentContent): Thunk<Promise<DocumentImage[]>> =>
+  async dispatch => {
+    const ifAbsent = async (image: DocumentImage, url: string | null): Promise<DocumentImage[]> =>
+      url && !(await dispatch(readPhoto(url))) ? [image] : [];
+    return [
+      ...(await ifAbsent('logo', business.logoUrl)),
+      ...(await ifAbsent('photo', order.photoUrl)),
+    ];
+  };
 
 /**
  * Gives an address for the PDF viewer, which reloads only when that changes. A few files take turns,

@@ -3,12 +3,13 @@ import type { DraftSources } from '../../shared/documents/content';
 import { placeInSequence } from '../../shared/documents/numbering';
 import {
   holdsItsNumber,
+  isSent,
   paperworkOf,
   successorOf,
   type Paperwork,
 } from '../../shared/documents/paperwork';
 import { viewOf, type DocumentView } from '../../shared/documents/view';
-import type { DocumentKind, DocumentTemplate } from '../../shared/records/document';
+import type { DocumentKind, DocumentTemplate, OrderDocument } from '../../shared/records/document';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
 import { following, groupedBy, selectRecord, sortedBy } from '../tables/views';
@@ -79,8 +80,7 @@ export function selectSharesNumber(state: RootState, documentId: string): boolea
 }
 
 /** The copies that this phone began to share, and has not heard the end of. */
-export const selectUnansweredShares = (state: RootState): string[] =>
-  state.preferences.sharedCopyIds.filter(id => {
-    const copy = selectRecord(state, 'documents', id);
-    return copy?.status === 'draft' && !copy.deletedAt;
-  });
+export const selectUnansweredShares = (state: RootState): OrderDocument[] =>
+  state.preferences.sharedCopyIds
+    .flatMap(id => selectRecord(state, 'documents', id) ?? [])
+    .filter(copy => !isSent(copy) && !copy.deletedAt);

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconTile } from '../../components/graphics/IconTile';
+import { useIsNarrow } from '../../components/layout/useIsNarrow';
+import { ListRow } from '../../components/lists/ListRow';
+import { Chip } from '../../components/surfaces/Chip';
+import { useAppSelector } from '../../hooks/useStore';
+import { documentName } from '../../shared/documents/names';
+import { isChased, isOwing } from '../../shared/documents/standing';
+import { formatMoney } from '../../shared/money/money';
+import { selectDocumentView, selectSharesNumber } from '../../store/selectors/documents';
+import { selectToday } from '../../store/selectors/phone';
+import { describeDate, KINDS, STANDING_CHIPS } from './documentLook';
+import { FollowUpButton } from './FollowUpButton';
+
+interface DocumentRowProps {
+  documentId: string;
+  /** Among many customers' documents, the customer's name leads. */
+  namesCustomer?: boolean;
+  /** Shows what is left to pay, with a button that asks for it. */
+  chases?: boolean;
+}
+
+export function DocumentRow({
+  documentId,
+  namesCustomer,
+  chases,
+}: DocumentRowProps): ReactElement | null {
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const today = useAppSelector(selectToday);
+  const view = useAppSelector(state => selectDocumentView(state, documentId));
+  const sharesNumber = useAppSelector(state => selectSharesNumber(state, documentId));
+  if (!view) return null;
+
+  const { content, standing, balance } = view;
+  const amount = formatMoney(chases && isOwing(standing) ? balance : content.total, content);
+  const date = describeDate(view, today);
+  const wording = namesCustomer
+    ? { title: content.customer.name, subtitle: `${content.number} · ${date}`, value: amount }
+    : { title: documentName(content), subtitle: `${amount} · ${date}` };
+  const chip = STANDING_CHIPS[standing];
+
+  return (
+    <ListRow
+      {...wording}
+      leading={
+        !(isNarrow && namesCustomer) && (
+          <IconTile
+            icon={KINDS[content.kind].icon}
+            tone={chases ? (chip.tone ?? 'neutral') : 'neutral'}
+          />
+        )
+      }
+      chip={chases ? null : chip}
+      below={
+        sharesNumber && (
+          <View className="items-start">
+            <Chip label="Number used twice" tone="warning" icon={TriangleAlert} />
+          </View>
+        )
+      }
+      trailing={chases && isChased(standing) && <FollowUpButton view={view} standing={standing} />}
+      onPress={() => navigation.navigate('DocumentPreview', { documentId })}
+    />
+  );
+}

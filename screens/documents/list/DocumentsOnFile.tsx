@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { NoResults } from '../../../components/feedback/NoResults';
+import { List } from '../../../components/lists/List';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { DocumentKind } from '../../../shared/records/document';
+import { selectDocumentSearch } from '../../../store/selectors/documentLists';
+import { syncNow } from '../../../store/sync/syncNow';
+import { KINDS } from '../documentLook';
+import { DocumentRow } from '../DocumentRow';
+import { NoDocuments } from './NoDocuments';
+
+const HINTS: Record<DocumentKind, string> = {
+  quote: 'Open an order and tap Create quote PDF.',
+  invoice: 'Open an order and tap Create invoice.',
+};
+
+interface DocumentsOnFileProps {
+  kind: DocumentKind;
+  query: string;
+  onClear: () => void;
+}
+
+export function DocumentsOnFile({ kind, query, onClear }: DocumentsOnFileProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const search = useAppSelector(selectDocumentSearch);
+  const documents = useMemo(() => search(kind, query), [kind, query, search]);
+  return (
+    <List
+      items={documents}
+      keyOf={({ id }) => id}
+      renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer />}
+      onRefresh={() => dispatch(syncNow())}
+      empty={
+        query ? (
+          <NoResults query={query} onClear={onClear} />
+        ) : (
+          <NoDocuments icon={KINDS[kind].icon} title={`No ${kind}s yet`} hint={HINTS[kind]} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { Segmented } from '../../../components/fields/Segmented';
+import { PickerSheet } from '../../../components/overlays/PickerSheet';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { isOwing } from '../../../shared/documents/standing';
+import type { DocumentView } from '../../../shared/documents/view';
+import { formatMoney } from '../../../shared/money/money';
+import { METHOD_NAMES } from '../../../shared/orders/payments';
+import { PAYMENT_METHODS } from '../../../shared/records/order';
+import { changeDraft, markPaid } from '../../../store/actions/documents';
+import { KINDS } from '../documentLook';
+
+const TEMPLATES = [
+  { value: 'classic', label: 'Classic' },
+  { value: 'modern', label: 'Modern' },
+] as const;
+
+const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_NAMES[value] }));
+
+interface NextStepsProps {
+  view: DocumentView;
+  onRenew: () => void;
+}
+
+/** Above the PDF: a draft invoice's template, or what can follow a document that has been sent. */
+export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | null {
+  const { document, content, standing, balance } = view;
+  const act = useAct();
+  const whenWritable = useWhenWritable();
+  const [isPaying, setIsPaying] = useState(false);
+
+  if (standing === 'draft') {
+    return document.kind === 'invoice' ? (
+      <Segmented
+        label="Template"
+        hideLabel
+        options={TEMPLATES}
+        value={document.template}
+        onChange={template => act(changeDraft(document.id, { template }))}
+      />
+    ) : null;
+  }
+  if (standing === 'unconfirmed' || standing === 'replaced' || standing === 'cancelled')
+    return null;
+
+  const owed = formatMoney(balance, content);
+  return (
+    <>
+      <ButtonRow>
+        {isOwing(standing) && (
+          <Button
+            label="Mark paid"
+            variant="soft"
+            size="small"
+            onPress={() => whenWritable(() => setIsPaying(true))}
+          />
+        )}
+        <Button label={KINDS[document.kind].again} variant="soft" size="small" onPress={onRenew} />
+      </ButtonRow>
+      {isPaying && (
+        <PickerSheet
+          title={`How was ${owed} paid?`}
+          options={METHODS}
+          onChange={method =>
+            act(markPaid(document.id, method), { done: `${owed} recorded`, undo: true })
+          }
+          onClose={() => setIsPaying(false)}
+        />
+      )}
+    </>
+  );
+}

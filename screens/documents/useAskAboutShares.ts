@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAppStore } from '../../hooks/useStore';
+import { selectIsReadOnly } from '../../store/selectors/account';
+import { selectUnansweredShares } from '../../store/selectors/documents';
+import { useSettleShare } from './useSettleShare';
+
+/** On opening the app, asks about each share that this phone was closed in the middle of. */
+export function useAskAboutShares(): void {
+  const store = useAppStore();
+  const settle = useSettleShare();
+  const ask = useEffectEvent(() => {
+    if (selectIsReadOnly(store.getState())) return;
+    for (const copy of selectUnansweredShares(store.getState())) void settle(copy, 'unknown');
+  });
+  useEffect(() => ask(), []);
+}
