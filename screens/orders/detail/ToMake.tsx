@@ -49,7 +49,7 @@ export function ToMake({ order, onEdit }: ToMakeProps): ReactElement | null {
   if (isEmpty && !isOpen(order.status)) return null;
 
   return (
-    <Section title={order.status === 'delivered' ? 'What you made' : 'To make'}>
+    <Section title={order.status === 'delivered' ? 'What you made' : 'To make'} className="gap-1">
       <Rows>
         {isEmpty && (
           <MenuRow

@@ -35,7 +35,7 @@ export function ChosenPrice({
   const isLong = symbol.length + value.length > roomInHalfARow;
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pb-1.5">
       <View className="flex-row flex-wrap gap-2.5">
         <View
           className={clsx(

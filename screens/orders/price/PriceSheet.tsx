@@ -62,6 +62,8 @@ export function PriceSheet({
       footer={
         <>
           <LossNotice pricing={pricing} />
+          {/* Pinned, so that it stays above the keyboard and holds still as the warning comes and goes. */}
+          <ChosenPrice pricing={pricing} {...price} />
           {footer}
         </>
       }
@@ -90,7 +92,6 @@ export function PriceSheet({
           }}
         />
       )}
-      <ChosenPrice pricing={pricing} {...price} />
       {delivery && <FrozenNotice delivery={delivery} />}
     </Sheet>
   );
