@@ -9,7 +9,8 @@ import { useAppDispatch } from './useStore';
 interface PhotoAccess {
   /** Checked again whenever the baker comes back from the phone's settings. */
   isDenied: boolean;
-  /** Opens a picker and keeps what is picked. Resolves with the addresses, having explained any failure. */
+  isPicking: boolean;
+  /** Keeps what is picked and resolves with the addresses, having explained any failure. */
   pickAndKeep: (open: (picker: PhotoPicker) => Promise<PhotoPick>) => Promise<string[]>;
 }
 
@@ -19,6 +20,7 @@ export function usePhotoAccess(): PhotoAccess {
   const explain = useExplainRefusal();
   const toast = useToast();
   const [isDenied, setIsDenied] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
 
   useEffect(() => {
     const check = (): void => void picker.isDenied().then(setIsDenied);
@@ -28,7 +30,9 @@ export function usePhotoAccess(): PhotoAccess {
 
   const pickAndKeep = useCallback<PhotoAccess['pickAndKeep']>(
     async open => {
+      setIsPicking(true);
       const pick = await open(picker).catch(() => null);
+      setIsPicking(false);
       if (!pick) toast('Couldn’t open that photo. Try another one.', { tone: 'error' });
       setIsDenied(pick?.outcome === 'denied');
 
@@ -43,5 +47,5 @@ export function usePhotoAccess(): PhotoAccess {
     [dispatch, explain, picker, toast],
   );
 
-  return { isDenied, pickAndKeep };
+  return { isDenied, isPicking, pickAndKeep };
 }

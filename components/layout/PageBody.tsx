@@ -2,6 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ClearanceContext } from './clearance';
 import { Column } from './Column';
+import { useKeepInputInView } from './useKeepInputInView';
 import { usePullToRefresh, type Refresh } from './usePullToRefresh';
 
 export interface PageBodyProps {
@@ -21,17 +22,20 @@ export function PageBody({
 }: PageBodyProps): ReactElement {
   const clearance = useContext(ClearanceContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const { scrollProps, contentRef } = useKeepInputInView();
   return (
     <>
       {pinned ? <Column className="gap-3 pb-2 pt-1">{pinned}</Column> : null}
       {scroll ? (
         <ScrollView
+          {...scrollProps}
+          tabIndex={0}
           contentContainerClassName="grow"
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}
         >
-          <Column className="grow gap-3 pt-1" style={{ paddingBottom: clearance }}>
+          <Column ref={contentRef} className="grow gap-3 pt-1" style={{ paddingBottom: clearance }}>
             {children}
           </Column>
         </ScrollView>

@@ -10,6 +10,7 @@ import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 import { TAB_BAR_HEIGHT, useBottomMargin } from './clearance';
 import { TOUCHES } from './touches';
+import { useIsNarrow } from './useIsNarrow';
 
 const LARGEST_BADGE = 99;
 
@@ -33,7 +34,7 @@ function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement
       onPress={onPress}
       className={clsx(
         'flex-1 items-center justify-center gap-px rounded-full',
-        selected ? 'bg-brand' : 'bg-card',
+        selected ? 'min-w-16 bg-brand' : 'bg-card',
       )}
     >
       <View>
@@ -79,10 +80,12 @@ interface TabBarProps {
 }
 
 export function TabBar({ tabs, above }: TabBarProps): ReactElement {
+  const narrow = useIsNarrow();
+  const paddingBottom = useBottomMargin();
   return (
     <View
-      className="absolute inset-x-0 bottom-0 items-center px-4"
-      style={[TOUCHES.childrenOnly, { paddingBottom: useBottomMargin() }]}
+      className={clsx('absolute inset-x-0 bottom-0 items-center', narrow ? 'px-2' : 'px-4')}
+      style={[TOUCHES.childrenOnly, { paddingBottom }]}
     >
       <Fade />
       {above}

@@ -53,7 +53,7 @@ export function SheetContent({
       {full ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <Column onLayout={measure('body')} className="gap-3 py-1">
             {children}
           </Column>

@@ -10,6 +10,8 @@ import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount, selectBusiness } from '../../store/selectors/account';
 
+const LONG_NAME = 24;
+
 export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const { name, logoUrl, contactEmail } = useAppSelector(selectBusiness);
@@ -25,7 +27,7 @@ export function ProfileCard(): ReactElement {
     >
       <Avatar square size="large" name={name} logoUri={uri} />
       <View className="flex-1 gap-0.5">
-        <Text variant="section" numberOfLines={2}>
+        <Text variant={name.length > LONG_NAME ? 'monogram' : 'section'} numberOfLines={4}>
           {name || 'Your bakery'}
         </Text>
         <Text variant="secondary" numberOfLines={1}>

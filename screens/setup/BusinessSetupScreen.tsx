@@ -49,7 +49,7 @@ export function BusinessSetupScreen(): ReactElement {
       pinned={<StepBar label="Progress" reached={index + 1} total={steps.length} />}
       footer={<Button label={isLast ? 'Finish setup' : 'Continue'} onPress={advance} />}
     >
-      <View className="gap-1 pb-1 pt-2">
+      <View className="gap-1 pb-2 pt-3">
         <Text variant="headline" role="heading" aria-level={2}>
           {step.title}
         </Text>

@@ -16,7 +16,7 @@ export function LogoField({ control }: BusinessFieldsProps<ProfileField>): React
   const name = useWatch({ control, name: 'name' });
   const { field: logo } = useController({ control, name: 'logoUrl' });
   const { uri } = usePhotoUri(logo.value || null);
-  const { isDenied, pickAndKeep } = usePhotoAccess();
+  const { isDenied, isPicking, pickAndKeep } = usePhotoAccess();
   const hasLogo = logo.value !== '';
 
   // Cropping cuts a wide logo, and on Android turns a transparent one black.
@@ -38,6 +38,7 @@ export function LogoField({ control }: BusinessFieldsProps<ProfileField>): React
                   label={hasLogo ? 'Change logo' : 'Choose a logo'}
                   variant="outline"
                   size="small"
+                  busy={isPicking}
                   onPress={() => pick(true)}
                 />
               )}

@@ -4,12 +4,20 @@ import { FormAmount, FormMoney, FormSelect } from '../../components/fields/formF
 import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
 import type { PricingField } from '../../shared/forms/businessForms';
 import { CURRENCIES } from '../../shared/money/currency';
+import { compareText, fold } from '../../shared/text';
+import { PriceExample } from './PriceExample';
+
+const WIDELY_USED = ['AUD', 'CAD', 'EUR', 'GBP', 'USD'];
+const isWidelyUsed = ({ value }: { value: string }): boolean => WIDELY_USED.includes(value);
 
 const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name, symbol }) => ({
   value: code,
   label: name,
   detail: symbol === code ? code : `${code} · ${symbol}`,
-}));
+})).sort(
+  (a, b) =>
+    Number(isWidelyUsed(b)) - Number(isWidelyUsed(a)) || compareText(fold(a.label), fold(b.label)),
+);
 
 export function PricingFields({ control }: BusinessFieldsProps<PricingField>): ReactElement {
   const currency = useWatch({ control, name: 'currency' });
@@ -29,8 +37,9 @@ export function PricingFields({ control }: BusinessFieldsProps<PricingField>): R
         name="defaultMarginPct"
         label="Default margin"
         suffix="%"
-        hint="The share of each price left as profit after costs and your time."
+        hint="The share of each price that is left as profit."
       />
+      <PriceExample control={control} />
     </>
   );
 }

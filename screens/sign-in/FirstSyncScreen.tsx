@@ -42,7 +42,7 @@ export function FirstSyncScreen(): ReactElement {
             {TITLE}
           </Text>
           <Text colour="muted" className="text-center">
-            After this, it works without a connection too.
+            After this, it works offline too.
           </Text>
           <View
             accessible

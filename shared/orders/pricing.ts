@@ -48,7 +48,7 @@ export const labourCost = (minutes: Decimal, hourlyRate: Numeric): Decimal =>
 export const marginOf = (profit: Decimal, price: Numeric): Decimal | null =>
   dec(price).isZero() ? null : profit.times(100).div(price);
 
-const priceAtMargin = (cost: Decimal, marginPct: Numeric): Decimal =>
+export const priceAtMargin = (cost: Decimal, marginPct: Numeric): Decimal =>
   cost.times(100).div(dec(100).minus(marginPct));
 
 export function priceOrder(materials: Materials, terms: PricingTerms): Pricing {
