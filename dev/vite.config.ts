@@ -20,6 +20,7 @@ const PREBUNDLED = [
   'clsx',
   'decimal.js',
   'expo-image',
+  'fast-deep-equal',
   'idb-keyval',
   'libphonenumber-js',
   'nativewind',
@@ -43,7 +44,7 @@ const PREBUNDLED = [
 const UNBUNDLED = ['date-fns', 'lucide-react-native'];
 
 const forward = (prefix: string, target?: string): Record<string, ProxyOptions> => ({
-  [`${prefix}/`]: { target, rewrite: path => path.slice(prefix.length) },
+  [`${prefix}/`]: { target, changeOrigin: true, rewrite: path => path.slice(prefix.length) },
 });
 
 const compileWorklets = worklets(resolve('.cache/worklets'));

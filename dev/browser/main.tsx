@@ -7,6 +7,7 @@ import { Interruption } from './panel/Interruption';
 import { PanelDrawer } from './panel/PanelDrawer';
 import { Workbench } from './panel/Workbench';
 import { device } from './standIns/device';
+import { readSharedFile } from './standIns/sharing';
 
 /** Wider than a tablet held upright. */
 const WORKBENCH_WIDTH = 900;
@@ -45,6 +46,8 @@ async function start(): Promise<void> {
     show('root', await prepareApp(fonts, wantsDemo));
   }
 }
+
+window.readSharedFile = readSharedFile;
 
 start().catch((error: unknown) => {
   console.error(error);

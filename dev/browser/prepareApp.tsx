@@ -12,11 +12,8 @@ import { signInByMail } from '../inbox';
 import { createBrowserServices } from './browserServices';
 import type { FontBytes } from './fonts';
 import { phoneState, updatePhone } from './phoneState';
-import { readSharedFile } from './standIns/sharing';
 
 const PRELOAD_AFTER_MS = 3_000;
-
-window.readSharedFile = readSharedFile;
 
 // react-native-web has this only under its older name, and the bottom sheet calls it on blur.
 Object.assign(TextInput.State, {

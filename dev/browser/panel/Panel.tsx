@@ -24,7 +24,7 @@ export function Panel({ onReturnToApp }: { onReturnToApp?: () => void }): ReactE
           <p className="text-secondary text-muted">The real app and server, on a pretend phone</p>
         </div>
       </header>
-      <nav className="flex flex-wrap gap-2">
+      <nav className="flex flex-wrap gap-2 [dialog_&>*]:grow">
         <a href="/?demo" className={MAIN_BUTTON}>
           <CakeSlice size={18} /> Open the demo bakery
         </a>

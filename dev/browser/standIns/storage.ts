@@ -5,6 +5,8 @@ import { phoneState } from '../phoneState';
 type Write = ['set', key: string, value: string] | ['remove', key: string] | ['clear'];
 
 const JOURNAL = 'journal:';
+/** Leaves room in localStorage for the tokens and the switches. */
+const JOURNAL_CHARACTERS = 4_000_000;
 /** A number, so that it cannot clash with the app's keys. */
 const SAVED_COUNT = 0;
 
@@ -31,14 +33,6 @@ function readJournal(from: number): Write[] {
   }
 }
 
-function addToJournal(position: number, write: Write): void {
-  try {
-    localStorage.setItem(JOURNAL + position, JSON.stringify(write));
-  } catch {
-    // Out of room. A replay stops at this gap, so no later write can outlive an earlier one.
-  }
-}
-
 /**
  * IndexedDB has the room for a large bakery but answers later; localStorage answers at once but
  * holds 5 MB. So each write is also noted in a localStorage journal until IndexedDB has it.
@@ -47,6 +41,7 @@ export async function openStorage(): Promise<KeyValueStorage> {
   const values = new Map(await entries<string | number, string>(database));
   let savedCount = Number(values.get(SAVED_COUNT) ?? 0);
   const unsaved = readJournal(savedCount);
+  let journalRoom = JOURNAL_CHARACTERS;
 
   function apply([kind, key, value]: Write): void {
     if (kind === 'set') values.set(key, value);
@@ -62,11 +57,15 @@ export async function openStorage(): Promise<KeyValueStorage> {
       savedCount += batch.length;
       unsaved.splice(0, batch.length);
     }
+    journalRoom = JOURNAL_CHARACTERS;
   }
 
   function write(...change: Write): void {
     apply(change);
-    addToJournal(savedCount + unsaved.length, change);
+    const entry = JSON.stringify(change);
+    journalRoom -= entry.length;
+    // A reload in the midst of a larger burst loses its last writes, never earlier ones.
+    if (journalRoom >= 0) localStorage.setItem(JOURNAL + (savedCount + unsaved.length), entry);
     if (unsaved.push(change) === 1) void saveAll();
   }
 

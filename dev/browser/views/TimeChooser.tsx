@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { DatePickerProps } from '../../../services/views';
 import { PickerCell } from './PickerCell';
 
+const WHOLE_TIME = /^([01]?\d|2[0-3])[:.]([0-5]\d)$/;
 const DIALS = [
   { part: 'hours', title: 'Hour', steps: Array.from({ length: 24 }, (_, hour) => hour) },
   { part: 'minutes', title: 'Minute', steps: Array.from({ length: 12 }, (_, step) => step * 5) },
@@ -13,21 +14,23 @@ export function TimeChooser({
   value,
   onChange,
 }: Pick<DatePickerProps, 'value' | 'onChange'>): ReactElement {
+  const [typed, setTyped] = useState<string>();
   const chosen = { hours: value.getHours(), minutes: value.getMinutes() };
 
-  function type(time: string): void {
-    const [hours, minutes] = time.split(':').map(Number);
-    if (minutes !== undefined) onChange(set(value, { hours, minutes }));
+  function type(text: string): void {
+    setTyped(text);
+    const [, hours, minutes] = WHOLE_TIME.exec(text.trim()) ?? [];
+    if (hours) onChange(set(value, { hours: Number(hours), minutes: Number(minutes) }));
   }
 
   return (
     <>
       <input
-        type="time"
         aria-label="Hours and minutes"
-        value={format(value, 'HH:mm')}
+        value={typed ?? format(value, 'HH:mm')}
+        onBlur={() => setTyped(undefined)}
         onChange={event => type(event.target.value)}
-        className="mx-auto block h-target rounded-field bg-well px-4 font-serif text-figure [&::-webkit-calendar-picker-indicator]:hidden"
+        className="mx-auto block h-target rounded-field bg-well w-28 text-center font-serif text-figure"
       />
       <div className="grid grid-cols-[2fr_1fr] gap-4">
         {DIALS.map(({ part, title, steps }) => (
