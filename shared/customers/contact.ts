@@ -1,25 +1,89 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  isSupportedCountry,
+  parseDigits,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js';
+import type { Customer } from '../records/customer';
 
-type Typed = string | null | undefined;
+export type Contact = Pick<Customer, 'phone' | 'email'>;
 
-/** Digits with the country code, from a number as it was typed. Null if it can't be a phone number. */
-export function whatsAppNumber(phone: Typed, country: string | null): string | null {
-  const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
-  const number = parsePhoneNumberFromString(phone ?? '', defaultCountry);
-  return number?.isPossible() ? number.number.slice(1) : null;
+/** Where a number typed without a country code is from, such as "GB". */
+type Country = string | null;
+type IfKnown = string | null | undefined;
+
+const FEWEST_DIGITS = 5;
+/** However a number is written, these last digits are the same. */
+const ENDING_LENGTH = 5;
+
+/** Arabic, Persian and full-width digits come out as 0 to 9. */
+export const digitsOf = (typed: string): string => typed.replace(/\D+/g, parseDigits);
+
+export const looksLikePhone = (typed: string): boolean =>
+  !typed.includes('@') && digitsOf(typed).length >= FEWEST_DIGITS;
+
+function readPhone(typed: string, country: Country): PhoneNumber | undefined {
+  const home = country && isSupportedCountry(country) ? country : undefined;
+  const number = parsePhoneNumberFromString(typed.replace(/\s/g, ' '), home);
+  return number?.isPossible() ? number : undefined;
 }
 
-export function whatsAppLink(phone: Typed, country: string | null, text?: string): string | null {
-  const number = whatsAppNumber(phone, country);
-  return number && `https://wa.me/${number}${text ? `?text=${encodeURIComponent(text)}` : ''}`;
+/** With its country code where that can be told, and otherwise just the digits. */
+const toDial = (typed: string, country: Country): string =>
+  readPhone(typed, country)?.number ?? digitsOf(typed);
+
+/** "+44 7700 900123", or null if it is not a whole number in any known country. */
+export const internationalNumber = (typed: string, country: Country): string | null =>
+  readPhone(typed, country)?.formatInternational() ?? null;
+
+/** "447700900123". WhatsApp finds nobody without the country code. */
+export const whatsAppNumber = (typed: IfKnown, country: Country): string | null =>
+  readPhone(typed ?? '', country)?.number.slice(1) ?? null;
+
+export const callLink = (typed: string, country: Country): string =>
+  `tel:${toDial(typed, country)}`;
+
+export function whatsAppLink(typed: IfKnown, country: Country, message = ''): string | null {
+  const number = whatsAppNumber(typed, country);
+  return number && `https://wa.me/${number}${message && `?text=${encodeURIComponent(message)}`}`;
 }
 
 export function emailLink(
-  email: Typed,
-  fields: { subject?: string; body?: string } = {},
+  email: IfKnown,
+  draft?: { subject: string; body: string },
 ): string | null {
   if (!email) return null;
-  const query = Object.entries(fields).map(([name, text]) => `${name}=${encodeURIComponent(text)}`);
-  const address = email.split('@').map(encodeURIComponent).join('@');
-  return `mailto:${address}${query.length > 0 ? `?${query.join('&')}` : ''}`;
+  const link = `mailto:${encodeURIComponent(email.trim()).replace('%40', '@')}`;
+  return draft
+    ? `${link}?subject=${encodeURIComponent(draft.subject)}&body=${encodeURIComponent(draft.body)}`
+    : link;
 }
+
+function withEmail<Known extends Contact>(
+  known: readonly Known[],
+  typed: string,
+): Known | undefined {
+  const wanted = typed.trim().toLowerCase();
+  return wanted ? known.find(({ email }) => email?.trim().toLowerCase() === wanted) : undefined;
+}
+
+function withPhone<Known extends Contact>(
+  known: readonly Known[],
+  typed: string,
+  country: Country,
+): Known | undefined {
+  if (!looksLikePhone(typed)) return undefined;
+  const wanted = toDial(typed, country);
+  // Reading a number is slow, so only those that could end the same way are read.
+  const ending = new RegExp(`${[...wanted.slice(-ENDING_LENGTH)].join('\\D*')}|[^ -~]`);
+  return known.find(
+    ({ phone }) => phone && ending.test(phone) && toDial(phone, country) === wanted,
+  );
+}
+
+/** Whoever has that email address, or else that phone number, however either was typed. */
+export const findByContact = <Known extends Contact>(
+  known: readonly Known[],
+  { phone, email }: Contact,
+  country: Country,
+): Known | undefined => withEmail(known, email ?? '') ?? withPhone(known, phone ?? '', country);

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { DateTile } from '../../../components/graphics/DateTile';
+import { ListRow } from '../../../components/lists/ListRow';
+import type { ChipProps } from '../../../components/surfaces/Chip';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppSelector } from '../../../hooks/useStore';
+import { minorUnitsOf } from '../../../shared/money/minorUnits';
+import { nameOnOrder, titleOf } from '../../../shared/orders/details';
+import type { Order } from '../../../shared/records/order';
+import { dayOf } from '../../../shared/time/days';
+import { formatMoment, formatTime } from '../../../shared/time/wording';
+import { selectCurrency } from '../../../store/selectors/account';
+import { selectCustomer } from '../../../store/selectors/customers';
+import { selectDebts, selectUrgency } from '../../../store/selectors/orderLists';
+import { selectToday } from '../../../store/selectors/phone';
+import { statusChip, urgencyChip, URGENCY_TONES } from './orderChips';
+
+interface OrderRowProps {
+  /** With its true status. */
+  order: Order;
+  /** For a customer's own list: the whole date takes the place of their name. */
+  hidesCustomer?: boolean;
+  /** Says what is left to pay before delivery too. */
+  showsBalance?: boolean;
+}
+
+export const OrderRow = memo(function OrderRow({
+  order,
+  hidesCustomer,
+  showsBalance,
+}: OrderRowProps): ReactElement {
+  const { id, status, dueAt, price } = order;
+  const navigation = useNavigation();
+  const money = useMoney();
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectCurrency);
+  const customer = useAppSelector(state => nameOnOrder(selectCustomer(state, order.customerId)));
+  const urgency = useAppSelector(state => selectUrgency(state, order));
+  const debt = useAppSelector(state =>
+    showsBalance || status === 'delivered' ? selectDebts(state).get(id) : undefined,
+  );
+
+  function chooseChip(): ChipProps {
+    if (!debt) return urgency ? urgencyChip(urgency) : statusChip(status);
+    const owed = money(minorUnitsOf(currency).toAmount(debt));
+    return status === 'delivered'
+      ? { label: `Owes ${owed}`, tone: 'danger' }
+      : { label: `${owed} to pay`, tone: 'info' };
+  }
+
+  const chip = chooseChip();
+  const due = dueAt ? formatMoment(dueAt, today) : 'No date yet';
+  const value = price === null ? 'No price' : money(price);
+
+  return (
+    <ListRow
+      leading={
+        <DateTile day={dueAt && dayOf(dueAt)} tone={urgency ? URGENCY_TONES[urgency] : 'neutral'} />
+      }
+      title={titleOf(order)}
+      subtitle={hidesCustomer ? due : `${customer} · ${dueAt ? formatTime(dueAt) : due}`}
+      value={value}
+      valueColour={price === null || status === 'cancelled' ? 'muted' : 'ink'}
+      chip={chip}
+      spokenLabel={[titleOf(order), customer, due, value, chip.label].join(', ')}
+      onPress={() => navigation.navigate('Order', { orderId: id })}
+    />
+  );
+});
