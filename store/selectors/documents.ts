@@ -10,15 +10,15 @@ import {
 } from '../../shared/documents/paperwork';
 import { viewOf, type DocumentView } from '../../shared/documents/view';
 import type { DocumentKind, DocumentTemplate, OrderDocument } from '../../shared/records/document';
+import { rememberPerObject } from '../../shared/remember';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
-import { following, groupedBy, selectRecord, sortedBy } from '../tables/views';
+import type { Chunk } from '../tables/table';
+import { groupedBy, selectRecord, sortedBy } from '../tables/views';
 import { selectBusiness } from './account';
 import { selectOrder } from './orders';
 import { selectLocale, selectToday } from './phone';
 import { selectDocumentsByOrder, selectPaymentsByOrder } from './relations';
-
-const NONE_YET: Record<DocumentKind, number> = { quote: 0, invoice: 0 };
 
 const selectDocumentsByNumber = groupedBy('documents', ({ number }) => number);
 
@@ -26,14 +26,17 @@ export const selectNewestDocuments = sortedBy('documents', (a, b) =>
   compareText(b.issuedAt, a.issuedAt),
 );
 
-/** Discarded drafts count too, since a number is never given out twice. */
-export const selectLastPlaces = following('documents', NONE_YET, (before, { arrived }) => {
-  const last = { ...before };
-  for (const { kind, number } of arrived) {
+const lastPlacesIn = rememberPerObject((chunk: Chunk<OrderDocument>) => {
+  const last: Record<DocumentKind, number> = { quote: 0, invoice: 0 };
+  chunk.forEach(({ kind, number }) => {
     last[kind] = Math.max(last[kind], placeInSequence(number));
-  }
+  });
   return last;
 });
+
+/** Discarded drafts count too, since a number is never given out twice. */
+export const selectLastPlace = (state: RootState, kind: DocumentKind): number =>
+  Math.max(...state.tables.documents.map(chunk => lastPlacesIn(chunk)[kind]));
 
 export const selectLastTemplate = (state: RootState): DocumentTemplate | undefined =>
   selectNewestDocuments(state).find(({ kind }) => kind === 'invoice')?.template;

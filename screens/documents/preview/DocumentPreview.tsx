@@ -70,7 +70,7 @@ export function DocumentPreview({ view }: { view: DocumentView }): ReactElement 
         <TextField
           label="Message"
           hideLabel
-          lines={2}
+          lines={3}
           hint="Copied when you send, ready to paste."
           value={message}
           onChange={setMessage}

@@ -10,6 +10,7 @@ import { formatMoney } from '../../../shared/money/money';
 import { METHOD_NAMES } from '../../../shared/orders/payments';
 import { PAYMENT_METHODS } from '../../../shared/records/order';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
+import { confirmOrder, undoMove } from '../../../store/actions/orders';
 import { KINDS } from '../documentLook';
 
 const TEMPLATES = [
@@ -45,10 +46,18 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
   if (standing === 'unconfirmed' || standing === 'replaced' || standing === 'cancelled')
     return null;
 
+  const accept = (): unknown =>
+    act(confirmOrder(document.orderId), {
+      done: 'Order confirmed',
+      undo: undoMove(document.orderId),
+    });
   const owed = formatMoney(balance, content);
   return (
     <>
       <ButtonRow>
+        {(standing === 'awaiting' || standing === 'expired') && (
+          <Button label="Mark accepted" variant="soft" size="small" onPress={accept} />
+        )}
         {isOwing(standing) && (
           <Button
             label="Mark paid"
