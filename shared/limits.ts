@@ -14,6 +14,8 @@ export const LIMITS = {
   bookingPhotos: 3,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 120_000_000,
+  /** A progressive image is decoded whole, where any other is read a strip at a time. */
+  progressivePhotoPixels: 25_000_000,
   recipeTextLength: 20_000,
   pushRecords: 2_000,
   pushBytes: 5 * 1024 * 1024,

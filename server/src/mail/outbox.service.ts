@@ -8,8 +8,8 @@ import { SmtpService } from './smtp.service';
 
 const FIRST_RETRY_MS = 5_000;
 const SLOWEST_RETRY_MS = 15 * MINUTE_MS;
-/** About three days of tries, since a relay that is set up wrongly also refuses recipients. */
-const MOST_REFUSALS = 300;
+/** About a week of tries. A refusal is tried again too, as it may come from a relay set up wrongly. */
+const MOST_FAILURES = 700;
 
 /** Mail that must go even if SMTP is down just now. */
 @Injectable()
@@ -62,7 +62,7 @@ export class OutboxService implements OnModuleDestroy {
 
     const { id, mail, failures } = queued;
     const outcome = await this.smtp.send(mail);
-    if (outcome === 'sent' || (outcome === 'undeliverable' && failures >= MOST_REFUSALS)) {
+    if (outcome === 'sent' || failures >= MOST_FAILURES) {
       await manager.delete(QueuedMailEntity, { id });
     } else {
       const waitMs = Math.min(FIRST_RETRY_MS * 2 ** failures, SLOWEST_RETRY_MS);

@@ -19,9 +19,9 @@ async function store(bytes: Buffer, id = randomUUID()) {
 
 const aJpegOfSize = async (bytes: number) => Buffer.concat([await aJpeg()], bytes);
 
-async function aJpegClaiming(width: number, height: number) {
-  const jpeg = await aJpeg();
-  const frame = jpeg.indexOf('ffc0', 0, 'hex');
+async function aJpegClaiming(width: number, height: number, progressive = false) {
+  const jpeg = await aPicture().jpeg({ progressive }).toBuffer();
+  const frame = jpeg.indexOf(progressive ? 'ffc2' : 'ffc0', 0, 'hex');
   jpeg.writeUInt16BE(height, frame + 5);
   jpeg.writeUInt16BE(width, frame + 7);
   return jpeg;
@@ -74,6 +74,12 @@ it.each([
     () => aJpegClaiming(20_000, 20_000),
     413,
     'Choose a photo of at most 120 megapixels.',
+  ],
+  [
+    'too many progressive pixels',
+    () => aJpegClaiming(6_000, 6_000, true),
+    413,
+    'Choose a photo of at most 25 megapixels.',
   ],
 ])('refuses %s', async (_case, make, status, message) => {
   const id = randomUUID();

@@ -19,12 +19,10 @@ function refuseAsDamaged(): never {
 
 async function redraw(upload: Buffer): Promise<Buffer> {
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(refuseAsDamaged);
-  if (width * height > LIMITS.photoPixels) {
-    throw new ApiError(
-      'too_large',
-      `Choose a photo of at most ${LIMITS.photoPixels / 1e6} megapixels.`,
-    );
+  const { width, height, isProgressive } = await image.metadata().catch(refuseAsDamaged);
+  const mostPixels = isProgressive ? LIMITS.progressivePhotoPixels : LIMITS.photoPixels;
+  if (width * height > mostPixels) {
+    throw new ApiError('too_large', `Choose a photo of at most ${mostPixels / 1e6} megapixels.`);
   }
   return image
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
@@ -33,11 +31,16 @@ async function redraw(upload: Buffer): Promise<Buffer> {
     .catch(refuseAsDamaged);
 }
 
+/** Photos are decoded one at a time, so that a burst of them cannot use up the memory. */
+let lastInLine: Promise<unknown> = Promise.resolve();
+
 /** Judges an upload by its bytes, and returns it upright, at a sensible size and without metadata. */
 export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   // Checked first so that none of the decoders for other formats ever sees an upload.
   if (!startsWith(upload, JPEG_SIGNATURE) && !startsWith(upload, PNG_SIGNATURE)) {
     throw new ApiError('unsupported_image', 'Choose a JPEG or PNG photo.');
   }
-  return redraw(upload);
+  const photo = lastInLine.then(() => redraw(upload));
+  lastInLine = photo.catch(() => null);
+  return photo;
 }
