@@ -41,8 +41,17 @@ function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement
         <Icon icon={icon} colour={colour} />
         {badge?.count ? (
           <View aria-hidden className="absolute -top-1.5 left-3.5 w-9 items-start">
-            <View className="min-w-4 items-center rounded-full border border-card bg-warning px-1">
-              <Text variant="caption" colour="onBrand" allowFontScaling={false}>
+            <View
+              className={clsx(
+                'min-w-4 items-center rounded-full border px-1',
+                selected ? 'border-brand bg-warning-tint' : 'border-card bg-warning',
+              )}
+            >
+              <Text
+                variant="caption"
+                colour={selected ? 'warning' : 'onBrand'}
+                allowFontScaling={false}
+              >
                 {badge.count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge.count}
               </Text>
             </View>

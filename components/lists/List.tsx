@@ -51,7 +51,10 @@ export function List<Item>({
           {entry.type === 'row' ? (
             <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
           ) : (
-            <GroupCaption title={entry.title} aside={entry.aside} />
+            <GroupCaption
+              title={entry.title}
+              aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
+            />
           )}
         </Column>
       )}

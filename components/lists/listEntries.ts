@@ -1,12 +1,14 @@
 export interface ListGroup<Item> {
   /** Unique in its list. A group without one has no caption. */
   title?: string;
-  aside?: string;
+  /** A function is called only once its caption is drawn. */
+  aside?: string | (() => string);
   items: readonly Item[];
 }
 
 export type ListEntry<Item> =
-  { type: 'caption'; title: string; aside?: string } | { type: 'row'; item: Item; first: boolean };
+  | { type: 'caption'; title: string; aside: ListGroup<Item>['aside'] }
+  | { type: 'row'; item: Item; first: boolean };
 
 /** Lays groups end to end, as a recycling list needs them. Empty groups are left out. */
 export function listEntries<Item>(groups: readonly ListGroup<Item>[]): ListEntry<Item>[] {
