@@ -1,16 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { OccasionKind } from '../shared/customers/occasions';
+import type { OrderView } from '../shared/orders/filters';
 import type { DecimalText, PlainDate } from '../shared/records/fields';
 import type { ItemKind } from '../shared/records/pantry';
 
 export type TabParams = {
   Home: undefined;
-  Orders:
-    | {
-        filter: 'all' | 'enquiry' | 'active' | 'overdue' | 'complete';
-        narrowTo?: 'today' | 'tomorrow' | 'new' | 'owing';
-      }
-    | undefined;
+  Orders: OrderView | undefined;
   Pantry: { filter: 'ingredients' | 'supplies' | 'low' | 'needsPrice' } | undefined;
   Recipes: undefined;
   Business: undefined;
@@ -47,8 +44,8 @@ export type RootParams = {
   RecipeImport: undefined;
 
   Customers: undefined;
-  Customer: { customerId: string };
-  CustomerEditor: { customerId?: string } | undefined;
+  Customer: { customerId: string; greet?: OccasionKind };
+  CustomerEditor: { customerId?: string; searchedFor?: string } | undefined;
 
   Timer: { orderId?: string } | undefined;
   Reminders: undefined;

@@ -1,16 +1,62 @@
-import House from 'lucide-react-native/icons/house';
-import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/buttons/IconButton';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { formatDay } from '../../shared/time/wording';
+import { selectBusiness, selectTrialDaysLeft } from '../../store/selectors/account';
+import { selectHasAny } from '../../store/selectors/dashboard';
+import { selectToday } from '../../store/selectors/phone';
+import { syncNow } from '../../store/sync/syncNow';
+import { TrialNotice } from '../business/TrialNotice';
+import { useNewOrder } from '../orders/useNewOrder';
+import { LowStockCard } from '../pantry/LowStockCard';
+import { FirstSteps } from './FirstSteps';
+import { MoneyOwed } from './MoneyOwed';
+import { OrderCounts } from './OrderCounts';
+import { UpNext } from './UpNext';
+import { UrgencyCards } from './UrgencyCards';
+
+const TRIAL_WARNING_DAYS = 2;
+
+function Overview(): ReactElement {
+  // Stock and debts read years of records, so the first frame is drawn without them.
+  const isPastFirstFrame = useDeferredValue(true, false);
+  return (
+    <>
+      <View className="gap-2">
+        <UrgencyCards />
+        <OrderCounts />
+      </View>
+      <UpNext />
+      {isPastFirstFrame && (
+        <>
+          <LowStockCard />
+          <MoneyOwed />
+        </>
+      )}
+    </>
+  );
+}
 
 export function DashboardScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const newOrder = useNewOrder();
+  const today = useAppSelector(selectToday);
+  const name = useAppSelector(state => selectBusiness(state).name);
+  const hasOrders = useAppSelector(state => selectHasAny(state, 'orders'));
+  const trialDaysLeft = useAppSelector(selectTrialDaysLeft);
+
   return (
-    <TabScreen title="Home">
-      <EmptyState
-        icon={House}
-        title="Nothing due"
-        hint="What is late, due today and due tomorrow shows here."
-      />
+    <TabScreen
+      title={name || 'Your bakery'}
+      eyebrow={formatDay(today, 'long', today)}
+      actions={<IconButton icon={Plus} label="New order" variant="primary" onPress={newOrder} />}
+      onRefresh={() => dispatch(syncNow())}
+    >
+      {trialDaysLeft <= TRIAL_WARNING_DAYS && <TrialNotice />}
+      {hasOrders ? <Overview /> : <FirstSteps />}
     </TabScreen>
   );
 }

@@ -1,16 +1,61 @@
-import Cake from 'lucide-react-native/icons/cake';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { FilterPills } from '../../components/buttons/FilterPills';
+import { IconButton } from '../../components/buttons/IconButton';
+import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
+import type { TabParams } from '../../navigation/params';
+import { NarrowedStrip } from './list/NarrowedStrip';
+import { OrderList } from './list/OrderList';
+import { useListChoices } from './list/useListChoices';
+import { useNewOrder } from './useNewOrder';
 
-export function OrdersScreen(): ReactElement {
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'enquiry', label: 'Enquiry' },
+  { value: 'active', label: 'Active' },
+  { value: 'overdue', label: 'Overdue' },
+  { value: 'complete', label: 'Complete' },
+] as const;
+
+export function OrdersScreen({ route }: BottomTabScreenProps<TabParams, 'Orders'>): ReactElement {
+  const navigation = useNavigation();
+  const newOrder = useNewOrder();
+  const choices = useListChoices(route.params);
+  const { view, setView, query, setQuery } = choices;
+
   return (
-    <TabScreen title="Orders">
-      <EmptyState
-        icon={Cake}
-        title="No orders yet"
-        hint="Follow each cake from first enquiry to delivery."
-      />
+    <TabScreen
+      title="Orders"
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon={CalendarDays}
+            label="Calendar"
+            onPress={() => navigation.navigate('Calendar')}
+          />
+          <IconButton icon={Plus} label="New order" variant="primary" onPress={newOrder} />
+        </>
+      }
+      pinned={
+        <>
+          <SearchField label="Search customer or cake" value={query} onChange={setQuery} />
+          <FilterPills
+            fill
+            label="Show"
+            options={FILTERS}
+            value={view.filter}
+            onChange={filter => setView({ filter })}
+          />
+          <NarrowedStrip {...choices} />
+        </>
+      }
+    >
+      <OrderList {...choices} />
     </TabScreen>
   );
 }

@@ -34,3 +34,8 @@ export function debtsOn(
 
 export const owedOn = (orders: readonly Order[], debts: Debts, currency: string): Decimal =>
   minorUnitsOf(currency).toAmount(orders.reduce((sum, { id }) => sum + (debts.get(id) ?? 0), 0));
+
+export function totalPrice(orders: readonly Order[], currency: string): Decimal {
+  const units = minorUnitsOf(currency);
+  return units.toAmount(orders.reduce((sum, { price }) => sum + units.count(price ?? '0'), 0));
+}

@@ -1,14 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { debtsOn, paidByOrder } from '../../shared/orders/owing';
+import { ordersIn, type OrderView } from '../../shared/orders/filters';
+import { groupOrders } from '../../shared/orders/groups';
+import { debtsOn, owedOn, paidByOrder } from '../../shared/orders/owing';
 import { urgencyOn, type Urgency } from '../../shared/orders/urgency';
 import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
+import { rememberPerObject } from '../../shared/remember';
+import { fold, searchFor } from '../../shared/text';
 import { addDays, startOfDay } from '../../shared/time/days';
 import type { RootState } from '../state';
+import { findIn } from '../tables/table';
 import { firstIndexWhere, selectLive } from '../tables/views';
 import { selectCurrency } from './account';
-import { selectOrders } from './orders';
+import { selectOpenOrders, selectOrders } from './orders';
 import { selectTimeZone, selectToday } from './phone';
+import { foldedName } from './relations';
 
 const selectUrgencyRule = createSelector([selectToday, selectTimeZone], urgencyOn);
 
@@ -25,16 +31,68 @@ export const selectDebts = createSelector(
   debtsOn,
 );
 
+const foldedTitle = rememberPerObject((order: Order) => fold(order.title));
+
+const selectSearchTexts = createSelector(
+  [selectOrders, (state: RootState) => state.tables.customers],
+  (orders, customers) =>
+    orders.map(order => {
+      const customer = findIn(customers, order.customerId);
+      return `${foldedTitle(order)} ${customer ? foldedName(customer) : ''}`;
+    }),
+);
+
+const selectFoundOrders = createSelector(
+  [selectOrders, selectSearchTexts, (_: RootState, query: string) => query],
+  (orders, texts, query) => {
+    const matches = searchFor(query);
+    return orders.filter((_, index) => matches(texts[index] ?? ''));
+  },
+);
+
+function selectCandidates(state: RootState, { filter }: OrderView, query = ''): readonly Order[] {
+  if (query.trim() !== '') return selectFoundOrders(state, query);
+  return filter === 'all' || filter === 'complete' ? selectOrders(state) : selectOpenOrders(state);
+}
+
+/** A view's orders, soonest due first, that match the search if there is one. */
+export const selectOrdersIn = createSelector(
+  [
+    selectCandidates,
+    (_: RootState, view: OrderView) => view,
+    selectUrgencyRule,
+    // Debts take a pass over every payment, which no other view has to wait for.
+    (state: RootState, view: OrderView) => (view.narrowTo === 'owing' ? selectDebts(state) : null),
+  ],
+  (orders, view, urgencyOf, debts) =>
+    ordersIn(orders, view, { urgencyOf, isOwing: ({ id }) => debts?.has(id) ?? false }),
+);
+
+export const selectOrderGroups = createSelector(
+  [selectOrdersIn, (_: RootState, view: OrderView) => view.filter, selectToday],
+  groupOrders,
+);
+
+export const selectOwedIn = createSelector([selectOrdersIn, selectDebts, selectCurrency], owedOn);
+
 function firstDueFrom(orders: readonly Order[], day: PlainDate): number {
   const start = startOfDay(day);
   return firstIndexWhere(orders, ({ dueAt }) => dueAt === null || dueAt >= start);
 }
 
-/** Soonest first, enquiries and delivered orders included, cancelled ones not. */
-export const selectOrdersDueOn = createSelector(
-  [selectOrders, (_: RootState, day: PlainDate) => day, selectTimeZone],
-  (orders, day): readonly Order[] =>
+/** From the start of one day to the start of another. Cancelled orders are left out. */
+export const selectOrdersDueBetween = createSelector(
+  [
+    selectOrders,
+    (_: RootState, from: PlainDate) => from,
+    (_: RootState, __: PlainDate, until: PlainDate) => until,
+    selectTimeZone,
+  ],
+  (orders, from, until): readonly Order[] =>
     orders
-      .slice(firstDueFrom(orders, day), firstDueFrom(orders, addDays(day, 1)))
+      .slice(firstDueFrom(orders, from), firstDueFrom(orders, until))
       .filter(({ status }) => status !== 'cancelled'),
 );
+
+export const selectOrdersDueOn = (state: RootState, day: PlainDate): readonly Order[] =>
+  selectOrdersDueBetween(state, day, addDays(day, 1));

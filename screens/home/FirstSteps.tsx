@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cake from 'lucide-react-native/icons/cake';
+import Check from 'lucide-react-native/icons/check';
+import Wheat from 'lucide-react-native/icons/wheat';
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { StepBar } from '../../components/graphics/StepBar';
+import { MenuRow } from '../../components/lists/MenuRow';
+import { Rows } from '../../components/lists/Rows';
+import { Card } from '../../components/surfaces/Card';
+import { Text } from '../../components/text/Text';
+import { useWhenWritable } from '../../hooks/useAct';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectHasAny } from '../../store/selectors/dashboard';
+
+const STEPS = [
+  {
+    table: 'ingredients',
+    route: 'StarterPantry',
+    icon: Wheat,
+    title: 'Add your ingredients',
+    subtitle: 'What you buy, and what a pack costs',
+  },
+  {
+    table: 'recipes',
+    route: 'RecipeEditor',
+    icon: BookOpen,
+    title: 'Add a recipe',
+    subtitle: 'See its cost per batch and per slice',
+  },
+  {
+    table: 'orders',
+    route: 'OrderEditor',
+    icon: Cake,
+    title: 'Take your first order',
+    subtitle: 'Get a price that pays for your time',
+  },
+] as const;
+
+/** The Dashboard until the first order. */
+export function FirstSteps(): ReactElement {
+  const navigation = useNavigation();
+  const whenWritable = useWhenWritable();
+  const done = useAppSelector(
+    state => STEPS.filter(({ table }) => selectHasAny(state, table)),
+    shallowEqual,
+  );
+
+  return (
+    <>
+      <Card tone="brand" className="gap-2">
+        <Text variant="overline" colour="brand">
+          {done.length} of {STEPS.length} done
+        </Text>
+        <Text variant="subhead" role="heading" aria-level={2}>
+          Let’s price your first cake
+        </Text>
+        <Text colour="muted" className="pb-1">
+          Three steps, and you’ll see your profit before you say yes.
+        </Text>
+        <StepBar label="First steps" reached={done.length} total={STEPS.length} />
+      </Card>
+      <Rows card>
+        {STEPS.map(step => (
+          <MenuRow
+            key={step.table}
+            title={step.title}
+            {...(done.includes(step)
+              ? { icon: Check, tone: 'success', subtitle: 'Done' }
+              : { icon: step.icon, subtitle: step.subtitle })}
+            onPress={() => whenWritable(() => navigation.navigate(step.route))}
+          />
+        ))}
+      </Rows>
+    </>
+  );
+}

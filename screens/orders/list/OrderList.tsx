@@ -1,0 +1,79 @@
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { NoResults } from '../../../components/feedback/NoResults';
+import { List } from '../../../components/lists/List';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { OrderView } from '../../../shared/orders/filters';
+import { owedOn, totalPrice } from '../../../shared/orders/owing';
+import type { Order } from '../../../shared/records/order';
+import { selectCurrency } from '../../../store/selectors/account';
+import { FIGURES } from '../../../store/selectors/dashboard';
+import {
+  selectDebts,
+  selectOrderGroups,
+  selectOrdersIn,
+} from '../../../store/selectors/orderLists';
+import { syncNow } from '../../../store/sync/syncNow';
+import { EmptyOrders } from './EmptyOrders';
+import { OrderRow } from './OrderRow';
+import { UnpaidNotice } from './UnpaidNotice';
+import type { ListChoices } from './useListChoices';
+
+const EVERYTHING: OrderView = { filter: 'all' };
+
+export function OrderList({ view, setView, query, setQuery }: ListChoices): ReactElement {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const isSearching = query.trim() !== '';
+  const isComplete = view.filter === 'complete';
+  const currency = useAppSelector(selectCurrency);
+  const groups = useAppSelector(state => selectOrderGroups(state, view, query));
+  const debts = useAppSelector(state => (view.narrowTo === 'owing' ? selectDebts(state) : null));
+  const foundElsewhere = useAppSelector(state =>
+    isSearching
+      ? selectOrdersIn(state, EVERYTHING, query).length - selectOrdersIn(state, view, query).length
+      : 0,
+  );
+
+  const totalled = useMemo(() => {
+    if (!debts && !isComplete) return groups;
+    const totalOf = (orders: Order[]): string =>
+      debts
+        ? `${money(owedOn(orders, debts, currency))} to pay`
+        : money(totalPrice(orders, currency));
+    return groups.map(group => ({ ...group, aside: () => totalOf(group.items) }));
+  }, [currency, debts, groups, isComplete, money]);
+
+  return (
+    <List
+      key={`${view.filter} ${view.narrowTo} ${isSearching}`}
+      groups={totalled}
+      keyOf={({ id }) => id}
+      renderItem={order => <OrderRow order={order} showsBalance={debts !== null} />}
+      onRefresh={() => dispatch(syncNow())}
+      header={
+        isComplete &&
+        !debts &&
+        !isSearching && <UnpaidNotice onPress={() => setView(FIGURES.unpaid)} />
+      }
+      footer={
+        foundElsewhere > 0 && (
+          <Button
+            label={`Show ${foundElsewhere}${groups.length > 0 ? ' more' : ''} found under All`}
+            variant="soft"
+            size="small"
+            onPress={() => setView(EVERYTHING)}
+          />
+        )
+      }
+      empty={
+        isSearching ? (
+          foundElsewhere === 0 && <NoResults query={query} onClear={() => setQuery('')} />
+        ) : (
+          <EmptyOrders view={view} />
+        )
+      }
+    />
+  );
+}

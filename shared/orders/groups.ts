@@ -1,0 +1,100 @@
+import pluralize from 'pluralize';
+import type { PlainDate } from '../records/fields';
+import type { Order } from '../records/order';
+import { remember } from '../remember';
+import { compareText } from '../text';
+import { addDays, dayOf, daysBetween, startOfDay } from '../time/days';
+import { formatMonth, formatNearDay } from '../time/wording';
+import type { OrderFilter } from './filters';
+import { isActive, isOpen, STATUS_NAMES } from './status';
+import { URGENCY_NAMES } from './urgency';
+
+export interface OrderGroup {
+  title: string;
+  items: Order[];
+}
+
+/** Takes orders soonest due first, with those that have no date last. */
+type Grouping = (orders: Order[], today: PlainDate) => OrderGroup[];
+
+const DAYS_NAMED = 7;
+
+/** Cuts the orders wherever their title changes. */
+function runsOf(orders: readonly Order[], titleOf: (order: Order) => string): OrderGroup[] {
+  const groups: OrderGroup[] = [];
+  let group: OrderGroup | undefined;
+  for (const order of orders) {
+    const title = titleOf(order);
+    if (group?.title === title) group.items.push(order);
+    else groups.push((group = { title, items: [order] }));
+  }
+  return groups;
+}
+
+const byDay: Grouping = (orders, today) => {
+  const todayStarts = startOfDay(today);
+  const laterStarts = startOfDay(addDays(today, DAYS_NAMED));
+  return runsOf(orders, ({ dueAt }) => {
+    if (!dueAt) return 'No date yet';
+    if (dueAt < todayStarts) return URGENCY_NAMES.overdue;
+    return dueAt < laterStarts ? formatNearDay(dayOf(dueAt), today) : 'Later';
+  });
+};
+
+const byLateness: Grouping = (orders, today) =>
+  runsOf(orders, ({ dueAt }) => {
+    const days = dueAt ? daysBetween(dayOf(dueAt), today) : 0;
+    return `${pluralize('day', days, true)} late`;
+  });
+
+const byReply: Grouping = orders => [
+  {
+    title: 'New enquiries',
+    items: orders
+      .filter(({ status }) => status === 'enquiry')
+      .sort((a, b) => compareText(b.createdAt, a.createdAt)),
+  },
+  { title: STATUS_NAMES.quoted, items: orders.filter(({ status }) => status === 'quoted') },
+];
+
+// Formatting a date is slow, and ten years have only twelve names between them.
+const monthName = remember((month: string) => formatMonth(`2000-${month}-01`).replace(' 2000', ''));
+
+const byMonth: Grouping = orders => {
+  const undated: OrderGroup = { title: 'No date', items: [] };
+  const months: OrderGroup[] = [];
+  let month: { starts: string; items: Order[] } | undefined;
+  orders.toReversed().forEach(order => {
+    if (!order.dueAt) return undated.items.push(order);
+    if (!month || order.dueAt < month.starts) {
+      const [year, number = ''] = dayOf(order.dueAt).split('-');
+      month = { starts: startOfDay(`${year}-${number}-01`), items: [] };
+      months.push({ title: `${monthName(number)} ${year}`, items: month.items });
+    }
+    return month.items.push(order);
+  });
+  return [...months, undated];
+};
+
+const byStage: Grouping = (orders, today) => {
+  const open: Order[] = [];
+  const closed: Order[] = [];
+  orders.forEach(order => (isOpen(order.status) ? open : closed).push(order));
+  return [
+    { title: 'Active orders', items: open.filter(({ status }) => isActive(status)) },
+    ...byReply(open, today),
+    ...byMonth(closed, today),
+  ];
+};
+
+const GROUPINGS: Record<OrderFilter, Grouping> = {
+  all: byStage,
+  enquiry: byReply,
+  active: byDay,
+  overdue: byLateness,
+  complete: byMonth,
+};
+
+/** A filter's orders under their captions, in the order that the list shows them. */
+export const groupOrders = (orders: Order[], filter: OrderFilter, today: PlainDate): OrderGroup[] =>
+  GROUPINGS[filter](orders, today).filter(({ items }) => items.length > 0);
