@@ -10,6 +10,7 @@ import { documentTitle } from '../../shared/documents/names';
 import type { Chased } from '../../shared/documents/standing';
 import type { DocumentView } from '../../shared/documents/view';
 import { selectBusiness } from '../../store/selectors/account';
+import { selectPhoneCountry } from '../../store/selectors/customers';
 import { selectToday } from '../../store/selectors/phone';
 
 interface FollowUpButtonProps {
@@ -25,10 +26,11 @@ export function FollowUpButton({ view, standing }: FollowUpButtonProps): ReactEl
   const { content, customer } = view;
 
   async function followUp(): Promise<unknown> {
-    const business = selectBusiness(store.getState());
-    const message = followUpMessage(view, standing, business, selectToday(store.getState()));
+    const state = store.getState();
+    const business = selectBusiness(state);
+    const message = followUpMessage(view, standing, business, selectToday(state));
     const link =
-      whatsAppLink(customer?.phone, business.phoneCountry, message) ??
+      whatsAppLink(customer?.phone, selectPhoneCountry(state), message) ??
       emailLink(customer?.email, { subject: documentTitle(content), body: message });
     const share = (): Promise<unknown> => sharing.shareText(message);
     return link ? device.openLink(link).catch(share) : share();

@@ -1,10 +1,10 @@
+import { minorUnitsOf } from '../money/minorUnits';
 import { roundMoney } from '../money/money';
 import { dec, type Decimal } from '../numbers/decimal';
 import { totalPaid } from '../orders/balance';
 import type { OrderDocument } from '../records/document';
 import type { PlainDate } from '../records/fields';
 import type { Order, Payment } from '../records/order';
-import { rememberPerObject } from '../remember';
 import { isSent, type Paperwork } from './paperwork';
 
 /** Waiting on the customer, most pressing first. */
@@ -33,9 +33,12 @@ export const leftToPay = (
   payments: readonly Payment[],
 ): Decimal => dec(total).minus(totalPaid(payments));
 
-const coverageOf = rememberPerObject((invoice: OrderDocument) =>
-  rememberPerObject((payments: readonly Payment[]) => leftToPay(invoice, payments).lte(0)),
-);
+/** Counts in minor units, because a list asks this of every invoice ever sent. */
+function isCovered({ total, content }: OrderDocument, payments: readonly Payment[]): boolean {
+  if (!content) return leftToPay({ total }, payments).lte(0);
+  const units = minorUnitsOf(content.currency);
+  return payments.reduce((left, { amount }) => left - units.count(amount), units.count(total)) <= 0;
+}
 
 /** Worked out and never stored, so that a payment or a refund on any phone shows at once. */
 export function standingOf(
@@ -45,7 +48,7 @@ export function standingOf(
   const { kind, dueDate } = document;
   if (!isSent(document)) return document.content ? 'unconfirmed' : 'draft';
   if (paperwork.sent[kind] !== document) return 'replaced';
-  if (kind === 'invoice' && coverageOf(document)(payments)) return 'paid';
+  if (kind === 'invoice' && isCovered(document, payments)) return 'paid';
   if (order.status === 'cancelled' || order.deletedAt) return 'cancelled';
 
   const isLate = dueDate !== null && dueDate < today;

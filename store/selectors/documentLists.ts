@@ -3,6 +3,7 @@ import { isOpenDraft, paperworkOf } from '../../shared/documents/paperwork';
 import { CHASED, leftToPay, standingOf, type Standing } from '../../shared/documents/standing';
 import { sum, type Decimal } from '../../shared/numbers/decimal';
 import type { DocumentContent, DocumentKind, OrderDocument } from '../../shared/records/document';
+import type { Order, Payment } from '../../shared/records/order';
 import { rememberPerObject } from '../../shared/remember';
 import { fold, searchFor } from '../../shared/text';
 import type { RootState } from '../state';
@@ -22,25 +23,39 @@ export interface OutstandingGroup {
   owed: Decimal | null;
 }
 
+/** Nearly every past order has nothing left to chase, and stays so until one of these changes. */
+const settled = new WeakMap<
+  Order,
+  { documents: readonly OrderDocument[]; paid: readonly Payment[] }
+>();
+
 /** What still waits on a customer or on the baker, with the soonest order first in each group. */
 export const selectOutstandingDocuments = createSelector(
   [selectOrders, selectDocumentsByOrder, selectPaymentsByOrder, selectToday, selectCurrency],
   (orders, documentsByOrder, payments, today, currency): OutstandingGroup[] => {
-    const found: Partial<Record<Standing, OrderDocument[]>> = {};
-    for (const order of orders) {
-      if (order.status === 'cancelled') continue;
-      const paperwork = paperworkOf(documentsByOrder.of(order.id));
-      const circumstances = { order, paperwork, payments: payments.of(order.id), today };
+    const found = new Map<Standing, OrderDocument[]>(OUTSTANDING.map(standing => [standing, []]));
+    orders.forEach(order => {
+      const documents = documentsByOrder.of(order.id);
+      const paid = payments.of(order.id);
+      const known = settled.get(order);
+      if (order.status === 'cancelled' || (known?.documents === documents && known.paid === paid))
+        return;
+
+      const paperwork = paperworkOf(documents);
+      let isSettled = true;
       for (const document of paperwork.listed) {
-        (found[standingOf(document, circumstances)] ??= []).push(document);
+        const group = found.get(standingOf(document, { order, paperwork, payments: paid, today }));
+        group?.push(document);
+        if (group) isSettled = false;
       }
-    }
+      if (isSettled) settled.set(order, { documents, paid });
+    });
 
     const addsUp = ({ kind, status, content }: OrderDocument): boolean =>
       kind === 'invoice' && status !== 'draft' && content?.currency === currency;
     return OUTSTANDING.flatMap(standing => {
-      const documents = found[standing];
-      if (!documents) return [];
+      const documents = found.get(standing);
+      if (!documents?.length) return [];
       const owed = documents.every(addsUp)
         ? sum(documents.map(invoice => leftToPay(invoice, payments.of(invoice.orderId))))
         : null;

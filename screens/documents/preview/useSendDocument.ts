@@ -14,7 +14,7 @@ import type { DocumentContent } from '../../../shared/records/document';
 import { listOf } from '../../../shared/text';
 import { freezeForSharing } from '../../../store/flows/documents';
 import { drawPdf, findAbsentImages } from '../../../store/flows/pdfs';
-import { selectBusiness } from '../../../store/selectors/account';
+import { selectPhoneCountry } from '../../../store/selectors/customers';
 import { useOneAtATime } from '../useOneAtATime';
 import { useSettleShare } from '../useSettleShare';
 
@@ -48,7 +48,7 @@ export function useSendDocument(view: DocumentView, message: string, onShared: (
   const toast = useToast();
   const confirm = useConfirm();
   const settle = useSettleShare();
-  const { phoneCountry } = useAppSelector(selectBusiness);
+  const phoneCountry = useAppSelector(selectPhoneCountry);
   const { run, running } = useOneAtATime<SendingApp>();
   const { document } = view;
 
