@@ -10,7 +10,7 @@ import type { Demand } from '../../shared/pantry/outlook';
 import { dayOf } from '../../shared/time/days';
 import { selectLocale } from '../../store/selectors/phone';
 import { selectRecord } from '../../store/tables/views';
-import { FewRows } from './FewRows';
+import { FewRows } from '../../components/lists/FewRows';
 
 function DemandRow({
   item,

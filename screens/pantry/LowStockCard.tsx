@@ -9,12 +9,12 @@ import { describeShortfall } from '../../shared/pantry/warnings';
 import { listOf } from '../../shared/text';
 import { selectShortOutlooks } from '../../store/selectors/pantry';
 import { selectLocale, selectToday } from '../../store/selectors/phone';
-import { selectLowOutlooks } from '../../store/selectors/stock';
+import { selectLowItems } from '../../store/selectors/stock';
 
 /** For the Dashboard. Draws nothing while the pantry is well stocked. */
 export function LowStockCard(): ReactElement | null {
   const navigation = useNavigation();
-  const low = useAppSelector(selectLowOutlooks);
+  const low = useAppSelector(selectLowItems);
   const short = useAppSelector(selectShortOutlooks);
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
@@ -25,7 +25,7 @@ export function LowStockCard(): ReactElement | null {
     low.length > 0
       ? `${pluralize('item', low.length, true)} ${pluralize('is', low.length)} running low`
       : `${pluralize('item', short.length, true)} will run short`;
-  const lowNames = low.map(({ item }) => item.name);
+  const lowNames = low.map(item => item.name);
 
   return (
     <Card padding="rows">

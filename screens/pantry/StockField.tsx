@@ -1,13 +1,8 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
 import { Tappable } from '../../components/buttons/Tappable';
 import { AmountField } from '../../components/fields/AmountField';
+import { bind } from '../../components/fields/formFields';
 import type { TextFieldProps } from '../../components/fields/TextField';
 import { Icon } from '../../components/graphics/Icon';
 import { Text } from '../../components/text/Text';
@@ -48,22 +43,4 @@ export function StockField({ item, value, onChange, ...field }: StockFieldProps)
   );
 }
 
-interface FormStockProps<Values extends FieldValues, Output> extends Omit<
-  StockFieldProps,
-  'value' | 'onChange'
-> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, TypedAmount>;
-}
-
-export function FormStock<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormStockProps<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return <StockField {...props} {...{ ref, value, onChange }} error={fieldState.error?.message} />;
-}
+export const FormStock = bind(StockField);

@@ -1,4 +1,4 @@
-import { dec, type Numeric } from '../numbers/decimal';
+import { dec, round, type Numeric } from '../numbers/decimal';
 import { formatNumber } from '../numbers/formatNumber';
 import type { BaseUnit, Unit } from '../records/pantry';
 import { baseUnitOf, fromBaseUnit } from './units';
@@ -9,7 +9,7 @@ export const UNIT_NAMES: Record<Unit, string> = {
   oz: 'oz',
   lb: 'lb',
   ml: 'ml',
-  l: 'l',
+  l: 'L',
   tsp: 'tsp',
   tbsp: 'tbsp',
   floz: 'fl oz',
@@ -67,5 +67,7 @@ export function shelfUnitFor(qty: Numeric, item: Shelved): Unit {
 /** An amount in the item's base unit, as it reads on a shelf: "1.5 kg", "750 g", "5 lb", "12". */
 export function formatStock(qty: Numeric, item: Shelved, locale: string): string {
   const unit = shelfUnitFor(qty, item);
-  return formatAmount(fromBaseUnit(qty, unit), unit, locale);
+  const amount = fromBaseUnit(qty, unit);
+  // Nobody weighs out 236.59 g.
+  return formatAmount(amount.gte(100) ? round(amount, 0) : amount, unit, locale);
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
-import { dec, ZERO, type Decimal } from '../numbers/decimal';
+import { dec, type Decimal } from '../numbers/decimal';
 import type { DecimalText } from '../records/fields';
-import { remember, rememberPerObject } from '../remember';
+import { rememberPerObject } from '../remember';
 import { compareEvents, type StockEvent, type StockReason } from './stockEvents';
 
 /**
@@ -10,33 +10,37 @@ import { compareEvents, type StockEvent, type StockReason } from './stockEvents'
  */
 type Grains = bigint;
 
-export interface LedgerEntry {
+/** One item's events, oldest first, with its amount in each. Lists cost less than an object an event. */
+interface Postings {
+  events: StockEvent[];
+  qtys: Grains[];
+}
+
+export interface Ledger extends Readonly<Postings> {
+  /** The stock that each event left. The last is today's. */
+  readonly levels: readonly Grains[];
+}
+
+export type Ledgers = ReadonlyMap<string, Ledger>;
+
+export interface HistoryEntry {
   event: StockEvent;
-  qty: DecimalText;
-  /** The stock that the event left. Read it through `stockAfter`. */
+  qty: Grains;
   left: Grains;
 }
 
-/** One item's history, oldest first. Its last entry holds today's stock. */
-export type Ledger = readonly LedgerEntry[];
-export type Ledgers = ReadonlyMap<string, Ledger>;
-
-const ZEROS = '0'.repeat(LIMITS.decimalPlaces);
+const EMPTY_LEDGER: Ledger = { events: [], qtys: [], levels: [] };
+const GRAINS_PER_UNIT = 10 ** LIMITS.decimalPlaces;
+/** Below this an amount has at most 15 digits, all of which a double keeps. */
+const MOST_READ_AS_DOUBLE = 1e7;
 
 function toGrains(qty: DecimalText): Grains {
-  const point = qty.indexOf('.');
-  if (point < 0) return BigInt(qty + ZEROS);
-  return BigInt(qty.replace('.', '') + ZEROS.slice(qty.length - point - 1));
+  const amount = Number(qty);
+  if (amount < MOST_READ_AS_DOUBLE) return BigInt(Math.round(amount * GRAINS_PER_UNIT));
+  return BigInt(dec(qty).times(GRAINS_PER_UNIT).toFixed());
 }
 
-export const stockAfter = rememberPerObject(({ left }: LedgerEntry): Decimal =>
-  dec(`${left}e-${LIMITS.decimalPlaces}`),
-);
-
-export function stockIn(ledger: Ledger): Decimal {
-  const latest = ledger.at(-1);
-  return latest ? stockAfter(latest) : ZERO;
-}
+export const fromGrains = (grains: Grains): Decimal => dec(`${grains}e-${LIMITS.decimalPlaces}`);
 
 /** The one rule for stock: a count sets it, purchases add, and nothing takes it below zero. */
 function moveStock(stock: Grains, reason: StockReason, qty: Grains): Grains {
@@ -44,49 +48,81 @@ function moveStock(stock: Grains, reason: StockReason, qty: Grains): Grains {
   return reason === 'count' || reason === 'opening' ? qty : stock + qty;
 }
 
-function entriesByItem(events: readonly StockEvent[]): Map<string, LedgerEntry[]> {
-  const byItem = new Map<string, LedgerEntry[]>();
-  for (const event of events) {
+export const ledgerOf = (ledgers: Ledgers, itemId: string): Ledger =>
+  ledgers.get(itemId) ?? EMPTY_LEDGER;
+
+export const stockLeft = rememberPerObject(({ levels }: Ledger): Decimal =>
+  fromGrains(levels.at(-1) ?? 0n),
+);
+
+/** Newest first. Read its amounts with `fromGrains`, as their rows come into view. */
+export const historyOf = ({ events, qtys, levels }: Ledger): HistoryEntry[] =>
+  events
+    .map((event, place) => ({ event, qty: qtys[place] ?? 0n, left: levels[place] ?? 0n }))
+    .reverse();
+
+function postingsByItem(events: readonly StockEvent[]): Map<string, Postings> {
+  const byItem = new Map<string, Postings>();
+  [...events].sort(compareEvents).forEach(event =>
     event.amounts.forEach(({ itemId, qty }) => {
-      const entry = { event, qty, left: 0n };
-      const entries = byItem.get(itemId);
-      if (entries) entries.push(entry);
-      else byItem.set(itemId, [entry]);
-    });
-  }
+      let postings = byItem.get(itemId);
+      if (!postings) byItem.set(itemId, (postings = { events: [], qtys: [] }));
+      postings.events.push(event);
+      postings.qtys.push(toGrains(qty));
+    }),
+  );
   return byItem;
 }
 
-/** Reworks only the items that these events touch, and only from the earliest of them onwards. */
+function merged(kept: Postings, gone: Postings, added: Postings): Postings {
+  if (kept.events.length === 0) return added;
+  const goneIds = new Set(gone.events.map(event => event.id));
+  const pairsOf = ({ events, qtys }: Postings): Omit<HistoryEntry, 'left'>[] =>
+    events.map((event, place) => ({ event, qty: qtys[place] ?? 0n }));
+  const pairs = pairsOf(kept)
+    .filter(({ event }) => !goneIds.has(event.id))
+    .concat(pairsOf(added))
+    .sort((a, b) => compareEvents(a.event, b.event));
+  return { events: pairs.map(({ event }) => event), qtys: pairs.map(({ qty }) => qty) };
+}
+
+/** Whatever came before the earliest change stands as it is. */
+function reworked(ledger: Ledger, gone: Postings, added: Postings): Ledger {
+  const firstChanges = gone.events.slice(0, 1).concat(added.events.slice(0, 1));
+  const settled =
+    1 +
+    ledger.events.findLastIndex(event =>
+      firstChanges.every(changed => compareEvents(event, changed) < 0),
+    );
+  const reopened = { events: ledger.events.slice(settled), qtys: ledger.qtys.slice(settled) };
+  const { events, qtys } = merged(reopened, gone, added);
+
+  let stock = ledger.levels[settled - 1] ?? 0n;
+  const levels = events.map(
+    ({ reason }, place) => (stock = moveStock(stock, reason, qtys[place] ?? 0n)),
+  );
+  if (settled === 0) return { events, qtys, levels };
+  return {
+    events: ledger.events.slice(0, settled).concat(events),
+    qtys: ledger.qtys.slice(0, settled).concat(qtys),
+    levels: ledger.levels.slice(0, settled).concat(levels),
+  };
+}
+
+/** Reworks only the items that these events touch. */
 export function withEvents(
   ledgers: Ledgers,
-  gone: readonly StockEvent[],
-  arrived: readonly StockEvent[],
+  goneEvents: readonly StockEvent[],
+  newEvents: readonly StockEvent[],
 ): Ledgers {
-  const inOrder = [...arrived].sort(compareEvents);
-  const [earliest] = [...gone, ...inOrder.slice(0, 1)].sort(compareEvents);
-  if (!earliest) return ledgers;
-
-  const goneIds = new Set(gone.map(event => event.id));
-  const added = entriesByItem(inOrder);
-  const grainsOf = remember(toGrains);
+  const [gone, added] = [postingsByItem(goneEvents), postingsByItem(newEvents)];
+  if (gone.size + added.size === 0) return ledgers;
   const next = new Map(ledgers);
-
-  for (const itemId of new Set([...added.keys(), ...entriesByItem(gone).keys()])) {
-    const before = ledgers.get(itemId) ?? [];
-    const settled = before.findLastIndex(({ event }) => compareEvents(event, earliest) < 0) + 1;
-    const reopened = before
-      .slice(settled)
-      .filter(({ event }) => !goneIds.has(event.id))
-      .map(entry => ({ ...entry }));
-    const entries = reopened.concat(added.get(itemId) ?? []);
-    if (reopened.length > 0) entries.sort((a, b) => compareEvents(a.event, b.event));
-
-    let stock = before[settled - 1]?.left ?? 0n;
-    entries.forEach(entry => {
-      entry.left = stock = moveStock(stock, entry.event.reason, grainsOf(entry.qty));
-    });
-    next.set(itemId, before.slice(0, settled).concat(entries));
+  for (const id of new Set([...gone.keys(), ...added.keys()])) {
+    next.set(
+      id,
+      reworked(ledgerOf(ledgers, id), gone.get(id) ?? EMPTY_LEDGER, added.get(id) ?? EMPTY_LEDGER),
+    );
   }
   return next;
 }

@@ -1,6 +1,8 @@
 import { atLeastZero, dec, ZERO, type Decimal } from '../numbers/decimal';
 import type { StockNeed } from '../orders/materials';
+import type { Instant, PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
+import { addDays, startOfDay } from '../time/days';
 import { isLowAt, type PantryItem } from './items';
 
 /** What one active order will take of an item. */
@@ -21,13 +23,15 @@ export interface Outlook {
   item: PantryItem;
   stock: Decimal;
   isLow: boolean;
-  /** Soonest due first. */
+  /** Of every active order, soonest due first. */
   demands: readonly Demand[];
   needed: Decimal;
-  /** Zero when the stock covers every order. */
-  short: Decimal;
+  /** Those of the demands that the shopping list covers. */
+  upcoming: readonly Demand[];
   /** The first order that the stock does not cover. */
   firstUnmet: Demand | undefined;
+  /** For the upcoming orders, as on the shopping list, or else for the first unmet one. */
+  short: Decimal;
 }
 
 /** Too little to show or to weigh: what is left over when thirds of a cup are added up. */
@@ -61,12 +65,25 @@ export function demandsByItem(
   return byItem;
 }
 
-export function outlookOf(item: PantryItem, stock: Decimal, demands: readonly Demand[]): Outlook {
+/** Orders due before this moment are shopped for: it is the end of day `days`. */
+export const shoppingHorizon = (today: PlainDate, days: number): Instant =>
+  startOfDay(addDays(today, days + 1));
+
+export function outlookOf(
+  item: PantryItem,
+  stock: Decimal,
+  demands: readonly Demand[],
+  horizon: Instant,
+): Outlook {
   const needed = totalOf(demands);
-  const short = needed.isZero() ? ZERO : shortfall(needed, stock);
-  const covered = short.isZero() ? undefined : stock.plus(CRUMB);
-  const firstUnmet = covered && demands.find(({ runningTotal }) => runningTotal.gt(covered));
-  return { item, stock, isLow: isLowAt(stock, item), demands, needed, short, firstUnmet };
+  const upcoming = demands.filter(({ order }) => order.dueAt && order.dueAt < horizon);
+  const firstUnmet = needed.gt(stock)
+    ? demands.find(({ runningTotal }) => !shortfall(runningTotal, stock).isZero())
+    : undefined;
+  const short = firstUnmet
+    ? shortfall(upcoming.includes(firstUnmet) ? totalOf(upcoming) : firstUnmet.runningTotal, stock)
+    : ZERO;
+  return { item, stock, isLow: isLowAt(stock, item), demands, needed, upcoming, firstUnmet, short };
 }
 
 /** What an order needs of an item beyond what the other active orders leave. */
@@ -76,9 +93,9 @@ export function lackOf(outlook: Outlook, orderId: string, need: Decimal): Decima
   return short.gt(need) ? need : short;
 }
 
-/** From 0 to 1. A shelf is full with a pack, all that orders need, and four times the low level. */
+/** From 0 to 1. A shelf is full with two packs, all that orders need, and four times the low level. */
 export function levelOf({ item, stock, needed }: Outlook): number {
-  const full = Math.max(Number(item.packSize), needed.toNumber(), 4 * Number(item.lowStockAt));
+  const full = Math.max(2 * Number(item.packSize), needed.toNumber(), 4 * Number(item.lowStockAt));
   return Math.min(stock.toNumber() / full, 1);
 }
 

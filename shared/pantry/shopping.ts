@@ -1,7 +1,5 @@
 import { dec, sum, type Decimal } from '../numbers/decimal';
-import type { Instant, PlainDate } from '../records/fields';
 import type { ShoppingTick } from '../records/pantry';
-import { addDays, startOfDay } from '../time/days';
 import { unitPriceOf, type PantryItem } from './items';
 import { packsFor, shortfall, totalOf, type Demand, type Outlook } from './outlook';
 
@@ -33,10 +31,6 @@ export interface ShoppingList {
   unpriced: number;
 }
 
-/** Orders due before this moment are shopped for: it is the end of day `days`. */
-export const shoppingHorizon = (today: PlainDate, days: number): Instant =>
-  startOfDay(addDays(today, days + 1));
-
 function packsToBuy({ item, stock }: Outlook, needed: Decimal, short: Decimal): Decimal {
   if (!short.isZero()) return packsFor(short, item);
   // Enough to be above the low level once the orders have had theirs.
@@ -45,15 +39,10 @@ function packsToBuy({ item, stock }: Outlook, needed: Decimal, short: Decimal): 
 }
 
 /** An item's lines: one for each of today's ticks, and one for whatever is still to buy. */
-export function linesFor(
-  outlook: Outlook,
-  horizon: Instant,
-  ...ticks: ShoppingTick[]
-): ShoppingLine[] {
-  const { item } = outlook;
+export function linesFor(outlook: Outlook, ...ticks: ShoppingTick[]): ShoppingLine[] {
+  const { item, upcoming: demands } = outlook;
   if (ticks.length === 0 && !outlook.isLow && outlook.short.isZero()) return [];
 
-  const demands = outlook.demands.filter(({ order }) => order.dueAt && order.dueAt < horizon);
   const lines = ticks.map((tick, place): ShoppingLine => ({
     key: `${item.id}/${place}`,
     item,

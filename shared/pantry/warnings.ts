@@ -22,17 +22,16 @@ export function describeLow(items: readonly PantryItem[]): string {
   return names.length > 0 ? `Running low on ${listOf(names, MOST_NAMED)}` : '';
 }
 
-/** "750 g short for Tuesday", or empty while the stock covers every active order. */
-export function describeShortfall(
-  { item, short, firstUnmet }: Outlook,
-  today: PlainDate,
-  locale: string,
-): string {
-  if (!firstUnmet) return '';
-  const amount = `${formatStock(short, item, locale)} short`;
-  if (!firstUnmet.order.dueAt) return amount;
-  const day = dayOf(firstUnmet.order.dueAt);
-  if (day < today) return `${amount} now`;
+/** "for Tuesday", or "from Tuesday" if later days add to the amount. Empty without a day. */
+export function describeWhenShort({ firstUnmet, upcoming }: Outlook, today: PlainDate): string {
+  const dueAt = firstUnmet?.order.dueAt;
+  if (!dueAt) return '';
+  const day = dayOf(dueAt) < today ? today : dayOf(dueAt);
+  const grows = dayOf(upcoming.at(-1)?.order.dueAt ?? dueAt) > day;
   const when = formatNearDay(day, today);
-  return `${amount} for ${daysBetween(today, day) <= 1 ? when.toLowerCase() : when}`;
+  return `${grows ? 'from' : 'for'} ${daysBetween(today, day) <= 1 ? when.toLowerCase() : when}`;
 }
+
+/** "750 g short for Tuesday". */
+export const describeShortfall = (outlook: Outlook, today: PlainDate, locale: string): string =>
+  `${formatStock(outlook.short, outlook.item, locale)} short ${describeWhenShort(outlook, today)}`.trim();

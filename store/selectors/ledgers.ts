@@ -1,5 +1,5 @@
 import { countedDelivery } from '../../shared/orders/status';
-import { withEvents, type Ledger, type Ledgers } from '../../shared/pantry/ledger';
+import { ledgerOf, withEvents, type Ledger, type Ledgers } from '../../shared/pantry/ledger';
 import {
   adjustmentEvent,
   deliveryEvent,
@@ -10,7 +10,15 @@ import {
 import type { Delivery } from '../../shared/records/order';
 import type { Ingredient, Supply } from '../../shared/records/pantry';
 import type { RootState } from '../state';
-import { differenceOf, EMPTY_TABLES, findIn, type Table, type Tables } from '../tables/table';
+import {
+  differenceOf,
+  EMPTY_TABLES,
+  findIn,
+  type Stored,
+  type Table,
+  type TableDifference,
+  type Tables,
+} from '../tables/table';
 import type { Groups } from '../tables/views';
 import { selectDeliveriesByOrder } from './relations';
 
@@ -19,47 +27,63 @@ interface Sources {
   deliveries: Groups<Delivery>;
 }
 
-const NONE: readonly never[] = [];
+type Difference = TableDifference<StockEvent>;
 
-const newIn = <Row>(table: Table<Row>, other: Table<Row>): Row[] =>
-  differenceOf(other, table).arrived;
+/** Most edits of an item leave the stock that it was created with alone. */
+function changedOpenings(before: Table<Ingredient | Supply>, after: typeof before): Difference {
+  const { gone, arrived } = differenceOf(before, after);
+  const notIn = (other: typeof before, items: typeof gone): StockEvent[] =>
+    items.filter(item => findIn(other, item.id)?.stockQty !== item.stockQty).map(openingEvent);
+  return { gone: notIn(after, gone), arrived: notIn(before, arrived) };
+}
 
-const newOpenings = (items: Table<Ingredient | Supply>, others: typeof items): StockEvent[] =>
-  newIn(items, others)
-    .filter(item => findIn(others, item.id)?.stockQty !== item.stockQty)
-    .map(openingEvent);
+function changedRecords<Row extends Stored>(
+  before: Table<Row>,
+  after: Table<Row>,
+  eventOf: (record: Row) => StockEvent,
+): Difference {
+  const { gone, arrived } = differenceOf(before, after);
+  const eventsOf = (records: Row[]): StockEvent[] =>
+    records.filter(record => !record.deletedAt).map(eventOf);
+  return { gone: eventsOf(gone), arrived: eventsOf(arrived) };
+}
 
 /** Changing one of an order's deliveries can change which of them counts. */
-function newDeliveries(sources: Sources, other: Sources): StockEvent[] {
-  const { gone, arrived } = differenceOf(other.tables.deliveries, sources.tables.deliveries);
-  const events: StockEvent[] = [];
+function changedDeliveries(before: Sources, after: Sources): Difference {
+  const { gone, arrived } = differenceOf(before.tables.deliveries, after.tables.deliveries);
+  const events: Difference = { gone: [], arrived: [] };
   new Set(gone.concat(arrived).map(delivery => delivery.orderId)).forEach(orderId => {
-    const counted = countedDelivery(sources.deliveries.of(orderId));
-    if (counted) events.push(deliveryEvent(counted));
+    const counted = countedDelivery(before.deliveries.of(orderId));
+    const counts = countedDelivery(after.deliveries.of(orderId));
+    if (counted) events.gone.push(deliveryEvent(counted));
+    if (counts) events.arrived.push(deliveryEvent(counts));
   });
   return events;
 }
 
-const eventsOnlyIn = (sources: Sources, other: Sources): StockEvent[] =>
-  newDeliveries(sources, other).concat(
-    newOpenings(sources.tables.ingredients, other.tables.ingredients),
-    newOpenings(sources.tables.supplies, other.tables.supplies),
-    newIn(sources.tables.shoppingTicks, other.tables.shoppingTicks)
-      .filter(tick => !tick.deletedAt)
-      .map(tickEvent),
-    newIn(sources.tables.stockAdjustments, other.tables.stockAdjustments)
-      .filter(adjustment => !adjustment.deletedAt)
-      .map(adjustmentEvent),
-  );
+function changedEvents(before: Sources, after: Sources): Difference {
+  const [was, now] = [before.tables, after.tables];
+  return [
+    changedOpenings(was.ingredients, now.ingredients),
+    changedOpenings(was.supplies, now.supplies),
+    changedRecords(was.shoppingTicks, now.shoppingTicks, tickEvent),
+    changedRecords(was.stockAdjustments, now.stockAdjustments, adjustmentEvent),
+    changedDeliveries(before, after),
+  ].reduce((all, { gone, arrived }) => ({
+    gone: all.gone.concat(gone),
+    arrived: all.arrived.concat(arrived),
+  }));
+}
 
 /** Like `following`, but over the five tables that move stock. */
 function followLedgers(): (state: RootState) => Ledgers {
-  let seen: Sources = { tables: EMPTY_TABLES, deliveries: { of: () => NONE } };
+  let seen: Sources = { tables: EMPTY_TABLES, deliveries: { of: () => [] } };
   let ledgers: Ledgers = new Map();
   return state => {
     if (state.tables !== seen.tables) {
       const now = { tables: state.tables, deliveries: selectDeliveriesByOrder(state) };
-      ledgers = withEvents(ledgers, eventsOnlyIn(seen, now), eventsOnlyIn(now, seen));
+      const { gone, arrived } = changedEvents(seen, now);
+      ledgers = withEvents(ledgers, gone, arrived);
       seen = now;
     }
     return ledgers;
@@ -67,8 +91,6 @@ function followLedgers(): (state: RootState) => Ledgers {
 }
 
 export const selectLedgers = followLedgers();
-
-export const ledgerOf = (ledgers: Ledgers, itemId: string): Ledger => ledgers.get(itemId) ?? NONE;
 
 export const selectLedger = (state: RootState, itemId: string): Ledger =>
   ledgerOf(selectLedgers(state), itemId);

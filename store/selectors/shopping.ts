@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { linesFor, shoppingHorizon, shoppingListOf } from '../../shared/pantry/shopping';
+import { linesFor, shoppingListOf } from '../../shared/pantry/shopping';
 import type { ShoppingTick } from '../../shared/records/pantry';
 import { compareText } from '../../shared/text';
 import { startOfDay } from '../../shared/time/days';
@@ -7,8 +7,6 @@ import type { RootState } from '../state';
 import { selectLive } from '../tables/views';
 import { correctedTime, selectToday } from './phone';
 import { selectOutlooks } from './stock';
-
-export const selectShoppingDays = (state: RootState): number => state.preferences.shoppingDays;
 
 const selectTodaysTicks = createSelector(
   [
@@ -28,15 +26,9 @@ const selectTodaysTicks = createSelector(
 const rememberedLines = weakMapMemoize(linesFor);
 
 export const selectShoppingList = createSelector(
-  [
-    selectOutlooks,
-    (state: RootState) => shoppingHorizon(selectToday(state), selectShoppingDays(state)),
-    selectTodaysTicks,
-  ],
-  (outlooks, horizon, ticks) =>
+  [selectOutlooks, selectTodaysTicks],
+  (outlooks, ticks) =>
     shoppingListOf(
-      outlooks.flatMap(outlook =>
-        rememberedLines(outlook, horizon, ...(ticks.get(outlook.item.id) ?? [])),
-      ),
+      outlooks.flatMap(outlook => rememberedLines(outlook, ...(ticks.get(outlook.item.id) ?? []))),
     ),
 );

@@ -2,11 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Decimal, Numeric } from '../../shared/numbers/decimal';
 import { stockNeeds, type OrderLines, type PriceBook } from '../../shared/orders/materials';
 import { asPantryItem, isLowAt, type PantryItem } from '../../shared/pantry/items';
-import { stockIn } from '../../shared/pantry/ledger';
+import { ledgerOf, stockLeft } from '../../shared/pantry/ledger';
 import {
   demandsByItem,
   lackOf,
   outlookOf,
+  shoppingHorizon,
   type Demand,
   type Outlook,
   type Shortage,
@@ -16,8 +17,9 @@ import { laterThan } from '../../shared/time/days';
 import type { RootState } from '../state';
 import { selectRecord } from '../tables/views';
 import { selectOrderNeeds, selectPriceBook } from './costs';
-import { ledgerOf, selectLedger, selectLedgers } from './ledgers';
+import { selectLedger, selectLedgers } from './ledgers';
 import { selectActiveOrders } from './orders';
+import { selectTimeZone, selectToday } from './phone';
 import {
   selectIngredients,
   selectRecipesByOrder,
@@ -42,7 +44,7 @@ export const selectPantryItems = createSelector(
 
 /** Today's stock, in the item's base unit. */
 export const selectStock = (state: RootState, itemId: string): Decimal =>
-  stockIn(selectLedger(state, itemId));
+  stockLeft(selectLedger(state, itemId));
 
 /** The time for a new stock event: `now`, or just after the latest that any of these items has. */
 export const selectNextEventTime = (
@@ -50,7 +52,7 @@ export const selectNextEventTime = (
   itemIds: readonly string[],
   now: Instant,
 ): Instant =>
-  itemIds.reduce((time, id) => laterThan(selectLedger(state, id).at(-1)?.event.at, time), now);
+  itemIds.reduce((time, id) => laterThan(selectLedger(state, id).events.at(-1)?.at, time), now);
 
 const needsOf = weakMapMemoize(
   (book: PriceBook, recipes: OrderLines['recipes'], supplies: OrderLines['supplies']) =>
@@ -65,15 +67,23 @@ const selectDemands = createSelector(
 
 const rememberedOutlook = weakMapMemoize(outlookOf);
 
+export const selectShoppingDays = (state: RootState): number => state.preferences.shoppingDays;
+
+const selectHorizon = createSelector(
+  [selectToday, selectShoppingDays, selectTimeZone],
+  (today, days) => shoppingHorizon(today, days),
+);
+
 /** One for each item in the pantry, and the same object for as long as nothing in it changes. */
 export const selectOutlooks = createSelector(
-  [selectPantryItems, selectLedgers, selectDemands],
-  (items, ledgers, demands): readonly Outlook[] =>
+  [selectPantryItems, selectLedgers, selectDemands, selectHorizon],
+  (items, ledgers, demands, horizon): readonly Outlook[] =>
     items.map(item =>
       rememberedOutlook(
         item,
-        stockIn(ledgerOf(ledgers, item.id)),
+        stockLeft(ledgerOf(ledgers, item.id)),
         demands.get(item.id) ?? NO_DEMANDS,
+        horizon,
       ),
     ),
 );
@@ -81,14 +91,19 @@ export const selectOutlooks = createSelector(
 export function selectOutlook(state: RootState, itemId: string): Outlook | undefined {
   const item = selectPantryItem(state, itemId);
   const demands = selectDemands(state).get(itemId) ?? NO_DEMANDS;
-  return item && rememberedOutlook(item, selectStock(state, itemId), demands);
+  return item && rememberedOutlook(item, selectStock(state, itemId), demands, selectHorizon(state));
 }
 
-export const selectLowOutlooks = createSelector([selectOutlooks], (outlooks): readonly Outlook[] =>
-  outlooks.filter(outlook => outlook.isLow),
+const isLow = weakMapMemoize(isLowAt);
+
+/** The tab's badge reads this after every save, so it leaves the orders out of it. */
+export const selectLowItems = createSelector(
+  [selectPantryItems, selectLedgers],
+  (items, ledgers): readonly PantryItem[] =>
+    items.filter(item => isLow(stockLeft(ledgerOf(ledgers, item.id)), item)),
 );
 
-export const selectLowCount = (state: RootState): number => selectLowOutlooks(state).length;
+export const selectLowCount = (state: RootState): number => selectLowItems(state).length;
 
 /** What the pantry lacks for an order, confirmed or not yet, once other active orders have theirs. */
 export const selectOrderShortages = createSelector(

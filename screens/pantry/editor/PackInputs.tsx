@@ -14,7 +14,7 @@ const PACK_UNITS: { value: Unit; label: string; detail: string }[] = [
   { value: 'g', label: 'Grams', detail: 'g' },
   { value: 'kg', label: 'Kilograms', detail: 'kg' },
   { value: 'ml', label: 'Millilitres', detail: 'ml' },
-  { value: 'l', label: 'Litres', detail: 'l' },
+  { value: 'l', label: 'Litres', detail: 'L' },
   { value: 'each', label: 'Pieces', detail: 'Eggs, lemons, sheets' },
   { value: 'oz', label: 'Ounces', detail: 'oz' },
   { value: 'lb', label: 'Pounds', detail: 'lb' },

@@ -18,7 +18,7 @@ import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectItemUses } from '../../../store/selectors/pantry';
 import { selectLocale } from '../../../store/selectors/phone';
 import { selectPantryItem } from '../../../store/selectors/stock';
-import { FewRows } from '../FewRows';
+import { FewRows } from '../../../components/lists/FewRows';
 
 function MovedOrderRow({ moved }: { moved: MovedOrder }): ReactElement {
   const style = useAppSelector(selectMoneyStyle);

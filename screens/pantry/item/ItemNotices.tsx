@@ -7,7 +7,8 @@ import { Notice } from '../../../components/feedback/Notice';
 import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
 import { titleOf } from '../../../shared/orders/details';
-import type { Outlook } from '../../../shared/pantry/outlook';
+import { formatStock } from '../../../shared/pantry/amounts';
+import { shortfall, type Outlook } from '../../../shared/pantry/outlook';
 import { describeShortfall } from '../../../shared/pantry/warnings';
 import { restorePantryItem } from '../../../store/actions/pantry';
 import { selectLocale, selectToday } from '../../../store/selectors/phone';
@@ -20,6 +21,10 @@ export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   const { item, firstUnmet } = outlook;
+  const inAll = shortfall(outlook.needed, outlook.stock);
+  const later = inAll.gt(outlook.short)
+    ? ` With later orders, ${formatStock(inAll, item, locale)} short in all.`
+    : '';
 
   if (item.deletedAt) {
     return (
@@ -42,7 +47,7 @@ export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
           tone="danger"
           icon={ShoppingBasket}
           title={describeShortfall(outlook, today, locale)}
-          message={`Runs out at ${titleOf(firstUnmet.order)}`}
+          message={`Not enough for ${titleOf(firstUnmet.order)}.${later}`}
           onPress={() => navigation.navigate('ShoppingList')}
         />
       )}

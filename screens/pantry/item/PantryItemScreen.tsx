@@ -10,6 +10,7 @@ import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { describeDeletion } from '../../../shared/pantry/itemRules';
+import { historyOf } from '../../../shared/pantry/ledger';
 import { deletePantryItem } from '../../../store/actions/pantry';
 import { selectLedger } from '../../../store/selectors/ledgers';
 import { selectItemUses } from '../../../store/selectors/pantry';
@@ -30,7 +31,7 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
   const whenWritable = useWhenWritable();
   const outlook = useAppSelector(state => selectOutlook(state, itemId));
   const ledger = useAppSelector(state => selectLedger(state, itemId));
-  const history = useMemo(() => ledger.toReversed(), [ledger]);
+  const history = useMemo(() => historyOf(ledger), [ledger]);
   const title = itemKind === 'supply' ? 'Supply' : 'Ingredient';
 
   if (!outlook) {

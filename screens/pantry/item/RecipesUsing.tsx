@@ -7,7 +7,7 @@ import { formatStock } from '../../../shared/pantry/amounts';
 import type { PantryItem } from '../../../shared/pantry/items';
 import { selectRecipesUsing } from '../../../store/selectors/pantry';
 import { selectLocale } from '../../../store/selectors/phone';
-import { FewRows } from '../FewRows';
+import { FewRows } from '../../../components/lists/FewRows';
 
 export function RecipesUsing({ item }: { item: PantryItem }): ReactElement | null {
   const navigation = useNavigation();

@@ -8,13 +8,16 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
 import type { Outlook } from '../../../shared/pantry/outlook';
 import { formatPackPrice } from '../../../shared/pantry/prices';
+import { describeWhenShort } from '../../../shared/pantry/warnings';
 import { selectMoneyStyle } from '../../../store/selectors/account';
+import { selectToday } from '../../../store/selectors/phone';
 import { ItemTile } from '../ItemTile';
 import { StockBar } from '../StockBar';
 
 export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
   const navigation = useNavigation();
   const style = useAppSelector(selectMoneyStyle);
+  const when = describeWhenShort(outlook, useAppSelector(selectToday));
   const { item, stock, isLow, short } = outlook;
 
   return (
@@ -37,7 +40,16 @@ export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
               )}
             </View>
           </View>
-          <StockBar outlook={outlook} thin />
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <StockBar outlook={outlook} thin />
+            </View>
+            {when ? (
+              <Text variant="caption" colour="danger" className="-my-1 pr-2">
+                {when}
+              </Text>
+            ) : null}
+          </View>
         </View>
       }
     />

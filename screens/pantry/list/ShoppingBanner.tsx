@@ -6,7 +6,8 @@ import { Notice } from '../../../components/feedback/Notice';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeCost, describeDays } from '../../../shared/pantry/shoppingText';
 import { selectMoneyStyle } from '../../../store/selectors/account';
-import { selectShoppingDays, selectShoppingList } from '../../../store/selectors/shopping';
+import { selectShoppingList } from '../../../store/selectors/shopping';
+import { selectShoppingDays } from '../../../store/selectors/stock';
 
 export function ShoppingBanner(): ReactElement {
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ import type { ShoppingList } from '../../../shared/pantry/shopping';
 import { addDays } from '../../../shared/time/days';
 import { formatDay } from '../../../shared/time/wording';
 import { selectToday } from '../../../store/selectors/phone';
-import { selectShoppingDays } from '../../../store/selectors/shopping';
+import { selectShoppingDays } from '../../../store/selectors/stock';
 import { preferencesChanged } from '../../../store/slices/preferences';
 
 const MOST_DAYS = 60;

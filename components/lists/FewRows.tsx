@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { TextButton } from '../../components/buttons/TextButton';
-import { Rows } from '../../components/lists/Rows';
+import { TextButton } from '../buttons/TextButton';
+import { Rows } from './Rows';
 
 const AT_FIRST = 4;
 
