@@ -10,6 +10,7 @@ const { fs } = BlobUtil;
 const OWN_FOLDER = `${fs.dirs.DocumentDir}/crumbcoat`;
 // On Android, the share library can hand other apps only what is in the cache.
 const OUTBOX = `${fs.dirs.CacheDir}/outbox`;
+const OUTBOX_KEEPS_MS = 24 * 60 * 60_000;
 const FONT_FOLDER = Platform.OS === 'ios' ? `${fs.dirs.MainBundleDir}/fonts` : fs.asset('fonts');
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -81,9 +82,19 @@ export const files: Files = {
   readFont: font => readBytes(`${FONT_FOLDER}/${font}.ttf`),
 };
 
+/** The other app may read a file some time after it was shared, so only old ones go. */
+async function tidyOutbox(): Promise<void> {
+  if (!(await fs.exists(OUTBOX))) return;
+  for (const { filename, lastModified } of await fs.lstat(OUTBOX)) {
+    if (Date.now() - Number(lastModified) > OUTBOX_KEEPS_MS)
+      await fs.unlink(`${OUTBOX}/${filename}`);
+  }
+}
+
 /** Puts the file where another app can be given it, under its own name, and returns its address. */
 export async function stageForSharing({ name, bytes }: SharedFile): Promise<string> {
   const path = `${OUTBOX}/${name.replaceAll('/', '-')}`;
+  await inTurn(tidyOutbox);
   await inTurn(() => writeWhole(path, bytes));
   return toUri(path);
 }

@@ -1,5 +1,6 @@
 import type { Baker } from '../../test/journeys/support/Baker';
 import type { Phone } from '../../test/journeys/support/Phone';
+import { sampleInvoices, sampleQuote } from './samples';
 
 /** Goes from the Dashboard of a fresh demo bakery to what the picture shows. */
 type Scene = (phone: Phone, baker: Baker) => Promise<void>;
@@ -14,6 +15,9 @@ const tapping =
 export const SCENES: Record<string, Scene> = {
   home: tapping('Home'),
   orders: tapping('Orders'),
+  quote: sampleQuote,
+  invoice: sampleInvoices,
+  documents: tapping('Business', /Quotes & invoices/),
   pantry: tapping('Pantry'),
   recipes: tapping('Recipes'),
   business: tapping('Business'),
