@@ -55,3 +55,15 @@ export function nameOnOrder(
 /** "× 2.78". */
 export const formatTimes = (times: Numeric, locale: string): string =>
   `× ${formatNumber(times, locale)}`;
+
+const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
+
+/** "4th order", among the customer's `orders` by due date. Cancelled ones are not counted. */
+export function describePlace(order: Order, orders: readonly Order[]): string {
+  const place =
+    orders.filter(({ status }) => status !== 'cancelled').findIndex(({ id }) => id === order.id) +
+    1;
+  if (place < 2) return place === 1 ? 'First order' : '';
+  const isTeen = Math.floor(place / 10) % 10 === 1;
+  return `${place}${(!isTeen && ORDINAL_ENDINGS[place % 10]) || 'th'} order`;
+}

@@ -1,23 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/graphics/Avatar';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Card } from '../../../components/surfaces/Card';
 import { useAppSelector } from '../../../hooks/useStore';
-import { nameOnOrder } from '../../../shared/orders/details';
+import { describePlace, nameOnOrder } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
+import { selectCustomerOrders } from '../../../store/selectors/customers';
 import { selectRecord } from '../../../store/tables/views';
+import { ContactButtons } from '../../customers/ContactButtons';
 
 export function CustomerCard({ order }: { order: Order }): ReactElement {
   const { customerId } = order;
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const customer = useAppSelector(state => selectRecord(state, 'customers', customerId));
+  const history = useAppSelector(state => selectCustomerOrders(state, customerId));
   return (
     <Card padding="rows">
       <ListRow
-        leading={<Avatar name={customer?.name ?? ''} />}
+        leading={!isNarrow && <Avatar name={customer?.name ?? ''} />}
         title={nameOnOrder(customer)}
-        subtitle={order.source === 'booking_form' ? 'From your booking form' : undefined}
+        subtitle={
+          order.source === 'booking_form' && order.status === 'enquiry'
+            ? 'Booking form'
+            : describePlace(order, history)
+        }
+        trailing={customer && <ContactButtons customer={customer} />}
         onPress={() => navigation.navigate('Customer', { customerId })}
       />
     </Card>

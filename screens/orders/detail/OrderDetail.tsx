@@ -7,6 +7,7 @@ import { useWhenWritable } from '../../../hooks/useAct';
 import type { OrderTask } from '../../../navigation/params';
 import type { Pricing } from '../../../shared/orders/pricing';
 import type { Order } from '../../../shared/records/order';
+import { OrderDocuments } from '../../documents/OrderDocuments';
 import { OrderPayments } from '../payments/OrderPayments';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { SavedPriceSheet } from '../price/SavedPriceSheet';
@@ -41,7 +42,7 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
   const edit = (): void =>
     whenWritable(() => navigation.navigate('OrderEditor', { orderId: order.id }));
   const moves = useOrderMoves(order, open);
-  const start = useOrderTasks(order, arrivalTask, open);
+  const { start, sheets } = useOrderTasks(order, arrivalTask, open);
 
   return (
     <InnerScreen
@@ -59,6 +60,7 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
         onPay={() => open('payment')}
       />
       <TaskTiles tasks={tasksBesideFooter(order.status)} onPress={start} />
+      <OrderDocuments orderId={order.id} />
       <ToMake order={order} onEdit={edit} />
       <OrderNotes order={order} />
       <OrderPhotos order={order} />
@@ -72,6 +74,7 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
       {sheet === 'status' && <StatusMenu order={order} moves={moves} onClose={close} />}
       {sheet === 'dueDate' && <DueDateSheet onConfirm={moves.confirm} onClose={close} />}
       {sheet === 'deliver' && <DeliverSheet order={order} onClose={close} />}
+      {sheets}
     </InnerScreen>
   );
 }

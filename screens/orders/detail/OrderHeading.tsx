@@ -11,6 +11,7 @@ import type { Order } from '../../../shared/records/order';
 import { formatMoment } from '../../../shared/time/wording';
 import { selectDelivery } from '../../../store/selectors/orders';
 import { selectToday } from '../../../store/selectors/phone';
+import { UrgencyChip } from '../list/UrgencyChip';
 
 export function OrderHeading({ order }: { order: Order }): ReactElement {
   const today = useAppSelector(selectToday);
@@ -42,6 +43,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
         <Text variant="link" colour={status === 'cancelled' ? 'danger' : 'brand'}>
           {STATUS_NAMES[status]}
         </Text>
+        <UrgencyChip order={order} />
         <Text variant="secondary" className="grow text-right">
           {nextStep ? `Next: ${nextStep}` : closedAt && formatMoment(closedAt, today)}
         </Text>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWhenWritable } from '../../../hooks/useAct';
 import type { OrderTask, ScreenProps } from '../../../navigation/params';
 import type { Order } from '../../../shared/records/order';
+import { useOpenDocument } from '../../documents/useOpenDocument';
 import type { OrderSheet } from './useOrderMoves';
 
 /** Starts one of an order's tasks when asked, and `arrivalTask` as soon as there is one. */
@@ -10,13 +11,14 @@ export function useOrderTasks(
   order: Order,
   arrivalTask: OrderTask | undefined,
   open: (sheet: OrderSheet) => void,
-): (task: OrderTask) => void {
+): { start: (task: OrderTask) => void; sheets: ReactNode } {
   const navigation = useNavigation<ScreenProps<'Order'>['navigation']>();
   const whenWritable = useWhenWritable();
+  const documents = useOpenDocument();
 
   const tasks: Record<OrderTask, () => void> = {
-    quote: () => navigation.navigate('Documents'),
-    invoice: () => navigation.navigate('Documents'),
+    quote: () => documents.open(order.id, 'quote'),
+    invoice: () => documents.open(order.id, 'invoice'),
     timer: () => navigation.navigate('Timer', { orderId: order.id }),
     status: () => open('status'),
     again: () => navigation.push('OrderEditor', { copyOfId: order.id }),
@@ -31,5 +33,5 @@ export function useOrderTasks(
     if (arrivalTask) arrive(arrivalTask);
   }, [arrivalTask]);
 
-  return start;
+  return { start, sheets: documents.sheet };
 }

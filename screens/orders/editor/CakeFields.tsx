@@ -9,7 +9,6 @@ import { FieldRow } from '../../../components/fields/FieldRow';
 import {
   FormAmount,
   FormSegmented,
-  FormSelect,
   FormText,
   FormTime,
 } from '../../../components/fields/formFields';
@@ -18,7 +17,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { FULFILMENT_NAMES } from '../../../shared/orders/details';
 import { dayOf, localDate } from '../../../shared/time/days';
 import { selectToday } from '../../../store/selectors/phone';
-import { selectCustomers } from '../../../store/selectors/relations';
+import { CustomerField } from '../../customers/CustomerField';
 import { useDayNote } from '../useDayNote';
 import type { OrderControl } from './useOrderEditor';
 
@@ -37,19 +36,13 @@ interface CakeFieldsProps {
 export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): ReactElement {
   const today = useAppSelector(selectToday);
   const noteFor = useDayNote(orderId);
-  const customers = useAppSelector(selectCustomers);
   const dueOn = useController({ control, name: 'dueOn' });
   const isDelivery = useWatch({ control, name: 'fulfilment' }) === 'delivery';
   const [isAsking, setIsAsking] = useState(asksForDate);
 
   return (
     <>
-      <FormSelect
-        control={control}
-        name="customerId"
-        label="Customer"
-        options={customers.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      <CustomerField control={control} name="customerId" />
       <View className="flex-row gap-3">
         <FormText
           control={control}
