@@ -17,6 +17,8 @@ export const timeSessionSchema = z.object({
   pausedSeconds: field.wholeNumber(0, 2 ** 31 - 1).default(0),
   /** A session over 16 hours counts only once the baker confirms it. */
   confirmed: z.boolean().default(false),
+  /** No timer vouches for `startedAt`, so only its day means anything. */
+  byHand: z.boolean().default(false),
 });
 export type TimeSession = z.output<typeof timeSessionSchema>;
 
@@ -28,6 +30,8 @@ export const reminderSchema = z.object({
   fireAt: field.instant,
   /** The order's `dueAt`, or the customer's yearly date, that `fireAt` was set for. */
   setFor: field.optional(field.shortText),
+  /** The baker chose `fireAt`. Otherwise it is the usual time, which follows the phone's zone. */
+  timeChosen: z.boolean().default(false),
   enabled: z.boolean().default(true),
   /** Empty means the app's own wording. */
   message: field.lineOfText.default(''),

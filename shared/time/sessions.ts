@@ -1,8 +1,16 @@
+import { LIMITS } from '../limits';
 import type { Instant } from '../records/fields';
-import type { TimeSession } from '../records/time';
+import type { SessionType, TimeSession } from '../records/time';
 import { MINUTE_MS } from './days';
 
 export const LONG_SESSION_MINUTES = 16 * 60;
+
+export const SESSION_NAMES: Record<SessionType, { verb: string; activity: string }> = {
+  bake: { verb: 'Bake', activity: 'Baking' },
+  decorate: { verb: 'Decorate', activity: 'Decorating' },
+  prep: { verb: 'Prep', activity: 'Prep' },
+  other: { verb: 'Other', activity: 'Other work' },
+};
 
 /** Time worked by `moment`, without the pauses. */
 export function workedMs(session: TimeSession, moment: Instant): number {
@@ -11,29 +19,52 @@ export function workedMs(session: TimeSession, moment: Instant): number {
   return Math.max(0, elapsed - session.pausedSeconds * 1000);
 }
 
+export function resumedAt(session: TimeSession, moment: Instant): TimeSession {
+  if (!session.pausedAt) return session;
+  const pauseMs = Math.max(0, Date.parse(moment) - Date.parse(session.pausedAt));
+  // Rounded down, so that the clock never steps back on resuming.
+  const pausedSeconds = session.pausedSeconds + Math.floor(pauseMs / 1000);
+  return { ...session, pausedAt: null, pausedSeconds };
+}
+
 export const endedAt = (session: TimeSession, moment: Instant): TimeSession => ({
   ...session,
   endedAt: moment,
-  minutes: Math.round(workedMs(session, moment) / MINUTE_MS),
+  minutes: Math.min(LIMITS.count, Math.round(workedMs(session, moment) / MINUTE_MS)),
 });
+
+/** Most likely a slip of the thumb, and even one tracked minute replaces the order's estimate. */
+export const isUnderAMinute = (session: TimeSession, moment: Instant): boolean =>
+  workedMs(session, moment) < MINUTE_MS;
+
+const follows = (session: TimeSession, other: TimeSession): boolean =>
+  session.startedAt === other.startedAt
+    ? session.id > other.id
+    : session.startedAt > other.startedAt;
 
 /**
  * One timer runs at a time, but two phones can each start one. An unfinished session reads as
- * ending where the next began; that end is never saved.
+ * ending where the next timer began; that end is never saved.
  */
 export function readSession(session: TimeSession, all: readonly TimeSession[]): TimeSession {
   if (session.endedAt) return session;
-  let nextStart: Instant | undefined;
-  for (const { id, startedAt } of all) {
-    const follows =
-      startedAt === session.startedAt ? id > session.id : startedAt > session.startedAt;
-    if (follows && (!nextStart || startedAt < nextStart)) nextStart = startedAt;
+  let next: TimeSession | undefined;
+  for (const other of all) {
+    if (other.startedAt < session.startedAt || other.byHand) continue;
+    if (follows(other, session) && (!next || follows(next, other))) next = other;
   }
-  return nextStart ? endedAt(session, nextStart) : session;
+  return next ? endedAt(session, next.startedAt) : session;
 }
 
-export const needsConfirming = (session: TimeSession): boolean =>
-  session.minutes > LONG_SESSION_MINUTES && !session.confirmed;
+/** It may be paused. */
+export const runningSession = (all: readonly TimeSession[]): TimeSession | undefined =>
+  all.find(session => !session.endedAt && !readSession(session, all).endedAt);
+
+export const needsConfirming = ({
+  minutes,
+  confirmed,
+}: Pick<TimeSession, 'minutes' | 'confirmed'>): boolean =>
+  minutes > LONG_SESSION_MINUTES && !confirmed;
 
 /** A running session counts once it has ended. */
 export const trackedMinutes = (sessions: readonly TimeSession[]): number =>

@@ -9,6 +9,8 @@ import { selectToday } from '../selectors/phone';
 import { selectPaymentsByOrder } from '../selectors/relations';
 import { writeOrderLines } from '../steps/orderLines';
 import { changeOrder, liveOrder, moveOrder, moveOrderBack } from '../steps/orderStatus';
+import { writeOrderReminders } from '../steps/reminders';
+import { stopTimerOn } from '../steps/timer';
 import { defineAction } from '../writing/defineAction';
 
 export const createOrder = defineAction(
@@ -77,10 +79,13 @@ export const undoMove = defineAction(moveOrderBack);
 /** Its documents, payments, time and delivery stay on record. */
 export const deleteOrder = defineAction((draft, orderId: string): void => {
   draft.remove('orders', orderId);
+  writeOrderReminders(draft, draft.get('orders', orderId));
+  stopTimerOn(draft, orderId);
 });
 
 export const restoreOrder = defineAction((draft, orderId: string): void => {
   draft.update('orders', orderId, { deletedAt: null });
+  writeOrderReminders(draft, liveOrder(draft, orderId));
 });
 
 export const addOrderPhotos = defineAction((draft, orderId: string, urls: string[]): void => {

@@ -1,8 +1,10 @@
 import { moveRefusal, statusBefore } from '../../shared/orders/moves';
-import { statusOf } from '../../shared/orders/status';
+import { isOpen, statusOf } from '../../shared/orders/status';
 import type { Order, OrderStatus } from '../../shared/records/order';
 import { selectDeliveriesByOrder } from '../selectors/relations';
 import { Draft, RuleError } from '../writing/draft';
+import { writeOrderReminders } from './reminders';
+import { stopTimerOn } from './timer';
 
 /** The order as this action has left it so far, with its true status. */
 export function liveOrder(draft: Draft, orderId: string): Order {
@@ -14,7 +16,9 @@ export function liveOrder(draft: Draft, orderId: string): Order {
 /** Every change to an order goes through here, so that its reminders follow. */
 export function changeOrder(draft: Draft, orderId: string, fields: Partial<Order>): Order {
   const { status } = liveOrder(draft, orderId);
-  return draft.update('orders', orderId, { status, ...fields });
+  const order = draft.update('orders', orderId, { status, ...fields });
+  writeOrderReminders(draft, order);
+  return order;
 }
 
 /** Refuses a move that `canMove` does not allow. */
@@ -22,6 +26,7 @@ export function moveOrder(draft: Draft, orderId: string, status: OrderStatus): O
   const order = liveOrder(draft, orderId);
   const refusal = moveRefusal(order, status);
   if (refusal) throw new RuleError(refusal);
+  if (!isOpen(status)) stopTimerOn(draft, orderId);
   return changeOrder(draft, orderId, {
     status,
     previousStatus: order.status,

@@ -149,7 +149,8 @@ const RECORD_TABLES = {
     minutes integer NOT NULL,
     paused_at timestamptz,
     paused_seconds integer NOT NULL,
-    confirmed boolean NOT NULL`,
+    confirmed boolean NOT NULL,
+    by_hand boolean NOT NULL`,
   documents: `
     order_id uuid NOT NULL,
     kind text NOT NULL,
@@ -172,6 +173,7 @@ const RECORD_TABLES = {
     kind text NOT NULL,
     fire_at timestamptz NOT NULL,
     set_for text,
+    time_chosen boolean NOT NULL,
     enabled boolean NOT NULL,
     message text NOT NULL`,
   shopping_ticks: `

@@ -11,6 +11,7 @@ export class ReminderEntity extends RecordEntity implements Reminder {
   @Column('text') kind!: Reminder['kind'];
   @InstantColumn() fireAt!: Instant;
   @Column('text', { nullable: true }) setFor!: string | null;
+  @Column('boolean') timeChosen!: boolean;
   @Column('boolean') enabled!: boolean;
   @Column('text') message!: string;
 }

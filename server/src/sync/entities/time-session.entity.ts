@@ -14,4 +14,5 @@ export class TimeSessionEntity extends RecordEntity implements TimeSession {
   @InstantColumn({ nullable: true }) pausedAt!: Instant | null;
   @Column('integer') pausedSeconds!: number;
   @Column('boolean') confirmed!: boolean;
+  @Column('boolean') byHand!: boolean;
 }
