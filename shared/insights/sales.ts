@@ -1,0 +1,59 @@
+import { minorUnitsOf } from '../money/minorUnits';
+import type { Instant } from '../records/fields';
+import type { Delivery, Order } from '../records/order';
+
+/** An order that brought money in. */
+export interface Sale {
+  order: Order;
+  delivery: Delivery | undefined;
+  /** Decides the period in which it counts. */
+  at: Instant;
+  /** In minor units. */
+  revenue: number;
+}
+
+export interface CustomerValue {
+  customerId: string;
+  /** Over all time, in minor units. */
+  revenue: number;
+  orderCount: number;
+}
+
+/**
+ * Revenue is the price of a delivered order, or the money kept on a cancelled one. Invoices are
+ * never summed. An order with no record of when it ended counts on its due date.
+ */
+export function salesAmong(
+  orders: readonly Order[],
+  deliveryOf: (orderId: string) => Delivery | undefined,
+  paid: ReadonlyMap<string, number>,
+  currency: string,
+): Sale[] {
+  const units = minorUnitsOf(currency);
+  const sales: Sale[] = [];
+  orders.forEach(order => {
+    const due = order.dueAt ?? order.createdAt;
+    if (order.status === 'delivered') {
+      const delivery = deliveryOf(order.id);
+      const revenue = units.count(order.price ?? '0');
+      sales.push({ order, delivery, at: delivery?.deliveredAt ?? due, revenue });
+    } else if (order.status === 'cancelled') {
+      const revenue = paid.get(order.id) ?? 0;
+      const at = order.cancelledAt ?? due;
+      if (revenue > 0) sales.push({ order, delivery: undefined, at, revenue });
+    }
+  });
+  return sales;
+}
+
+/** By customer id. */
+export function lifetimeValues(sales: readonly Sale[]): Map<string, CustomerValue> {
+  const values = new Map<string, CustomerValue>();
+  sales.forEach(({ order: { customerId }, revenue }) => {
+    let value = values.get(customerId);
+    if (!value) values.set(customerId, (value = { customerId, revenue: 0, orderCount: 0 }));
+    value.revenue += revenue;
+    value.orderCount += 1;
+  });
+  return values;
+}
