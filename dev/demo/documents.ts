@@ -1,9 +1,8 @@
+import { draftContent } from '../../shared/documents/content';
 import { documentNumber } from '../../shared/documents/numbering';
 import type { Business } from '../../shared/records/business';
 import { DOCUMENT_KINDS, type DocumentKind } from '../../shared/records/document';
 import type { Order } from '../../shared/records/order';
-import { addDays, dayOf } from '../../shared/time/days';
-import { formatMoment } from '../../shared/time/wording';
 import type { Ledger } from './Ledger';
 import type { Story } from './orders';
 
@@ -13,49 +12,33 @@ interface Sending {
   day: number;
 }
 
-const present = (...lines: (string | null)[]): string[] => lines.flatMap(line => line || []);
-
 function addSent(
   ledger: Ledger,
   business: Business,
   { order, kind, day }: Sending,
   place: number,
 ): void {
-  const customer = ledger.get('customers', order.customerId);
-  const issuedOn = ledger.day(day);
-  const dueAt = order.dueAt ?? ledger.now;
-  const dueOn = kind === 'quote' ? addDays(issuedOn, business.quoteValidDays) : dayOf(dueAt);
-  const heading = {
+  const today = ledger.day(day);
+  const sent = ledger.add('documents', {
+    orderId: order.id,
     kind,
     number: documentNumber(kind, place),
     template: kind === 'invoice' && place % 2 === 0 ? 'modern' : 'classic',
     total: order.price ?? '0',
-  } as const;
-
-  ledger.add('documents', {
-    ...heading,
-    orderId: order.id,
     status: 'sent',
     issuedAt: ledger.at(day, '19:15'),
-    dueDate: dueOn,
-    content: {
-      ...business,
-      ...heading,
-      locale: 'en-GB',
-      issuedOn,
-      dueOn,
-      business: {
-        ...business,
-        contactLines: present(business.address, business.contactEmail, business.contactPhone),
-      },
-      customer: { name: customer.name, contactLines: present(customer.email, customer.phone) },
-      order: { ...order, when: formatMoment(dueAt) },
-      extras: order.extras,
-      payments: ledger
-        .all('payments')
-        .filter(({ orderId, date }) => orderId === order.id && date <= issuedOn),
-    },
   });
+  sent.content = draftContent(sent, {
+    business,
+    order,
+    customer: ledger.get('customers', order.customerId),
+    payments: ledger
+      .all('payments')
+      .filter(({ orderId, date }) => orderId === order.id && date <= today),
+    today,
+    locale: 'en-GB',
+  });
+  sent.dueDate = sent.content.dueOn;
 }
 
 /** Numbered in the order in which they were sent. */

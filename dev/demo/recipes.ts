@@ -36,7 +36,7 @@ const RECIPES = {
       darkChocolate: '150 g',
       butter: '175 g',
       brownSugar: '300 g',
-      eggs: '3 each',
+      eggs: '4 each',
       plainFlour: '200 g',
       cocoa: '40 g',
       bakingPowder: '2 tsp',

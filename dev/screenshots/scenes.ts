@@ -19,6 +19,9 @@ export const SCENES: Record<string, Scene> = {
   invoice: sampleInvoices,
   documents: tapping('Business', /Quotes & invoices/),
   pantry: tapping('Pantry'),
+  'shopping-list': tapping('Pantry', /^Shopping list/),
+  documents: tapping('Business', 'Quotes & invoices'),
+  quote: tapping('Business', 'Quotes & invoices', /Margaret Ashby/),
   recipes: tapping('Recipes'),
   business: tapping('Business'),
 };

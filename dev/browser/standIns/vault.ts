@@ -3,10 +3,10 @@ import { phoneState, updatePhone } from '../phoneState';
 
 const KEY = 'tokens';
 
-const whenUnlocked = <Result>(use: () => Result): Promise<Result> =>
+const whenUnlocked = <Result>(work: () => Result): Promise<Result> =>
   phoneState().keychainLocked
     ? Promise.reject(new Error('The keychain is locked'))
-    : Promise.resolve(use());
+    : Promise.resolve(work());
 
 export const vault: TokenVault = {
   read: () => whenUnlocked(() => JSON.parse(localStorage.getItem(KEY) ?? 'null') as Tokens | null),
