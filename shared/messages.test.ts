@@ -11,6 +11,7 @@ test.each(['{first name}', '{First Name}', '{ firstname }', '{{first_name}}'])(
 test.each([
   ['Mrs Okafor', 'Mrs Okafor'],
   ['Dr. Ada Obi', 'Dr. Ada Obi'],
+  ['Mill Lane Café', 'Mill Lane Café'],
   ['Drew Barry', 'Drew'],
 ])('%s is greeted as %s', (name, greeted) =>
   expect(fillMessage('{first name}', { ...facts, name })).toBe(greeted),

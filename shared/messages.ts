@@ -39,12 +39,13 @@ export type MessageFacts = Partial<Record<Placeholder, string>> & {
 
 const PLACEHOLDER = /\{+([^{}]*)\}+/g;
 const STARTS_WITH_TITLE = /^\s*(mr|mrs|ms|miss|mx|dr|prof|rev|sir|the)\b\.?\s/i;
+const NAMES_A_FIRM = /\s(ltd|limited|llc|inc|plc|company|studio|caf[eé]|club|hotel|school)\.?\s*$/i;
 
 const keyOf = (placeholder: string): string => placeholder.toLowerCase().replace(/[\s_-]/g, '');
 
 /** "Hi Mrs Okafor", never "Hi Mrs". */
 const nameToGreet = (name: string): string =>
-  STARTS_WITH_TITLE.test(name) ? name.trim() : firstNameOf(name);
+  STARTS_WITH_TITLE.test(name) || NAMES_A_FIRM.test(name) ? name.trim() : firstNameOf(name);
 
 /** The baker's own wording, or the app's. */
 export const messageTemplate = (business: Business, kind: MessageKind): string =>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -40,7 +41,12 @@ export function InnerScreen({
             />
           )}
         </View>
-        <View className="absolute inset-x-20 inset-y-0 justify-center">
+        <View
+          className={clsx(
+            'absolute inset-y-0 justify-center',
+            action ? 'inset-x-20' : 'inset-x-14',
+          )}
+        >
           <Text
             variant="section"
             role="heading"

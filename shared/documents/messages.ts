@@ -10,6 +10,7 @@ import { documentTotals } from './totals';
 import type { DocumentView } from './view';
 
 const PAID_IN_FULL = 'Hi {first name}, here is your invoice, which is paid in full. Thank you!';
+const NOW_DUE = 'Hi {first name}, here is your invoice. {balance} is now due. Thank you!';
 
 const FOLLOW_UPS: Record<Chased, string> = {
   awaiting:
@@ -40,12 +41,22 @@ function factsOf(view: DocumentView, today: PlainDate): MessageFacts {
   };
 }
 
-/** What goes with the PDF. An invoice that is already paid does not ask for money. */
-export function coveringMessage(view: DocumentView, business: Business, today: PlainDate): string {
-  const { kind } = view.document;
-  const isPaid = kind === 'invoice' && view.balance.lte(0);
-  return fillMessage(isPaid ? PAID_IN_FULL : messageTemplate(business, kind), factsOf(view, today));
+/** An invoice asks neither for money that is paid nor by a day that has passed. */
+function coveringTemplate(
+  { content, balance }: DocumentView,
+  business: Business,
+  today: PlainDate,
+): string {
+  if (content.kind === 'invoice') {
+    if (balance.lte(0)) return PAID_IN_FULL;
+    if (content.dueOn && content.dueOn < today) return business.invoiceMessage ?? NOW_DUE;
+  }
+  return messageTemplate(business, content.kind);
 }
+
+/** What goes with the PDF. */
+export const coveringMessage = (view: DocumentView, business: Business, today: PlainDate): string =>
+  fillMessage(coveringTemplate(view, business, today), factsOf(view, today));
 
 /** A reminder to pay ends with today's link to pay by, which may be newer than the invoice's. */
 export function followUpMessage(

@@ -75,6 +75,10 @@ test('quotes expire and invoices fall overdue on the day after their date', asyn
   expect(outstanding(phone)).toEqual(['expired Q-0001', 'unpaid INV-0001 200']);
   phone.wait(DAY_MS);
   expect(outstanding(phone)).toEqual(['overdue INV-0001 200', 'expired Q-0001']);
+  pay(phone, order.id, '200');
+  expect(outstanding(phone)).toEqual(['expired Q-0001']);
+  pay(phone, order.id, '-5');
+  expect(outstanding(phone)).toEqual(['overdue INV-0001 5', 'expired Q-0001']);
 });
 
 test.each([
@@ -102,6 +106,8 @@ test('search finds drafts and sent documents by number, name or cake', async () 
     ['Q-0001'],
     [],
   ]);
+  phone.act(deleteOrder(other.id));
+  expect(find('')).toEqual(['Q-0001']);
 });
 
 test('messages name the date, ask for what is left, and never ask for what is paid', async () => {
@@ -118,6 +124,9 @@ test('messages name the date, ask for what is left, and never ask for what is pa
   pay(phone, order.id, '40');
   expect(followUpMessage(viewOn(phone, invoice.id), 'overdue', business, TODAY)).toMatch(
     /^Hi Priya, £200\.00 on invoice INV-0001 was due on Saturday 16 January.*paypal\.me\/rye$/s,
+  );
+  expect(coveringMessage(viewOn(phone, invoice.id), business, '2027-01-17')).toContain(
+    '£200.00 is now due',
   );
   pay(phone, order.id, '200');
   expect(coveringMessage(viewOn(phone, invoice.id), business, TODAY)).toContain('paid in full');

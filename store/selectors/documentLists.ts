@@ -78,7 +78,9 @@ export const selectDocumentSearch = createSelector(
   ],
   (newest, byOrder, orders, customers) => {
     const isListed = (document: OrderDocument): boolean =>
-      !isOpenDraft(document) || paperworkOf(byOrder.of(document.orderId)).listed.includes(document);
+      !isOpenDraft(document) ||
+      (findIn(orders, document.orderId)?.deletedAt === null &&
+        paperworkOf(byOrder.of(document.orderId)).listed.includes(document));
     const wordsOf = ({ content, number, orderId }: OrderDocument): string => {
       if (content) return wordsAsSent(content);
       const order = findIn(orders, orderId);

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { Notice } from '../../../components/feedback/Notice';
 import { Chip } from '../../../components/surfaces/Chip';
 import { Text } from '../../../components/text/Text';
 import { useWhenWritable } from '../../../hooks/useAct';
@@ -20,28 +21,28 @@ export function PreviewSummary({ view }: { view: DocumentView }): ReactElement {
   const whenWritable = useWhenWritable();
   const [sheet, setSheet] = useState<'menu' | 'choices' | null>(null);
   const close = (): void => setSheet(null);
+  const edit = (): void => whenWritable(() => setSheet('choices'));
+  const wouldBeOverdue = standing === 'draft' && balance.gt(0) && (content.dueOn ?? today) < today;
   const amount = isOwing(standing)
     ? `${formatMoney(balance, content)} to pay`
     : formatMoney(content.total, content);
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
-          {content.customer.name}
-        </Text>
-        <Text variant="secondary">{`${amount} · ${describeDate(view, today)}`}</Text>
+    <>
+      {' '}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {content.customer.name}
+          </Text>
+          <Text variant="secondary">{`${amount} · ${describeDate(view, today)}`}</Text>
+        </View>
+        <Chip {...STANDING_CHIPS[standing]} />
+        <IconButton icon={Ellipsis} label="Options" onPress={() => setSheet('menu')} />
+        {sheet === 'menu' && <PreviewMenu view={view} onEdit={edit} onClose={close} />}
+        {sheet === 'choices' && <DraftChoicesSheet view={view} onClose={close} />}
       </View>
-      <Chip {...STANDING_CHIPS[standing]} />
-      <IconButton icon={Ellipsis} label="Options" onPress={() => setSheet('menu')} />
-      {sheet === 'menu' && (
-        <PreviewMenu
-          view={view}
-          onEdit={() => whenWritable(() => setSheet('choices'))}
-          onClose={close}
-        />
-      )}
-      {sheet === 'choices' && <DraftChoicesSheet view={view} onClose={close} />}
-    </View>
+      {wouldBeOverdue && <Notice tone="caution" title="The due date has passed" onPress={edit} />}
+    </>
   );
 }
