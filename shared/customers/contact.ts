@@ -12,6 +12,7 @@ export type Contact = Pick<Customer, 'phone' | 'email'>;
 type Country = string | null;
 type IfKnown = string | null | undefined;
 
+const ONLY_A_NUMBER = /^\W*\d[\W\d]*$/;
 const FEWEST_DIGITS = 5;
 /** However a number is written, these last digits are the same. */
 const ENDING_LENGTH = 5;
@@ -59,6 +60,16 @@ export function emailLink(
     : link;
 }
 
+/** Matches the digits whatever spaces or dashes lie between them. */
+const spacedAnyhow = (digits: string): string => [...digits].join('\\D*');
+
+/** Finds part of a number, with or without its country code. Null if the query is not a number. */
+export function phoneSearch(query: string, country: Country): RegExp | null {
+  if (!ONLY_A_NUMBER.test(query)) return null;
+  const digits = readPhone(query, country)?.nationalNumber ?? digitsOf(query).replace(/^0+/, '');
+  return new RegExp(spacedAnyhow(digits));
+}
+
 function withEmail<Known extends Contact>(
   known: readonly Known[],
   typed: string,
@@ -75,7 +86,7 @@ function withPhone<Known extends Contact>(
   if (!looksLikePhone(typed)) return undefined;
   const wanted = toDial(typed, country);
   // Reading a number is slow, so only those that could end the same way are read.
-  const ending = new RegExp(`${[...wanted.slice(-ENDING_LENGTH)].join('\\D*')}|[^ -~]`);
+  const ending = new RegExp(`${spacedAnyhow(wanted.slice(-ENDING_LENGTH))}|[^ -~]`);
   return known.find(
     ({ phone }) => phone && ending.test(phone) && toDial(phone, country) === wanted,
   );

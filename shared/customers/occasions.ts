@@ -2,10 +2,11 @@ import pluralize from 'pluralize';
 import type { Customer } from '../records/customer';
 import type { PlainDate } from '../records/fields';
 import { compareText } from '../text';
-import { daysBetween } from '../time/days';
+import { addDays, daysBetween } from '../time/days';
 import { formatDay } from '../time/wording';
 
-export type OccasionKind = 'birthday' | 'anniversary';
+export const OCCASION_KINDS = ['birthday', 'anniversary'] as const;
+export type OccasionKind = (typeof OCCASION_KINDS)[number];
 
 export const OCCASION_NAMES: Record<OccasionKind, string> = {
   birthday: 'Birthday',
@@ -16,6 +17,7 @@ export const OCCASION_NAMES: Record<OccasionKind, string> = {
 export const UNKNOWN_YEAR = '1904';
 
 const COUNTDOWN_DAYS = 60;
+const BELATED_DAYS = 3;
 
 export interface Occasion {
   kind: OccasionKind;
@@ -45,12 +47,10 @@ export const formatYearlyDate = (date: PlainDate): string =>
 
 /** The dates that the customer has, the next to come round first. */
 export const occasionsOf = (customer: Pick<Customer, OccasionKind>, today: PlainDate): Occasion[] =>
-  (['birthday', 'anniversary'] as const)
-    .flatMap(kind => {
-      const date = customer[kind];
-      return date ? { kind, date, next: nextOccurrence(date, today) } : [];
-    })
-    .sort((a, b) => compareText(a.next, b.next));
+  OCCASION_KINDS.flatMap(kind => {
+    const date = customer[kind];
+    return date ? { kind, date, next: nextOccurrence(date, today) } : [];
+  }).sort((a, b) => compareText(a.next, b.next));
 
 /** "Today", "Tomorrow" or "In 12 days". Null while it is a long way off. */
 export function countdownTo({ next }: Occasion, today: PlainDate): string | null {
@@ -64,3 +64,22 @@ export function milestoneOf({ kind, date, next }: Occasion): string | null {
   if (!hasYear(date) || years < 1) return null;
   return kind === 'birthday' ? `turning ${years}` : pluralize('year', years, true);
 }
+
+/** The birthdays and anniversaries of the coming week, soonest first. */
+export function comingOccasions(
+  customers: readonly Customer[],
+  today: PlainDate,
+): (Occasion & { customer: Customer })[] {
+  const until = addDays(today, 7);
+  const isNear = (date: PlainDate | null): boolean =>
+    date !== null && nextOccurrence(date, today) < until;
+  return customers
+    .filter(({ birthday, anniversary }) => isNear(birthday) || isNear(anniversary))
+    .flatMap(customer => occasionsOf(customer, today).map(occasion => ({ ...occasion, customer })))
+    .filter(({ date }) => isNear(date))
+    .sort((a, b) => compareText(a.next, b.next));
+}
+
+/** The one that is next, or that passed so lately that a belated greeting is likelier. */
+export const occasionToGreet = (customer: Customer, today: PlainDate): OccasionKind =>
+  occasionsOf(customer, addDays(today, -BELATED_DAYS))[0]?.kind ?? 'birthday';

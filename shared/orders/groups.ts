@@ -1,9 +1,9 @@
 import pluralize from 'pluralize';
-import type { PlainDate } from '../records/fields';
+import type { Instant, PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
-import { remember } from '../remember';
 import { compareText } from '../text';
 import { addDays, dayOf, daysBetween, startOfDay } from '../time/days';
+import { firstOfMonth } from '../time/months';
 import { formatMonth, formatNearDay } from '../time/wording';
 import type { OrderFilter } from './filters';
 import { isActive, isOpen, STATUS_NAMES } from './status';
@@ -57,23 +57,18 @@ const byReply: Grouping = orders => [
   { title: STATUS_NAMES.quoted, items: orders.filter(({ status }) => status === 'quoted') },
 ];
 
-// Formatting a date is slow, and ten years have only twelve names between them.
-const monthName = remember((month: string) => formatMonth(`2000-${month}-01`).replace(' 2000', ''));
-
 const byMonth: Grouping = orders => {
-  const undated: OrderGroup = { title: 'No date', items: [] };
-  const months: OrderGroup[] = [];
-  let month: { starts: string; items: Order[] } | undefined;
-  orders.toReversed().forEach(order => {
-    if (!order.dueAt) return undated.items.push(order);
-    if (!month || order.dueAt < month.starts) {
-      const [year, number = ''] = dayOf(order.dueAt).split('-');
-      month = { starts: startOfDay(`${year}-${number}-01`), items: [] };
-      months.push({ title: `${monthName(number)} ${year}`, items: month.items });
+  const undated: Order[] = [];
+  const months: (OrderGroup & { starts: Instant })[] = [];
+  let month = months[0];
+  for (const order of orders.toReversed()) {
+    if (order.dueAt && (!month || order.dueAt < month.starts)) {
+      const first = firstOfMonth(dayOf(order.dueAt));
+      months.push((month = { title: formatMonth(first), starts: startOfDay(first), items: [] }));
     }
-    return month.items.push(order);
-  });
-  return [...months, undated];
+    (month?.items ?? undated).push(order);
+  }
+  return [...months, { title: 'No date', items: undated }];
 };
 
 const byStage: Grouping = (orders, today) => {

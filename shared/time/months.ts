@@ -6,6 +6,12 @@ import { addDays, daysBetween, toInstant } from './days';
 const SUNDAY_FIRST =
   'BR CA CO HK ID IL IN JM JP KE KR MX PE PH PK PR SA SG TH TT TW US ZA ZW'.split(' ');
 
+/** For naming years of months at once, which formatting each date is too slow for. */
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
 export const firstOfMonth = (day: PlainDate): PlainDate => `${day.slice(0, 7)}-01`;
 
 /** The first of the month that is so many after the day's own. */

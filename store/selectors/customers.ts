@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findByContact, type Contact } from '../../shared/customers/contact';
+import { byInitial, searchCustomers } from '../../shared/customers/directory';
+import { comingOccasions } from '../../shared/customers/occasions';
 import { countryOf } from '../../shared/money/currency';
 import type { Customer } from '../../shared/records/customer';
 import type { Order } from '../../shared/records/order';
@@ -7,7 +9,8 @@ import type { RootState } from '../state';
 import { selectLive, selectRecord } from '../tables/views';
 import { selectBusiness } from './account';
 import { selectOrders } from './orders';
-import { selectLocale } from './phone';
+import { selectLocale, selectToday } from './phone';
+import { selectCustomers } from './relations';
 
 const NO_ORDERS: readonly Order[] = [];
 
@@ -20,6 +23,16 @@ export const selectPhoneCountry = (state: RootState): string | null =>
 
 export const selectCustomerWith = (state: RootState, contact: Contact): Customer | undefined =>
   findByContact(selectLive(state, 'customers'), contact, selectPhoneCountry(state));
+
+export const selectDirectory = createSelector(
+  [selectCustomers, (_: RootState, query: string) => query, selectPhoneCountry],
+  (customers, query, country) => byInitial(searchCustomers(customers, query, country)),
+);
+
+export const selectComingOccasions = createSelector(
+  [selectCustomers, selectToday],
+  comingOccasions,
+);
 
 const selectOrdersByCustomer = createSelector([selectOrders], orders => {
   const groups = new Map<string, Order[]>();

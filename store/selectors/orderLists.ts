@@ -21,7 +21,7 @@ const selectUrgencyRule = createSelector([selectToday, selectTimeZone], urgencyO
 export const selectUrgency = (state: RootState, order: Order): Urgency | null =>
   selectUrgencyRule(state)(order);
 
-const selectPaidByOrder = createSelector(
+export const selectPaidByOrder = createSelector(
   [(state: RootState) => selectLive(state, 'payments'), selectCurrency],
   paidByOrder,
 );

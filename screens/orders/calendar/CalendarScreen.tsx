@@ -14,7 +14,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Rows } from '../../../components/lists/Rows';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
-import { describeLoad } from '../../../shared/orders/load';
+import { countOrders } from '../../../shared/orders/countOrders';
 import { firstOfMonth, shiftMonth } from '../../../shared/time/months';
 import { formatDay, formatMonth } from '../../../shared/time/wording';
 import { selectOrdersDueBetween, selectOrdersDueOn } from '../../../store/selectors/orderLists';
@@ -54,7 +54,7 @@ export function CalendarScreen(): ReactElement {
           <Text variant="subhead" role="heading" aria-level={2}>
             {formatMonth(day)}
           </Text>
-          <Text variant="secondary">{describeLoad(ofMonth)}</Text>
+          <Text variant="secondary">{countOrders(ofMonth) ?? 'Nothing due'}</Text>
         </View>
         <IconButton icon={ChevronLeft} label="Previous month" onPress={() => turn(-1)} />
         <IconButton icon={ChevronRight} label="Next month" onPress={() => turn(1)} />

@@ -7,7 +7,7 @@ import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
 import { TONES } from '../../../components/tones';
 import { useAppSelector } from '../../../hooks/useStore';
 import { isEnquiry } from '../../../shared/orders/filters';
-import { describeLoad } from '../../../shared/orders/load';
+import { countOrders } from '../../../shared/orders/countOrders';
 import type { PlainDate } from '../../../shared/records/fields';
 import { formatDay } from '../../../shared/time/wording';
 import { selectOrdersDueOn, selectUrgency } from '../../../store/selectors/orderLists';
@@ -44,7 +44,7 @@ export const DayCell = memo(function DayCell({
   const spoken = [
     formatDay(day, 'long', today),
     day === today && 'today',
-    describeLoad(orders),
+    countOrders(orders) ?? 'Nothing due',
     urgency === 'overdue' && 'overdue',
     isChosen && 'chosen',
   ];

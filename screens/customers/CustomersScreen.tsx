@@ -1,0 +1,66 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { NoResults } from '../../components/feedback/NoResults';
+import { SearchField } from '../../components/fields/SearchField';
+import { InnerScreen } from '../../components/layout/InnerScreen';
+import { List } from '../../components/lists/List';
+import { useWhenWritable } from '../../hooks/useAct';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/params';
+import { selectDirectory } from '../../store/selectors/customers';
+import { syncNow } from '../../store/sync/syncNow';
+import { ComingOccasions } from './ComingOccasions';
+import { CustomerRow } from './CustomerRow';
+
+export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const whenWritable = useWhenWritable();
+  const [query, setQuery] = useState('');
+  const groups = useAppSelector(state => selectDirectory(state, query));
+  const isSearching = query.trim() !== '';
+  const hasNobody = groups.length === 0 && !isSearching;
+
+  const searchedFor = groups.length === 0 ? query.trim() : undefined;
+  const add = {
+    label: 'New customer',
+    icon: Plus,
+    onPress: () => whenWritable(() => navigation.navigate('CustomerEditor', { searchedFor })),
+  };
+
+  return (
+    <InnerScreen
+      title="Customers"
+      scroll={false}
+      pinned={
+        !hasNobody && (
+          <SearchField label="Search name, phone or email" value={query} onChange={setQuery} />
+        )
+      }
+      footer={!hasNobody && <Button {...add} />}
+    >
+      <List
+        key={String(isSearching)}
+        groups={groups}
+        keyOf={({ id }) => id}
+        renderItem={customer => <CustomerRow customer={customer} />}
+        onRefresh={() => dispatch(syncNow())}
+        header={!isSearching && <ComingOccasions />}
+        empty={
+          isSearching ? (
+            <NoResults query={query} onClear={() => setQuery('')} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title="No customers yet"
+              hint="Keep their numbers, birthdays and orders in one place."
+              action={add}
+            />
+          )
+        }
+      />
+    </InnerScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { ScreenProps } from '../../../navigation/params';
+import { occasionToGreet, type OccasionKind } from '../../../shared/customers/occasions';
+import { editCustomer } from '../../../store/actions/customers';
+import { selectCustomer } from '../../../store/selectors/customers';
+import { selectToday } from '../../../store/selectors/phone';
+import { useNewOrder } from '../../orders/useNewOrder';
+import { CustomerFacts } from './CustomerFacts';
+import { CustomerFigures } from './CustomerFigures';
+import { CustomerHeading } from './CustomerHeading';
+import { CustomerHistory } from './CustomerHistory';
+import { DeleteCustomerButton } from './DeleteCustomerButton';
+import { GreetingSheet } from './GreetingSheet';
+
+export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): ReactElement {
+  const { customerId, greet } = route.params;
+  const act = useAct();
+  const newOrder = useNewOrder();
+  const whenWritable = useWhenWritable();
+  const today = useAppSelector(selectToday);
+  const customer = useAppSelector(state => selectCustomer(state, customerId));
+
+  if (!customer) {
+    return (
+      <InnerScreen title="Customer">
+        <EmptyState
+          icon={CloudOff}
+          title="Not on this phone yet"
+          hint="This customer will appear after the next sync."
+        />
+      </InnerScreen>
+    );
+  }
+
+  const isArchived = customer.deletedAt !== null;
+  const edit = (): void =>
+    whenWritable(() => navigation.navigate('CustomerEditor', { customerId }));
+  const setGreeting = (kind?: OccasionKind): void => navigation.setParams({ greet: kind });
+
+  return (
+    <InnerScreen
+      title="Customer"
+      action={!isArchived && <TextButton label="Edit" onPress={edit} />}
+      footer={
+        !isArchived && (
+          <ButtonRow>
+            <Button
+              label="Send greeting"
+              variant="outline"
+              onPress={() => setGreeting(occasionToGreet(customer, today))}
+            />
+            <Button label="New order" icon={Plus} onPress={() => newOrder({ customerId })} />
+          </ButtonRow>
+        )
+      }
+    >
+      {isArchived && (
+        <Notice
+          tone="neutral"
+          icon={Archive}
+          title="Archived"
+          message="Deleted from your customer list. Their orders are still on record."
+          action={{
+            label: 'Restore customer',
+            onPress: () => act(editCustomer(customerId, {}), { done: 'Customer restored' }),
+          }}
+        />
+      )}
+      <CustomerHeading customer={customer} />
+      <CustomerFigures customerId={customerId} />
+      <CustomerFacts customer={customer} onEdit={edit} />
+      <CustomerHistory customerId={customerId} />
+      {!isArchived && <DeleteCustomerButton customer={customer} />}
+      {greet && (
+        <GreetingSheet
+          customer={customer}
+          kind={greet}
+          onKindChange={setGreeting}
+          onClose={() => setGreeting()}
+        />
+      )}
+    </InnerScreen>
+  );
+}
