@@ -16,7 +16,7 @@ function phoneWithAlarms() {
   const pending = new Map<string, ScheduledNotice>();
   const phone = { now: START, exact: false, callTakes: 0, timesSet: 0 };
   const alarms = {
-    pendingIds: async () => [...pending.keys()],
+    pending: async () => new Map([...pending].map(([id, { fireAt }]) => [id, Date.parse(fireAt)])),
     mayBeExact: async () => phone.exact,
     cancel: async (id: string) => void pending.delete(id),
     async set(next: ScheduledNotice) {
@@ -64,6 +64,18 @@ test('a time that passes during scheduling does not stop the rest', async () => 
   await schedule([notice('first', 1), notice('missed', 2), notice('last', 9)]);
 
   expect(pending().map(({ id }) => id)).toEqual(['first', 'last']);
+});
+
+test('an alarm that is running late is left to ring, for an hour', async () => {
+  const { phone, schedule, launch, pending } = phoneWithAlarms();
+  await schedule([notice('late', 1)]);
+  phone.now += 1.25 * HOUR;
+  await launch()([]);
+  expect(pending()).toHaveLength(1);
+
+  phone.now += HOUR;
+  await schedule([]);
+  expect(pending()).toEqual([]);
 });
 
 test('of two overlapping calls, the later one holds', async () => {

@@ -57,7 +57,15 @@ function asPlainText(text: string): string {
 }
 
 const alarms: Alarms = {
-  pendingIds: () => notifee.getTriggerNotificationIds(),
+  async pending() {
+    const triggers = await notifee.getTriggerNotifications();
+    return new Map(
+      triggers.map(({ notification: { id = '', data } }) => [
+        id,
+        typeof data?.fireAt === 'string' ? Date.parse(data.fireAt) : 0,
+      ]),
+    );
+  },
   async mayBeExact() {
     const settings = await notifee.getNotificationSettings();
     return settings.android.alarm === AndroidNotificationSetting.ENABLED;
@@ -109,7 +117,7 @@ export function createNotifications(clock: Clock, asked: InstallFlag): Notificat
     async clear() {
       // Waits its turn behind any scheduling that is still under way.
       await schedule([]);
-      await notifee.cancelDisplayedNotifications();
+      await notifee.cancelAllNotifications();
     },
     onTap(listener) {
       void notifee.getInitialNotification().then(initial => taps.report(initial?.notification));

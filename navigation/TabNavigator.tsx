@@ -16,6 +16,7 @@ import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { selectLowCount } from '../store/selectors/stock';
 import type { TabParams } from './params';
 import { SyncIndicator } from './SyncIndicator';
+import { useNotifications } from './useNotifications';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -45,6 +46,7 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement
 
 export function TabNavigator(): ReactElement {
   useAskAboutShares();
+  useNotifications();
   return (
     <Tabs.Navigator
       backBehavior="history"

@@ -1,3 +1,6 @@
+/** Android holds 50 pending notifications, and iOS 64. */
+export const MOST_PENDING = 48;
+
 export type NotificationPermission = 'granted' | 'denied' | 'unasked';
 
 export type NotificationSubject = { orderId: string } | { customerId: string };

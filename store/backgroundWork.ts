@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../shared/time/days';
 import { Alarm } from './alarm';
 import type { AppStore } from './createStore';
+import { startScheduling } from './notices/scheduling';
 import { saveToDisk } from './persistence/saveToDisk';
 import { selectIsReadOnly } from './selectors/account';
 import { selectWaitingCount } from './selectors/sync';
@@ -20,7 +21,7 @@ const hasMoreToSync = (before: RootState, after: RootState): boolean =>
   after.session.account?.businessId !== before.session.account?.businessId ||
   (after.session.account !== before.session.account && !selectIsReadOnly(after));
 
-/** Syncs, saves the tables and turns the day over, behind the screens. Returns its own stop. */
+/** Syncs, saves the tables, schedules reminders and turns the day over. Returns its own stop. */
 export function startBackgroundWork(store: AppStore, services: StoreServices): () => void {
   let failures = 0;
   const syncThenWait = async (): Promise<void> => {
@@ -52,6 +53,7 @@ export function startBackgroundWork(store: AppStore, services: StoreServices): (
   });
   const stops = [
     stopWatching,
+    startScheduling(store, services),
     services.connectivity.onChange(wake),
     services.device.onForeground(wake),
   ];

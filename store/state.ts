@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
 import type { LocalCopy } from './persistence/localCopy';
+import { noticesSlice } from './slices/notices';
 import { phoneSlice } from './slices/phone';
 import { preferencesSlice } from './slices/preferences';
 import { sessionSlice } from './slices/session';
@@ -17,6 +18,7 @@ export const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
   phone: phoneSlice.reducer,
+  notices: noticesSlice.reducer,
   preferences: preferencesSlice.reducer,
 });
 

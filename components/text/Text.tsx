@@ -35,6 +35,7 @@ const COLOURS = {
   success: 'text-success',
   info: 'text-info',
   page: 'text-page',
+  night: 'text-night',
   onBrand: 'text-on-brand',
   onNight: 'text-on-night',
   onNightSoft: 'text-on-night-soft',

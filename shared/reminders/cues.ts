@@ -24,6 +24,9 @@ export type CueKey = Pick<Cue, 'kind' | 'subjectId'>;
 export const isGreeting = (kind: ReminderKind): kind is OccasionKind =>
   kind === 'birthday' || kind === 'anniversary';
 
+/** Tells rows and notifications apart, without the hashing that a record's id takes. */
+export const keyOfCue = ({ subjectId, kind }: CueKey): string => `${subjectId}/${kind}`;
+
 export const reminderIdOf = ({ subjectId, kind }: CueKey): string => derivedId(subjectId, kind);
 
 export const subjectOf = ({

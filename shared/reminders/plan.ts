@@ -56,9 +56,23 @@ export function planReminder(
   };
 }
 
-export function recordOf(
-  planned: Omit<PlannedReminder, 'day'>,
-): Omit<RecordInput<'reminders'>, 'updatedAt'> {
+/** Choosing the usual time is the same as having chosen none. */
+export function withChoices(
+  planned: PlannedReminder,
+  { fireAt, enabled = planned.enabled, message = planned.message }: Partial<ReminderChoices>,
+  today: PlainDate,
+): PlannedReminder {
+  const edited = { ...planned, enabled, message };
+  if (!fireAt) return edited;
+  return {
+    ...edited,
+    fireAt,
+    day: dayOf(fireAt),
+    timeChosen: fireAt !== usualTime(planned, today),
+  };
+}
+
+export function recordOf(planned: PlannedReminder): Omit<RecordInput<'reminders'>, 'updatedAt'> {
   const { kind, setFor, fireAt, timeChosen, enabled, message } = planned;
   const fields = { kind, setFor, fireAt, timeChosen, enabled, message };
   return { id: reminderIdOf(planned), ...subjectOf(planned), ...fields };

@@ -12,6 +12,9 @@ export const SESSION_NAMES: Record<SessionType, { verb: string; activity: string
   other: { verb: 'Other', activity: 'Other work' },
 };
 
+export const activityOf = ({ pausedAt, type }: TimeSession): string =>
+  pausedAt ? 'Paused' : SESSION_NAMES[type].activity;
+
 /** Time worked by `moment`, without the pauses. */
 export function workedMs(session: TimeSession, moment: Instant): number {
   const until = session.pausedAt && session.pausedAt < moment ? session.pausedAt : moment;

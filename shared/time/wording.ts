@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Instant, PlainDate } from '../records/fields';
-import { dayOf, daysBetween, localDate } from './days';
+import { dayOf, daysBetween, localDate, twoDigits } from './days';
 
 const DAY_STYLES = {
   /** 16 Jan */
@@ -46,4 +46,10 @@ export function formatMinutes(minutes: number): string {
   const hours = Math.floor(whole / 60);
   if (hours === 0) return `${whole} min`;
   return whole % 60 === 0 ? `${hours} h` : `${hours} h ${whole % 60} min`;
+}
+
+/** "0:42:18". */
+export function formatElapsed(seconds: number): string {
+  const minutes = Math.floor(seconds / 60);
+  return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}:${twoDigits(seconds % 60)}`;
 }

@@ -1,7 +1,13 @@
 import type { TimeSession } from '../../shared/records/time';
 import { endedAt, isUnderAMinute } from '../../shared/time/sessions';
 import { selectRunningSession } from '../selectors/timer';
-import type { Draft } from '../writing/draft';
+import { RuleError, type Draft } from '../writing/draft';
+
+export function stillRunning(draft: Draft, sessionId: string): TimeSession {
+  const running = selectRunningSession(draft.state);
+  if (running?.id !== sessionId) throw new RuleError('That timer has already been stopped.');
+  return running;
+}
 
 /** Stops a timer on the way to something else. Under a minute is not kept. */
 export function finishSession(draft: Draft, session: TimeSession): void {

@@ -1,0 +1,28 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/feedback/Notice';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAskForNotifications } from './useAskForNotifications';
+
+export function PermissionBanner({ isDenied }: { isDenied: boolean }): ReactElement {
+  const { device } = useServices();
+  const ask = useAskForNotifications();
+  return isDenied ? (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      title="Notifications are off"
+      message="Your reminders are listed here, but this phone won’t alert you."
+      action={{ label: 'Open settings', onPress: () => device.openSettings() }}
+    />
+  ) : (
+    <Notice
+      tone="brand"
+      icon={BellRing}
+      title="Get a nudge on the day"
+      message="Reminders can reach you while the app is closed."
+      action={{ label: 'Turn on notifications', onPress: ask }}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import Gift from 'lucide-react-native/icons/gift';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '../../components/buttons/Tappable';
+import { Switch } from '../../components/fields/Switch';
+import { IconTile } from '../../components/graphics/IconTile';
+import { Text } from '../../components/text/Text';
+import { TONES, type Tone } from '../../components/tones';
+import { useAct } from '../../hooks/useAct';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ReminderKind } from '../../shared/records/time';
+import type { PlannedReminder } from '../../shared/reminders/plan';
+import { formatMoment, formatTime } from '../../shared/time/wording';
+import { editReminder } from '../../store/actions/reminders';
+import { selectMinute, selectToday } from '../../store/selectors/phone';
+import { selectReminderWords } from '../../store/selectors/reminders';
+import { SESSION_LOOKS } from '../timer/sessionLooks';
+
+const LOOKS: Record<ReminderKind, { icon: LucideIcon; tone: Tone }> = {
+  prep: SESSION_LOOKS.prep,
+  bake: SESSION_LOOKS.bake,
+  collection: { icon: CakeSlice, tone: 'success' },
+  birthday: { icon: Gift, tone: 'brand' },
+  anniversary: { icon: Heart, tone: 'brand' },
+};
+
+interface ReminderRowProps {
+  reminder: PlannedReminder;
+  /** For a list that is not grouped by day. */
+  showsDay?: boolean;
+  onPress: (reminder: PlannedReminder) => void;
+}
+
+export const ReminderRow = memo(function ReminderRow({
+  reminder,
+  showsDay,
+  onPress,
+}: ReminderRowProps): ReactElement | null {
+  const { kind, fireAt, enabled, message } = reminder;
+  const act = useAct();
+  const today = useAppSelector(selectToday);
+  const words = useAppSelector(state => selectReminderWords(state, reminder));
+  const hasPassed = useAppSelector(state => fireAt <= selectMinute(state));
+  if (!words) return null;
+
+  const { task, subject, detail } = words;
+  const quietBecause = enabled ? hasPassed && 'Passed' : 'Off';
+  const tone = quietBecause ? 'neutral' : LOOKS[kind].tone;
+  const time = showsDay ? formatMoment(fireAt, today) : formatTime(fireAt);
+  const heading = [time, task, quietBecause].filter(Boolean);
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <Tappable
+        aria-label={[`${task} reminder`, subject, time, message || detail].join(', ')}
+        onPress={() => onPress(reminder)}
+        className="flex-1 flex-row items-center gap-3 py-3"
+      >
+        <IconTile icon={LOOKS[kind].icon} tone={tone} />
+        <View className="flex-1 gap-px">
+          <Text variant="chip" colour={TONES[tone].colour}>
+            {heading.join(' · ')}
+          </Text>
+          <Text variant="strong" colour={quietBecause ? 'muted' : 'ink'} numberOfLines={2}>
+            {subject}
+          </Text>
+          {message || !showsDay ? (
+            <Text variant="secondary" numberOfLines={2}>
+              {message || detail}
+            </Text>
+          ) : null}
+        </View>
+      </Tappable>
+      <Switch
+        hideLabel
+        label={`${task} reminder for ${subject}`}
+        value={enabled}
+        onChange={isOn => act(editReminder(reminder, { enabled: isOn }))}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/text/Text';
+import { useWhenWritable } from '../../hooks/useAct';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TimeSession } from '../../shared/records/time';
+import { dayOf } from '../../shared/time/days';
+import { formatMoment, formatTime } from '../../shared/time/wording';
+import { selectToday } from '../../store/selectors/phone';
+import { selectLikelyTask, selectRunningSession, type Task } from '../../store/selectors/timer';
+import { Dial } from './Dial';
+import { NightButton } from './NightButton';
+import { TimedOrder } from './TimedOrder';
+import { TypePicker } from './TypePicker';
+import { useStartTimer } from './useStartTimer';
+import { useTimerControls } from './useTimerControls';
+
+interface TimerPanelProps {
+  onCorrect: (session: TimeSession) => void;
+}
+
+function RunningButtons({
+  session,
+  onCorrect,
+}: TimerPanelProps & { session: TimeSession }): ReactElement {
+  const { toggle, stop } = useTimerControls(session, onCorrect);
+  const isPaused = session.pausedAt !== null;
+  return (
+    <>
+      <NightButton {...toggle} isMain={isPaused} />
+      <NightButton {...stop} isMain={!isPaused} />
+    </>
+  );
+}
+
+function NothingToTime(): ReactElement {
+  const navigation = useNavigation();
+  const whenWritable = useWhenWritable();
+  const createOrder = (): void => whenWritable(() => navigation.navigate('OrderEditor'));
+  return (
+    <>
+      <Text variant="lead" colour="onNightSoft" className="text-center">
+        Add an order, then time it to see what your work is worth.
+      </Text>
+      <View className="flex-row">
+        <NightButton isMain icon={Plus} label="New order" onPress={createOrder} />
+      </View>
+    </>
+  );
+}
+
+/** The clock with its order, type and buttons. While it runs, another choice starts a new timer. */
+export function TimerPanel({ onCorrect }: TimerPanelProps): ReactElement {
+  const start = useStartTimer();
+  const today = useAppSelector(selectToday);
+  const session = useAppSelector(selectRunningSession);
+  const likely = useAppSelector(selectLikelyTask);
+  const [chosen, setChosen] = useState<Task>();
+  const task = session ?? chosen ?? likely;
+
+  async function begin({ orderId, type }: Task): Promise<void> {
+    if (await start(orderId, type)) setChosen({ orderId, type });
+  }
+  const choose = (next: Task): void => (session ? void begin(next) : setChosen(next));
+  const since = ({ startedAt }: TimeSession): string =>
+    `since ${dayOf(startedAt) === today ? formatTime(startedAt) : formatMoment(startedAt, today)}`;
+
+  return (
+    <View className="gap-4">
+      <Dial session={session} note={session ? since(session) : 'when you are'} />
+      {task ? (
+        <>
+          <TimedOrder
+            orderId={task.orderId}
+            onChange={orderId => choose({ orderId, type: task.type })}
+          />
+          <TypePicker
+            value={task.type}
+            onChange={type => choose({ orderId: task.orderId, type })}
+          />
+          <View className="flex-row gap-2.5">
+            {session ? (
+              <RunningButtons session={session} onCorrect={onCorrect} />
+            ) : (
+              <NightButton isMain icon={Play} label="Start" onPress={() => begin(task)} />
+            )}
+          </View>
+        </>
+      ) : (
+        <NothingToTime />
+      )}
+    </View>
+  );
+}

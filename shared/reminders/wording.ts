@@ -1,0 +1,94 @@
+import pluralize from 'pluralize';
+import { milestoneOf, nextOccurrence, OCCASION_NAMES } from '../customers/occasions';
+import type { OccasionKind } from '../customers/occasions';
+import { FULFILMENT_NAMES, titleOf } from '../orders/details';
+import type { Customer } from '../records/customer';
+import type { PlainDate } from '../records/fields';
+import type { Order } from '../records/order';
+import { dayOf, daysBetween } from '../time/days';
+import { formatDay, formatMoment, formatNearDay, formatTime } from '../time/wording';
+import type { OrderReminderKind } from './cues';
+import type { PlannedReminder } from './plan';
+
+/** A lock screen shows little more than this of one detail. */
+const MOST_LETTERS = 80;
+
+export interface NoticeWords {
+  title: string;
+  body: string;
+}
+
+export interface ReminderWords {
+  /** "Bake", "Delivery" or "Birthday". */
+  task: string;
+  /** The cake or the customer. */
+  subject: string;
+  detail: string;
+  /** Worded for the day on which it appears. */
+  notice: NoticeWords;
+}
+
+const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+function briefly(text: string): string {
+  const letters = [...text.replace(/\s+/g, ' ').trim()];
+  return letters.slice(0, MOST_LETTERS).join('') + (letters.length > MOST_LETTERS ? '…' : '');
+}
+
+/** "today", "tomorrow", "on Tuesday" or "on Sat 16 Jan". */
+function when(day: PlainDate, from: PlainDate): string {
+  const name = formatNearDay(day, from);
+  return Math.abs(daysBetween(from, day)) <= 1 ? name.toLowerCase() : `on ${name}`;
+}
+
+const servingsOf = ({ servings }: Order): string =>
+  servings ? pluralize('serving', servings, true) : '';
+
+export function wordOrderReminder(
+  kind: OrderReminderKind,
+  { setFor: dueAt, day, message }: PlannedReminder,
+  order: Order,
+  customer: Customer | undefined,
+): ReminderWords {
+  const handover = FULFILMENT_NAMES[order.fulfilment];
+  const task = { prep: 'Prep', bake: 'Bake', collection: handover }[kind];
+  const subject = titleOf(order);
+  const due = `${handover} ${when(dayOf(dueAt), day)} at ${formatTime(dueAt)}`;
+  const allergies = order.allergies && `Allergies: ${briefly(order.allergies)}`;
+  const address = order.fulfilment === 'delivery' && briefly(order.deliveryAddress);
+  const [title, body] =
+    kind === 'collection'
+      ? [due, joined(message, subject, customer?.name, address)]
+      : [`${task}: ${subject}`, joined(message, due, customer?.name, servingsOf(order), allergies)];
+  const detail = joined(customer?.name, `due ${formatMoment(dueAt, day)}`);
+  return { task, subject, detail, notice: { title, body } };
+}
+
+export function wordGreeting(
+  kind: OccasionKind,
+  { setFor: date, day, message }: PlannedReminder,
+  { name }: Customer,
+): ReminderWords {
+  const next = nextOccurrence(date, day);
+  const advice = next === day ? 'Tap to send a greeting.' : 'A good time to offer a cake.';
+  return {
+    task: OCCASION_NAMES[kind],
+    subject: name,
+    detail: joined(formatDay(next, 'weekday', next), milestoneOf({ kind, date, next })),
+    notice: { title: `${name}’s ${kind} is ${when(next, day)}`, body: message || advice },
+  };
+}
+
+export const wordBooking = (
+  order: Order,
+  customer: Customer | undefined,
+  today: PlainDate,
+): NoticeWords => ({
+  title: customer ? `New enquiry from ${briefly(customer.name)}` : 'New enquiry',
+  body: joined(
+    titleOf(order),
+    order.dueAt && formatDay(dayOf(order.dueAt), 'weekday', today),
+    servingsOf(order),
+  ),
+});

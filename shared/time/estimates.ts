@@ -1,0 +1,15 @@
+import { labourMinutesOf, type PricingTerms } from '../orders/pricing';
+import { formatMinutes } from './wording';
+
+type Hours = Pick<PricingTerms, 'trackedMinutes' | 'estHours'>;
+
+export const estimatedMinutes = ({ estHours }: Hours): number =>
+  labourMinutesOf({ estHours, trackedMinutes: 0 }).round().toNumber();
+
+/** "2 h 10 min of 4 h estimated". */
+export function describeTracked(hours: Hours): string {
+  const tracked = formatMinutes(hours.trackedMinutes);
+  const estimate = estimatedMinutes(hours);
+  if (estimate > 0) return `${tracked} of ${formatMinutes(estimate)} estimated`;
+  return hours.trackedMinutes > 0 ? `${tracked} tracked` : 'No time saved yet';
+}

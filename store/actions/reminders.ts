@@ -1,0 +1,15 @@
+import type { CueKey } from '../../shared/reminders/cues';
+import { recordOf, withChoices, type ReminderChoices } from '../../shared/reminders/plan';
+import { selectToday } from '../selectors/phone';
+import { selectReminder } from '../selectors/reminders';
+import { defineAction } from '../writing/defineAction';
+import { RuleError } from '../writing/draft';
+
+/** Makes the reminder's record if it has none yet. */
+export const editReminder = defineAction(
+  (draft, key: CueKey, choices: Partial<ReminderChoices>): void => {
+    const reminder = selectReminder(draft.state, key);
+    if (!reminder) throw new RuleError('This reminder has been removed.');
+    draft.create('reminders', recordOf(withChoices(reminder, choices, selectToday(draft.state))));
+  },
+);
