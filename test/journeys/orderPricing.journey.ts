@@ -1,0 +1,100 @@
+import { aTimeSession, LONG_AGO } from '../support/records';
+import { aCakeOrder, openCakeOrder } from './support/cakeOrder';
+import { dayIn } from './support/days';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 2: a cost of 20 and 2 h at 15, with a 30% margin, suggests 71.43', async ({
+  baker,
+}) => {
+  await baker.seed({ customers: [aCakeOrder().customer] });
+  const phone = await baker.openPhone();
+  await phone.tap('Orders');
+  await phone.control('New order').first().click();
+  await phone.tap(/^Customer:/);
+  await phone.dialog.tap(/Priya Raman/);
+  await phone.fill('Cake', 'Lemon drizzle');
+  await phone.tap(/^Due date:/);
+  await phone.pickDay(dayIn(9));
+  await phone.tap('Done');
+  await phone.fill('Extra costs', '20');
+  await phone.fill('Estimated hours', '2');
+  await phone.tap('Price this cake');
+
+  await expect(phone.dialog.text('Suggested price').locator('..')).toContainText('£71.43');
+  await phone.tap('Use this price');
+  await expect(phone.field('Your price')).toHaveValue('71.43');
+  await expect(phone.dialog.text('Profit · 30%').locator('..')).toContainText('£21.43');
+  await phone.expectSoundScreen();
+
+  await phone.dialog.tap('Create quote PDF');
+  await expect(phone.role('heading', /Q-0001/)).toBeVisible();
+  await baker.expectOnServer('orders').toMatchObject([{ title: 'Lemon drizzle', price: '71.43' }]);
+  await phone.tap('Back');
+  await expect(phone.control('Price £71.43, Profit £21.43, Margin 30%')).toBeVisible();
+});
+
+test('the price sheet stops at 0 and 90%, warns of a loss and refuses what is not a number', async ({
+  baker,
+}) => {
+  const { order, records } = aCakeOrder({ targetMarginPct: '3' });
+  const session = aTimeSession({ orderId: order.id, endedAt: LONG_AGO, minutes: 30 });
+  await baker.seed({ ...records, timeSessions: [session] });
+  const phone = await openCakeOrder(await baker.openPhone());
+  await phone.tap(/^Price £60.00/);
+
+  await phone.tap('Decrease Target margin');
+  await expect(phone.dialog.text('0%')).toBeVisible();
+  await expect(phone.control('Decrease Target margin')).toBeDisabled();
+  await expect(phone.text('Only 30 min of 2 h is tracked so far')).toBeVisible();
+  await phone.tap('Use £35.50');
+  await expect(phone.field('Your price')).toHaveValue('35.50');
+
+  await phone.control('Increase Target margin').click({ clickCount: 19 });
+  await expect(phone.dialog.text('90%')).toBeVisible();
+  await expect(phone.control('Increase Target margin')).toBeDisabled();
+
+  await phone.fill('Your price', 'ten');
+  await phone.tap('Save price');
+  await expect(phone.dialog.role('alert')).toContainText('Enter just a number');
+  await phone.fill('Your price', '10,50');
+  await expect(phone.dialog.role('alert')).toHaveText('You lose £2.50 at this price');
+  await phone.tap('Save price');
+  await expect(phone.control('Price £10.50, Loss −£2.50')).toBeVisible();
+  await baker.expectOnServer('orders').toMatchObject([{ price: '10.50', targetMarginPct: '90' }]);
+});
+
+test('the editor keeps archived records, and points out a missing price and extras over the price', async ({
+  baker,
+}) => {
+  const { records, customer, sponge, box, butter } = aCakeOrder();
+  await baker.seed({
+    ...records,
+    customers: [{ ...customer, deletedAt: LONG_AGO }],
+    recipes: [{ ...sponge, deletedAt: LONG_AGO }],
+    supplies: [{ ...box, deletedAt: LONG_AGO }],
+    ingredients: [{ ...butter, packPrice: '0', needsPrice: true }],
+  });
+  const phone = await openCakeOrder(await baker.openPhone());
+  await expect(phone.control(/Cost incomplete.*Add a price for Butter/)).toBeVisible();
+
+  await phone.tap('Edit');
+  await expect(phone.control(/^Customer: Priya Raman/)).toBeVisible();
+  await expect(phone.text('Vanilla sponge (archived)')).toBeVisible();
+  await expect(phone.control('Cost incomplete £31.50')).toBeVisible();
+  await phone.tap('Add extra');
+  await phone.fill('Extra 1 amount', '75');
+  await expect(phone.text('Extras come to £15.00 more than the price')).toBeVisible();
+  await phone.tap('Save order');
+  await expect(phone.text('Enter a name')).toBeVisible();
+  await phone.expectSoundScreen();
+
+  await phone.fill('Extra 1 name', 'Sugar flowers');
+  await phone.tap('Mark status');
+  await expect(phone.dialog.control(/^Mark in progress/)).toBeVisible();
+  await baker
+    .expectOnServer('orders')
+    .toMatchObject([{ extras: [{ name: 'Sugar flowers', amount: '75.00' }] }]);
+  await baker
+    .expectOnServer('orderSupplies')
+    .toMatchObject([{ supplyId: box.id, deletedAt: null }]);
+});
