@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { OccasionKind } from '../shared/customers/occasions';
 import type { OrderView } from '../shared/orders/filters';
+import type { Period } from '../shared/insights/periods';
+import type { OrderList } from '../shared/insights/rankings';
 import type { DecimalText, PlainDate } from '../shared/records/fields';
 import type { ItemKind } from '../shared/records/pantry';
 
@@ -50,6 +52,7 @@ export type RootParams = {
   Timer: { orderId?: string } | undefined;
   Reminders: undefined;
   Insights: undefined;
+  InsightsList: { list: OrderList | 'active' | 'recipes' | 'customers'; period: Period };
 
   BookingSettings: undefined;
   Settings: undefined;

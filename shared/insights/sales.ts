@@ -19,6 +19,16 @@ export interface CustomerValue {
   orderCount: number;
 }
 
+const whenDue = (order: Order): Instant => order.dueAt ?? order.createdAt;
+
+/** What an active order will bring in once it is delivered. */
+export const expectedSale = (order: Order, currency: string): Sale => ({
+  order,
+  delivery: undefined,
+  at: whenDue(order),
+  revenue: minorUnitsOf(currency).count(order.price ?? '0'),
+});
+
 /**
  * Revenue is the price of a delivered order, or the money kept on a cancelled one. Invoices are
  * never summed. An order with no record of when it ended counts on its due date.
@@ -32,14 +42,13 @@ export function salesAmong(
   const units = minorUnitsOf(currency);
   const sales: Sale[] = [];
   orders.forEach(order => {
-    const due = order.dueAt ?? order.createdAt;
     if (order.status === 'delivered') {
       const delivery = deliveryOf(order.id);
       const revenue = units.count(order.price ?? '0');
-      sales.push({ order, delivery, at: delivery?.deliveredAt ?? due, revenue });
+      sales.push({ order, delivery, at: delivery?.deliveredAt ?? whenDue(order), revenue });
     } else if (order.status === 'cancelled') {
       const revenue = paid.get(order.id) ?? 0;
-      const at = order.cancelledAt ?? due;
+      const at = order.cancelledAt ?? whenDue(order);
       if (revenue > 0) sales.push({ order, delivery: undefined, at, revenue });
     }
   });

@@ -8,14 +8,22 @@ import type { PantryItem } from './items';
 import type { ItemUses } from './prices';
 
 const MOST_NAMED = 3;
-const MEASURED_BY: Record<BaseUnit, string> = {
+export const MEASURED_BY: Record<BaseUnit, string> = {
   g: 'by weight',
   ml: 'by volume',
   each: 'in pieces',
 };
 
-const nameKey = (name: string): string => fold(name).replace(/\s+/g, ' ').trim();
-const nameKeyOf = rememberPerObject((item: PantryItem) => nameKey(item.name));
+export const nameKey = (name: string): string => fold(name).replace(/\s+/g, ' ').trim();
+const nameKeyOf = rememberPerObject((item: { name: string }) => nameKey(item.name));
+
+export function findNamesake<Item extends { name: string }>(
+  name: string,
+  pantry: readonly Item[],
+): Item | undefined {
+  const key = nameKey(name);
+  return pantry.find(item => nameKeyOf(item) === key);
+}
 
 /** Why a name can't be used, or null. An item may keep a name that two phones gave twice. */
 export function nameRefusal(
@@ -23,9 +31,8 @@ export function nameRefusal(
   pantry: readonly PantryItem[],
   renamed?: PantryItem,
 ): string | null {
-  const key = nameKey(name);
-  if (renamed && nameKeyOf(renamed) === key) return null;
-  const namesake = pantry.find(item => nameKeyOf(item) === key);
+  if (renamed && nameKeyOf(renamed) === nameKey(name)) return null;
+  const namesake = findNamesake(name, pantry);
   return namesake ? `${namesake.name} is already in your pantry` : null;
 }
 
