@@ -15,13 +15,13 @@ const tapping =
 export const SCENES: Record<string, Scene> = {
   home: tapping('Home'),
   orders: tapping('Orders'),
+  order: tapping('Orders', /Lemon & elderflower/),
+  'price-sheet': tapping('Orders', /Lemon & elderflower/, 'Edit', 'Price this cake'),
   quote: sampleQuote,
   invoice: sampleInvoices,
   documents: tapping('Business', /Quotes & invoices/),
   pantry: tapping('Pantry'),
   'shopping-list': tapping('Pantry', /^Shopping list/),
-  documents: tapping('Business', 'Quotes & invoices'),
-  quote: tapping('Business', 'Quotes & invoices', /Margaret Ashby/),
   recipes: tapping('Recipes'),
   business: tapping('Business'),
 };

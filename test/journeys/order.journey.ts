@@ -65,6 +65,12 @@ test('an order goes from enquiry to delivered and paid, with a date change and a
     await baker
       .expectOnServer('orders')
       .toMatchObject([{ status: 'confirmed', dueAt: momentIn(12, '12:00') }]);
+    const reminders = await baker.onServer('reminders');
+    expect(reminders.map(({ fireAt }) => fireAt).sort()).toEqual([
+      momentIn(10, '09:00'),
+      momentIn(11, '09:00'),
+      momentIn(12, '10:00'),
+    ]);
   });
 
   await test.step('a move is undone long after its message has gone', async () => {

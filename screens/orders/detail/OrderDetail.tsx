@@ -8,6 +8,10 @@ import type { OrderTask } from '../../../navigation/params';
 import type { Pricing } from '../../../shared/orders/pricing';
 import type { Order } from '../../../shared/records/order';
 import { OrderDocuments } from '../../documents/OrderDocuments';
+import { OrderReminders } from '../../reminders/ReminderSections';
+import { OrderTime } from '../../timer/OrderTime';
+import { RunningTimerCard } from '../../timer/RunningTimerCard';
+import { StartTimerMenu } from '../../timer/StartTimerMenu';
 import { OrderPayments } from '../payments/OrderPayments';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { SavedPriceSheet } from '../price/SavedPriceSheet';
@@ -51,6 +55,7 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
       footer={<OrderFooter order={order} moves={moves} onTask={start} />}
     >
       <OrderHeading order={order} />
+      <RunningTimerCard orderId={order.id} />
       <CustomerCard order={order} />
       {order.allergies ? <Notice tone="warning" title={`Allergies: ${order.allergies}`} /> : null}
       <MoneyCard
@@ -65,6 +70,8 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
       <OrderNotes order={order} />
       <OrderPhotos order={order} />
       <OrderPayments orderId={order.id} />
+      <OrderTime orderId={order.id} />
+      <OrderReminders orderId={order.id} />
       <DeleteOrderButton order={order} />
 
       {sheet === 'price' && (
@@ -74,6 +81,7 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
       {sheet === 'status' && <StatusMenu order={order} moves={moves} onClose={close} />}
       {sheet === 'dueDate' && <DueDateSheet onConfirm={moves.confirm} onClose={close} />}
       {sheet === 'deliver' && <DeliverSheet order={order} onClose={close} />}
+      {sheet === 'timer' && <StartTimerMenu orderId={order.id} onClose={close} />}
       {sheets}
     </InnerScreen>
   );

@@ -15,9 +15,10 @@ import type { Order, OrderStatus } from '../../../shared/records/order';
 import { advanceOrder, confirmOrder, undoMove } from '../../../store/actions/orders';
 import { selectLocale } from '../../../store/selectors/phone';
 import { selectOrderShortages } from '../../../store/selectors/stock';
+import { useAskForNotifications } from '../../reminders/useAskForNotifications';
 import { useCancelOrder } from './useCancelOrder';
 
-export type OrderSheet = 'price' | 'payment' | 'status' | 'dueDate' | 'deliver';
+export type OrderSheet = 'price' | 'payment' | 'status' | 'dueDate' | 'deliver' | 'timer';
 
 /** Each is false where the order's status does not allow it. */
 export interface OrderMoves {
@@ -32,6 +33,7 @@ export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): 
   const act = useAct();
   const store = useAppStore();
   const askToCancel = useCancelOrder(order);
+  const askForNotifications = useAskForNotifications();
   const before = statusBefore(order);
   const undo = undoMove(order.id);
 
@@ -39,7 +41,9 @@ export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): 
     const state = store.getState();
     const lacks = describeShortages(selectOrderShortages(state, order.id), selectLocale(state));
     const done = lacks ? `Order confirmed. ${lacks}` : 'Order confirmed';
-    return act(confirmOrder(order.id, dueAt), { done, undo }) !== null;
+    const saved = act(confirmOrder(order.id, dueAt), { done, undo });
+    if (saved) askForNotifications();
+    return saved !== null;
   }
 
   const agree = {

@@ -19,7 +19,7 @@ export function useOrderTasks(
   const tasks: Record<OrderTask, () => void> = {
     quote: () => documents.open(order.id, 'quote'),
     invoice: () => documents.open(order.id, 'invoice'),
-    timer: () => navigation.navigate('Timer', { orderId: order.id }),
+    timer: () => open('timer'),
     status: () => open('status'),
     again: () => navigation.push('OrderEditor', { copyOfId: order.id }),
   };
