@@ -47,7 +47,8 @@ const follows = (session: TimeSession, other: TimeSession): boolean =>
 
 /**
  * One timer runs at a time, but two phones can each start one. An unfinished session reads as
- * ending where the next timer began; that end is never saved.
+ * ending where the next timer began; that end is never saved. Give it deleted sessions too, so that
+ * deleting the next one does not set this one running again.
  */
 export function readSession(session: TimeSession, all: readonly TimeSession[]): TimeSession {
   if (session.endedAt) return session;
@@ -58,10 +59,6 @@ export function readSession(session: TimeSession, all: readonly TimeSession[]): 
   }
   return next ? endedAt(session, next.startedAt) : session;
 }
-
-/** It may be paused. */
-export const runningSession = (all: readonly TimeSession[]): TimeSession | undefined =>
-  all.find(session => !session.endedAt && !readSession(session, all).endedAt);
 
 export const needsConfirming = ({
   minutes,

@@ -1,10 +1,10 @@
+import { derivedId } from '../../shared/derivedId';
 import type { SessionType, TimeSession } from '../../shared/records/time';
 import { timesOfEntry, type TimeEntry } from '../../shared/time/entries';
 import { endedAt, resumedAt } from '../../shared/time/sessions';
 import { selectRunningSession } from '../selectors/timer';
 import { liveOrder } from '../steps/orderStatus';
 import { finishSession, stillRunning } from '../steps/timer';
-import { selectLive } from '../tables/views';
 import { defineAction } from '../writing/defineAction';
 
 /** Stops the timer that is running, if any. */
@@ -15,8 +15,10 @@ export const startTimer = defineAction((draft, orderId: string, type: SessionTyp
   if (running) finishSession(draft, running);
 
   // A clock that ran fast leaves sessions in the future, and the new one would read as ending there.
-  for (const { id, startedAt } of selectLive(draft.state, 'timeSessions')) {
-    if (startedAt >= draft.now) draft.update('timeSessions', id, { byHand: true });
+  for (const chunk of draft.state.tables.timeSessions) {
+    chunk.forEach(({ id, startedAt }) => {
+      if (startedAt >= draft.now) draft.update('timeSessions', id, { byHand: true });
+    });
   }
   return draft.create('timeSessions', { orderId, type, startedAt: draft.now });
 });
@@ -43,8 +45,14 @@ export const stopTimer = defineAction(
 export const saveTimeEntry = defineAction(
   (draft, id: string, entry: TimeEntry, confirmed: boolean = false): TimeSession => {
     const { orderId, type, minutes } = entry;
-    const times = timesOfEntry(entry, draft.find('timeSessions', id), draft.now);
-    return draft.create('timeSessions', { id, orderId, type, minutes, confirmed, ...times });
+    const before = draft.find('timeSessions', id);
+    const fields = { orderId, type, minutes, confirmed, ...timesOfEntry(entry, before, draft.now) };
+    if (!before || before.byHand === fields.byHand) {
+      return draft.create('timeSessions', { ...fields, id });
+    }
+    // A timer's start stays on record when it moves to another day: see `readSession`.
+    draft.remove('timeSessions', id);
+    return draft.create('timeSessions', { ...fields, id: derivedId(id, 'moved') });
   },
 );
 

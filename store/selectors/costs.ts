@@ -5,10 +5,9 @@ import { costRecipe, type RecipeCost } from '../../shared/recipes/cost';
 import type { Ingredient } from '../../shared/records/pantry';
 import type { Recipe, RecipeLine } from '../../shared/records/recipe';
 import type { TimeSession } from '../../shared/records/time';
-import { readSession, trackedMinutes } from '../../shared/time/sessions';
+import { trackedMinutes } from '../../shared/time/sessions';
 import type { RootState } from '../state';
 import { findIn, type Table } from '../tables/table';
-import { selectLive } from '../tables/views';
 import { selectBusiness } from './account';
 import { selectDelivery, selectOrder } from './orders';
 import {
@@ -17,6 +16,7 @@ import {
   selectSessionsByOrder,
   selectSuppliesByOrder,
 } from './relations';
+import { selectSessionReader } from './timer';
 
 const costSavedRecipe = weakMapMemoize(
   (ingredients: Table<Ingredient>, recipe: Recipe, lines: readonly RecipeLine[]): RecipeCost =>
@@ -53,9 +53,9 @@ export const selectOrderNeeds = createSelector([selectOrderLines, selectPriceBoo
 export const selectOrderSessions = createSelector(
   [
     (state: RootState, orderId: string) => selectSessionsByOrder(state).of(orderId),
-    (state: RootState) => selectLive(state, 'timeSessions'),
+    selectSessionReader,
   ],
-  (sessions, all): readonly TimeSession[] => sessions.map(session => readSession(session, all)),
+  (sessions, read): readonly TimeSession[] => sessions.map(read),
 );
 
 export const selectTrackedMinutes = (state: RootState, orderId: string): number =>

@@ -3,10 +3,12 @@ import { isActive, isOpen } from '../../shared/orders/status';
 import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
 import type { TimeSession } from '../../shared/records/time';
+import { rememberPerObject } from '../../shared/remember';
 import { compareText } from '../../shared/text';
 import { addDays, dayOf, startOfDay } from '../../shared/time/days';
-import { needsConfirming, readSession, runningSession } from '../../shared/time/sessions';
+import { needsConfirming, readSession } from '../../shared/time/sessions';
 import type { RootState } from '../state';
+import type { Chunk } from '../tables/table';
 import { selectLive } from '../tables/views';
 import { selectOpenOrders, selectOrders } from './orders';
 import { selectTimeZone, selectToday } from './phone';
@@ -26,16 +28,33 @@ export interface WorkDay {
 const selectSessions = (state: RootState): readonly TimeSession[] =>
   selectLive(state, 'timeSessions');
 
-export const selectRunningSession = createSelector([selectSessions], runningSession);
+const sessionsIn = rememberPerObject((chunk: Chunk<TimeSession>) => Array.from(chunk.values()));
+
+/** Gives a session its end, if a later timer has ended it. Read every session through this. */
+export const selectSessionReader = createSelector(
+  [(state: RootState) => state.tables.timeSessions],
+  table => {
+    const all = ([] as TimeSession[]).concat(...table.map(sessionsIn));
+    const readUnfinished = rememberPerObject((session: TimeSession) => readSession(session, all));
+    return (session: TimeSession): TimeSession =>
+      session.endedAt ? session : readUnfinished(session);
+  },
+);
+
+/** It may be paused. */
+export const selectRunningSession = createSelector(
+  [selectSessions, selectSessionReader],
+  (all, read) => all.find(session => !session.endedAt && !read(session).endedAt),
+);
 
 /** Each of the last seven days with its finished sessions, today first. */
 export const selectRecentWork = createSelector(
-  [selectSessions, selectToday, selectTimeZone],
-  (all, today): WorkDay[] => {
+  [selectSessions, selectSessionReader, selectToday, selectTimeZone],
+  (all, read, today): WorkDay[] => {
     const since = startOfDay(addDays(today, 1 - RECENT_DAYS));
     const finished = all
       .filter(({ startedAt }) => startedAt >= since)
-      .map(session => readSession(session, all))
+      .map(read)
       .filter(session => session.endedAt)
       .sort((a, b) => compareText(b.startedAt, a.startedAt));
     return Array.from({ length: RECENT_DAYS }, (_, daysAgo) => {
@@ -46,11 +65,13 @@ export const selectRecentWork = createSelector(
 );
 
 /** Sessions over 16 hours, which count for nothing until the baker has looked at them. */
-export const selectUnconfirmedSessions = createSelector([selectSessions], (all): TimeSession[] =>
-  all
-    .filter(session => !session.endedAt || needsConfirming(session))
-    .map(session => readSession(session, all))
-    .filter(needsConfirming),
+export const selectUnconfirmedSessions = createSelector(
+  [selectSessions, selectSessionReader],
+  (all, read): TimeSession[] =>
+    all
+      .filter(session => !session.endedAt || needsConfirming(session))
+      .map(read)
+      .filter(needsConfirming),
 );
 
 /** Active orders, then enquiries, then those delivered lately. */
