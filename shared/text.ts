@@ -31,11 +31,16 @@ export function fold(text: string): string {
     .replace(SPECIAL_LETTERS, letter => UNACCENTED[letter] ?? letter);
 }
 
+/** Folds thousands of saved texts in one go, which is far quicker. No record can hold a NUL. */
+export const foldAll = (texts: readonly string[]): string[] => fold(texts.join('\0')).split('\0');
+
 const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
+
+export const searchWords = (query: string): string[] => wordsOf(fold(query));
 
 /** A test of whether folded text holds every word of the query, in any order. */
 export function searchFor(query: string): (folded: string) => boolean {
-  const words = wordsOf(fold(query));
+  const words = searchWords(query);
   return folded => words.every(word => folded.includes(word));
 }
 

@@ -12,6 +12,7 @@ import { syncNow } from '../../store/sync/syncNow';
 import { TrialNotice } from '../business/TrialNotice';
 import { useNewOrder } from '../orders/useNewOrder';
 import { LowStockCard } from '../pantry/LowStockCard';
+import { RunningTimerCard } from '../timer/RunningTimerCard';
 import { FirstSteps } from './FirstSteps';
 import { MoneyOwed } from './MoneyOwed';
 import { OrderCounts } from './OrderCounts';
@@ -28,6 +29,7 @@ function Overview(): ReactElement {
       <View className="gap-2">
         <UrgencyCards />
         <OrderCounts />
+        <RunningTimerCard />
       </View>
       <UpNext />
       {isPastFirstFrame && (

@@ -7,7 +7,8 @@ import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import type { OrderView } from '../../shared/orders/filters';
 import { FIGURES, selectCount } from '../../store/selectors/dashboard';
-import { selectDebts, selectOwedIn } from '../../store/selectors/orderLists';
+import { selectDebts } from '../../store/selectors/debts';
+import { selectOwedIn } from '../../store/selectors/orderLists';
 import { useShowOrders } from './useShowOrders';
 
 function OwedTile({ label, view }: { label: string; view: OrderView }): ReactElement {

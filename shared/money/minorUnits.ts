@@ -5,8 +5,8 @@ import { currencyOf } from './currency';
 
 interface MinorUnits {
   /** "12.50" is 1250 pence. */
-  count(amount: DecimalText): number;
-  toAmount(units: number): Decimal;
+  count: (amount: DecimalText) => number;
+  toAmount: (units: number) => Decimal;
 }
 
 /** For totals over thousands of orders: whole pence add up as exactly as decimals, and far faster. */
@@ -14,13 +14,13 @@ export const minorUnitsOf = remember((currency: string): MinorUnits => {
   const { minorDigits } = currencyOf(currency);
   const perMajor = 10 ** minorDigits;
   return {
-    count(amount) {
+    count: remember(amount => {
       const point = amount.indexOf('.');
       const isWhole = point < 0 || amount.length - point - 1 <= minorDigits;
       return isWhole
         ? Math.round(Number(amount) * perMajor)
         : round(amount, minorDigits).times(perMajor).toNumber();
-    },
+    }),
     toAmount: units => dec(units).div(perMajor),
   };
 });

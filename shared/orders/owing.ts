@@ -1,36 +1,37 @@
 import { minorUnitsOf } from '../money/minorUnits';
 import type { Decimal } from '../numbers/decimal';
-import type { Order, Payment } from '../records/order';
+import type { Order, OrderStatus, Payment } from '../records/order';
 import { isActive } from './status';
 
 /** What is left to pay, in minor units, by the id of each order that has any. */
 export type Debts = ReadonlyMap<string, number>;
 
+/** Totals to carry on from, and the payments in them that have since changed or gone. */
+interface Earlier {
+  paid: ReadonlyMap<string, number>;
+  gone: readonly Payment[];
+}
+
 /** Less refunds, in minor units, by order id. */
-export function paidByOrder(payments: readonly Payment[], currency: string): Map<string, number> {
-  const units = minorUnitsOf(currency);
-  const paid = new Map<string, number>();
-  payments.forEach(({ orderId, amount }) =>
-    paid.set(orderId, (paid.get(orderId) ?? 0) + units.count(amount)),
-  );
+export function paidByOrder(
+  payments: readonly Payment[],
+  currency: string,
+  earlier?: Earlier,
+): Map<string, number> {
+  const { count } = minorUnitsOf(currency);
+  const paid = new Map(earlier?.paid);
+  const adding =
+    (sign: number) =>
+    ({ orderId, amount, deletedAt }: Payment) => {
+      if (!deletedAt) paid.set(orderId, (paid.get(orderId) ?? 0) + sign * count(amount));
+    };
+  earlier?.gone.forEach(adding(-1));
+  payments.forEach(adding(1));
   return paid;
 }
 
-/** Nothing is owed on an order that is not yet agreed, was cancelled or has no price. */
-export function debtsOn(
-  orders: readonly Order[],
-  paid: ReadonlyMap<string, number>,
-  currency: string,
-): Debts {
-  const units = minorUnitsOf(currency);
-  const debts = new Map<string, number>();
-  orders.forEach(({ id, status, price }) => {
-    if (price === null || (status !== 'delivered' && !isActive(status))) return;
-    const left = units.count(price) - (paid.get(id) ?? 0);
-    if (left > 0) debts.set(id, left);
-  });
-  return debts;
-}
+/** Nothing is owed on an order that is not yet agreed, or was cancelled. */
+export const canOwe = (status: OrderStatus): boolean => status === 'delivered' || isActive(status);
 
 export const owedOn = (orders: readonly Order[], debts: Debts, currency: string): Decimal =>
   minorUnitsOf(currency).toAmount(orders.reduce((sum, { id }) => sum + (debts.get(id) ?? 0), 0));

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import type { Instant, PlainDate } from '../records/fields';
 import { dayOf, daysBetween, localDate, twoDigits } from './days';
+import { MONTH_NAMES } from './months';
 
 const DAY_STYLES = {
   /** 16 Jan */
@@ -24,7 +25,8 @@ export function formatDay(
 }
 
 /** "January 2027". */
-export const formatMonth = (day: PlainDate): string => format(localDate(day), 'MMMM yyyy');
+export const formatMonth = (day: PlainDate): string =>
+  `${MONTH_NAMES[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
 
 /** "14:00". */
 export const formatTime = (moment: Instant | Date): string => format(moment, 'HH:mm');

@@ -5,7 +5,7 @@ import type { OrderDocument } from '../../shared/records/document';
 import { compareText } from '../../shared/text';
 import { selectCurrency } from './account';
 import { selectCustomerOrders } from './customers';
-import { selectDebts } from './orderLists';
+import { selectDebts } from './debts';
 import { selectDocumentsByOrder } from './relations';
 
 /** On active and delivered orders. */

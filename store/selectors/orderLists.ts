@@ -1,54 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { ordersIn, type OrderView } from '../../shared/orders/filters';
 import { groupOrders } from '../../shared/orders/groups';
-import { debtsOn, owedOn, paidByOrder } from '../../shared/orders/owing';
+import { owedOn } from '../../shared/orders/owing';
 import { urgencyOn, type Urgency } from '../../shared/orders/urgency';
 import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
-import { rememberPerObject } from '../../shared/remember';
-import { fold, searchFor } from '../../shared/text';
 import { addDays, startOfDay } from '../../shared/time/days';
 import type { RootState } from '../state';
-import { findIn } from '../tables/table';
-import { firstIndexWhere, selectLive } from '../tables/views';
+import { firstIndexWhere } from '../tables/views';
 import { selectCurrency } from './account';
+import { selectDebts } from './debts';
 import { selectOpenOrders, selectOrders } from './orders';
+import { selectFoundOrders } from './orderSearch';
 import { selectTimeZone, selectToday } from './phone';
-import { foldedName } from './relations';
 
 const selectUrgencyRule = createSelector([selectToday, selectTimeZone], urgencyOn);
 
 export const selectUrgency = (state: RootState, order: Order): Urgency | null =>
   selectUrgencyRule(state)(order);
-
-export const selectPaidByOrder = createSelector(
-  [(state: RootState) => selectLive(state, 'payments'), selectCurrency],
-  paidByOrder,
-);
-
-export const selectDebts = createSelector(
-  [selectOrders, selectPaidByOrder, selectCurrency],
-  debtsOn,
-);
-
-const foldedTitle = rememberPerObject((order: Order) => fold(order.title));
-
-const selectSearchTexts = createSelector(
-  [selectOrders, (state: RootState) => state.tables.customers],
-  (orders, customers) =>
-    orders.map(order => {
-      const customer = findIn(customers, order.customerId);
-      return `${foldedTitle(order)} ${customer ? foldedName(customer) : ''}`;
-    }),
-);
-
-const selectFoundOrders = createSelector(
-  [selectOrders, selectSearchTexts, (_: RootState, query: string) => query],
-  (orders, texts, query) => {
-    const matches = searchFor(query);
-    return orders.filter((_, index) => matches(texts[index] ?? ''));
-  },
-);
 
 function selectCandidates(state: RootState, { filter }: OrderView, query = ''): readonly Order[] {
   if (query.trim() !== '') return selectFoundOrders(state, query);

@@ -3,14 +3,14 @@ import { countedDelivery, isActive, isOpen, statusOf } from '../../shared/orders
 import type { Delivery, Order } from '../../shared/records/order';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
-import { selectRecord, sortedBy } from '../tables/views';
+import { perOrder } from '../tables/perOrder';
+import { selectLive, selectRecord, sortedBy, thenById } from '../tables/views';
 import { selectDeliveriesByOrder } from './relations';
 
 const AFTER_EVERY_DATE = '9999';
 
-const selectSavedOrders = sortedBy('orders', (a, b) =>
-  compareText(a.dueAt ?? AFTER_EVERY_DATE, b.dueAt ?? AFTER_EVERY_DATE),
-);
+const soonestFirst = (a: Order, b: Order): number =>
+  compareText(a.dueAt ?? AFTER_EVERY_DATE, b.dueAt ?? AFTER_EVERY_DATE);
 
 function withTrueStatus(order: Order, deliveries: readonly Delivery[]): Order {
   const status = statusOf(order, deliveries);
@@ -20,15 +20,34 @@ function withTrueStatus(order: Order, deliveries: readonly Delivery[]): Order {
 const selectOrderDeliveries = (state: RootState, orderId: string): readonly Delivery[] =>
   selectDeliveriesByOrder(state).of(orderId);
 
+/** The few orders whose saved status is not their true one, as they should read. */
+const selectCorrected = perOrder(['deliveries'], state => {
+  const deliveries = selectDeliveriesByOrder(state);
+  return order => {
+    const corrected = withTrueStatus(order, deliveries.of(order.id));
+    return corrected === order ? null : corrected;
+  };
+});
+
+const withCorrections = (
+  orders: readonly Order[],
+  corrected: ReadonlyMap<string, Order>,
+): readonly Order[] =>
+  corrected.size === 0 ? orders : orders.map(order => corrected.get(order.id) ?? order);
+
 /** Every order with its true status, soonest due first and those without a date last. */
 export const selectOrders = createSelector(
-  [selectSavedOrders, selectDeliveriesByOrder],
-  (orders, deliveries): readonly Order[] =>
-    orders.map(order => withTrueStatus(order, deliveries.of(order.id))),
+  [sortedBy('orders', soonestFirst), selectCorrected],
+  withCorrections,
 );
 
-export const selectOpenOrders = createSelector([selectOrders], (orders): readonly Order[] =>
-  orders.filter(order => isOpen(order.status)),
+/** In the same order. Start-up needs only these, so they do not wait for the rest to be sorted. */
+export const selectOpenOrders = createSelector(
+  [(state: RootState) => selectLive(state, 'orders'), selectCorrected],
+  (orders, corrected): readonly Order[] =>
+    withCorrections(orders, corrected)
+      .filter(order => isOpen(order.status))
+      .sort(thenById(soonestFirst)),
 );
 
 export const selectActiveOrders = createSelector([selectOpenOrders], (orders): readonly Order[] =>

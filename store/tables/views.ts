@@ -71,7 +71,7 @@ export function following<Name extends TableName, Result>(
   };
 }
 
-const thenById =
+export const thenById =
   <Row extends Stored>(compare?: Compare<Row>): Compare<Row> =>
   (a, b) =>
     compare?.(a, b) || compareText(a.id, b.id);

@@ -7,6 +7,7 @@ import { selectCustomerDocuments } from '../../../store/selectors/customerDetail
 import { selectCustomerOrders } from '../../../store/selectors/customers';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { OrderRow } from '../../orders/list/OrderRow';
+import { CustomerReminders } from '../../reminders/ReminderSections';
 
 /** The orders, documents and reminders that are linked to a customer. */
 export function CustomerHistory({ customerId }: { customerId: string }): ReactElement {
@@ -34,6 +35,7 @@ export function CustomerHistory({ customerId }: { customerId: string }): ReactEl
           />
         </Section>
       )}
+      <CustomerReminders customerId={customerId} />
     </>
   );
 }

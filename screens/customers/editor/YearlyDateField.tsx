@@ -14,6 +14,7 @@ import {
 } from '../../../shared/customers/occasions';
 import { yearlyDateForm, yearlyDateValues } from '../../../shared/forms/customerForm';
 import type { PlainDate } from '../../../shared/records/fields';
+import { twoDigits } from '../../../shared/time/days';
 import { daysInMonth, MONTH_NAMES } from '../../../shared/time/months';
 import { OCCASION_ICONS } from '../occasionIcons';
 import { ChoiceGrid } from './ChoiceGrid';
@@ -21,7 +22,7 @@ import { ChoiceGrid } from './ChoiceGrid';
 const FormGrid = bind(ChoiceGrid);
 
 const numbered = (label: string, index: number): { value: string; label: string } => ({
-  value: String(index + 1).padStart(2, '0'),
+  value: twoDigits(index + 1),
   label,
 });
 const MONTHS = MONTH_NAMES.map(name => name.slice(0, 3)).map(numbered);

@@ -9,11 +9,8 @@ import { owedOn, totalPrice } from '../../../shared/orders/owing';
 import type { Order } from '../../../shared/records/order';
 import { selectCurrency } from '../../../store/selectors/account';
 import { FIGURES } from '../../../store/selectors/dashboard';
-import {
-  selectDebts,
-  selectOrderGroups,
-  selectOrdersIn,
-} from '../../../store/selectors/orderLists';
+import { selectDebts } from '../../../store/selectors/debts';
+import { selectOrderGroups, selectOrdersIn } from '../../../store/selectors/orderLists';
 import { syncNow } from '../../../store/sync/syncNow';
 import { EmptyOrders } from './EmptyOrders';
 import { OrderRow } from './OrderRow';

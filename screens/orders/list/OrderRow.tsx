@@ -12,7 +12,8 @@ import { dayOf } from '../../../shared/time/days';
 import { formatMoment, formatTime } from '../../../shared/time/wording';
 import { selectCurrency } from '../../../store/selectors/account';
 import { selectCustomer } from '../../../store/selectors/customers';
-import { selectDebts, selectUrgency } from '../../../store/selectors/orderLists';
+import { selectDebts } from '../../../store/selectors/debts';
+import { selectUrgency } from '../../../store/selectors/orderLists';
 import { selectToday } from '../../../store/selectors/phone';
 import { statusChip, urgencyChip, URGENCY_TONES } from './orderChips';
 

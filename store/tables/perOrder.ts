@@ -1,0 +1,44 @@
+import type { Order } from '../../shared/records/order';
+import { differenceOf, EMPTY_TABLES, findIn, type Tables } from './table';
+import type { View } from './views';
+
+type ChildTable = 'deliveries' | 'payments';
+
+function ordersWithChanged(children: ChildTable, before: Tables, after: Tables): Order[] {
+  const { gone, arrived } = differenceOf<{ orderId: string }>(before[children], after[children]);
+  return gone.concat(arrived).flatMap(({ orderId }) => findIn(after.orders, orderId) ?? []);
+}
+
+/**
+ * A value for each live order that has one, by the order's id. After the first run it is worked out
+ * again only for an order that changed, or whose `children` did, so it must depend on nothing else.
+ */
+export function perOrder<Value>(
+  children: readonly ChildTable[],
+  selectRule: View<(order: Order) => Value | null>,
+): View<ReadonlyMap<string, Value>> {
+  let seen = EMPTY_TABLES;
+  let values = new Map<string, Value>();
+
+  return state => {
+    const { tables } = state;
+    if (tables === seen) return values;
+    const { gone, arrived } = differenceOf(seen.orders, tables.orders);
+    const touched =
+      seen === EMPTY_TABLES
+        ? arrived
+        : arrived.concat(...children.map(name => ordersWithChanged(name, seen, tables)));
+    seen = tables;
+    if (gone.length + touched.length === 0) return values;
+
+    const valueOf = selectRule(state);
+    values = new Map(values);
+    gone.forEach(({ id }) => values.delete(id));
+    touched.forEach(order => {
+      const value = order.deletedAt ? null : valueOf(order);
+      if (value === null) values.delete(order.id);
+      else values.set(order.id, value);
+    });
+    return values;
+  };
+}
