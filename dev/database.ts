@@ -39,7 +39,7 @@ export async function withClient<Result>(
   }
 }
 
-async function findPostgres(): Promise<string> {
+export async function findPostgres(): Promise<string> {
   const configured = configuredUrl();
   const failures: unknown[] = [];
   for (const url of configured ? [configured] : localUrls()) {

@@ -1,4 +1,5 @@
 import { DataSource, EntityManager } from 'typeorm';
+import { findPostgres, withClient } from '../../dev/database';
 import { aCustomer } from '../../test/support/records';
 import { OutboxService } from '../src/mail/outbox.service';
 import { SmtpService } from '../src/mail/smtp.service';
@@ -11,9 +12,13 @@ import { aSentInvoice } from './samples';
 const server = useServer();
 
 describe('when the database drops its connections', () => {
+  const administer = async (statement: string) =>
+    withClient(await findPostgres(), client => client.query(statement));
+  const allowConnections = (allowed: boolean) =>
+    administer(`ALTER DATABASE ${server.databaseName} ALLOW_CONNECTIONS ${allowed}`);
   const dropConnections = () =>
-    server.sql(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-      WHERE datname = current_database() AND application_name = 'crumbcoat'`);
+    administer(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+      WHERE datname = '${server.databaseName}' AND application_name = 'crumbcoat'`);
 
   it('a push in hand is refused whole, and works when it is sent again', async () => {
     const phone = await server.signIn();
@@ -26,6 +31,21 @@ describe('when the database drops its connections', () => {
     await phone.push(push.changes);
     expect(await phone.pullAll()).toMatchObject(push.changes);
     await server.http.get('/health').expect(200);
+  });
+
+  it('the server says that it is unavailable until they are allowed again', async () => {
+    const phone = await server.signIn();
+    await allowConnections(false);
+    await dropConnections();
+    const replies = await Promise.all([
+      phone.get('/health'),
+      phone.get('/sync/pull'),
+      phone.post('/auth/refresh', phone.tokens),
+    ]);
+    await allowConnections(true);
+    expect(replies.map(reply => reply.status)).toEqual([503, 503, 503]);
+    await phone.refresh();
+    await phone.pull();
   });
 
   it('nothing acknowledged is lost', async () => {
