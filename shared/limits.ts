@@ -17,6 +17,7 @@ export const LIMITS = {
   /** A progressive image is decoded whole, where any other is read a strip at a time. */
   progressivePhotoPixels: 25_000_000,
   recipeTextLength: 20_000,
+  recipeLines: 100,
   pushRecords: 2_000,
   pushBytes: 5 * 1024 * 1024,
   clockAheadMs: 60_000,

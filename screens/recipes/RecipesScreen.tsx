@@ -1,15 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { NoResults } from '../../components/feedback/NoResults';
+import { Notice } from '../../components/feedback/Notice';
+import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { List } from '../../components/lists/List';
+import { useWhenWritable } from '../../hooks/useAct';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectFoundRecipes } from '../../store/selectors/recipes';
+import { selectRecipes } from '../../store/selectors/relations';
+import { syncNow } from '../../store/sync/syncNow';
+import { RecipeRow } from './RecipeRow';
 
 export function RecipesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const whenWritable = useWhenWritable();
+  const [query, setQuery] = useState('');
+  const recipes = useAppSelector(state =>
+    query ? selectFoundRecipes(state, query) : selectRecipes(state),
+  );
+  const write = (): void => whenWritable(() => navigation.navigate('RecipeEditor'));
+  const paste = (): void => whenWritable(() => navigation.navigate('RecipeImport'));
+
   return (
-    <TabScreen title="Recipes">
-      <EmptyState
-        icon={BookOpen}
-        title="No recipes yet"
-        hint="Add a recipe to see what each batch costs."
+    <TabScreen
+      title="Recipes"
+      scroll={false}
+      actions={<IconButton icon={Plus} label="New recipe" variant="primary" onPress={write} />}
+      pinned={
+        (recipes.length > 0 || query !== '') && (
+          <>
+            <Notice
+              tone="brand"
+              icon={Sparkles}
+              title="Import with AI"
+              message="Paste a recipe and see what it costs"
+              onPress={paste}
+            />
+            <SearchField label="Search recipe or ingredient" value={query} onChange={setQuery} />
+          </>
+        )
+      }
+    >
+      <List
+        items={recipes}
+        keyOf={({ id }) => id}
+        renderItem={recipe => <RecipeRow recipe={recipe} />}
+        onRefresh={() => dispatch(syncNow())}
+        empty={
+          query ? (
+            <NoResults query={query} onClear={() => setQuery('')} />
+          ) : (
+            <EmptyState
+              icon={BookOpen}
+              title="No recipes yet"
+              hint="Add a recipe to see what each batch costs."
+              action={{ label: 'Add a recipe', onPress: write }}
+              secondaryAction={{ label: 'Import with AI', icon: Sparkles, onPress: paste }}
+            />
+          )
+        }
       />
     </TabScreen>
   );

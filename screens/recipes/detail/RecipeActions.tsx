@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAppStore } from '../../../hooks/useStore';
+import type { ScreenProps } from '../../../navigation/params';
+import { describeRecipeDeletion } from '../../../shared/recipes/library';
+import type { Recipe } from '../../../shared/records/recipe';
+import { deleteRecipe, duplicateRecipe } from '../../../store/actions/recipes';
+import { selectOrdersUsing } from '../../../store/selectors/recipes';
+
+export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Recipe'>['navigation']>();
+  const store = useAppStore();
+  const act = useAct();
+  const confirm = useConfirm();
+  const whenWritable = useWhenWritable();
+
+  function duplicate(): void {
+    // A second tap, while the screen slides away, must not make a second copy.
+    if (!navigation.isFocused()) return;
+    const saved = act(duplicateRecipe(recipe.id), { done: 'Recipe duplicated' });
+    if (saved) navigation.replace('Recipe', { recipeId: saved.value.id });
+  }
+
+  async function askToDelete(): Promise<void> {
+    const agreed = await confirm({
+      title: `Delete ${recipe.name}?`,
+      message: describeRecipeDeletion(selectOrdersUsing(store.getState(), recipe.id)),
+      confirmLabel: 'Delete recipe',
+      cancelLabel: 'Keep it',
+      danger: true,
+    });
+    if (agreed && act(deleteRecipe(recipe.id), { done: 'Recipe deleted', undo: true })) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-10">
+      <TextButton label="Duplicate" icon={Copy} onPress={duplicate} />
+      <TextButton
+        label="Delete recipe"
+        icon={Trash2}
+        colour="danger"
+        onPress={() => whenWritable(() => void askToDelete())}
+      />
+    </View>
+  );
+}

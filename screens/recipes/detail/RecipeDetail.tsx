@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import Scaling from 'lucide-react-native/icons/scaling';
+import pluralize from 'pluralize';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Notice } from '../../../components/feedback/Notice';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { StatTile } from '../../../components/surfaces/StatTile';
+import { Text } from '../../../components/text/Text';
+import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppSelector } from '../../../hooks/useStore';
+import { formatTimes } from '../../../shared/orders/details';
+import { costMaterials } from '../../../shared/orders/materials';
+import { servingsAt } from '../../../shared/orders/scaling';
+import type { RecipeCost } from '../../../shared/recipes/cost';
+import type { DecimalText } from '../../../shared/records/fields';
+import type { Recipe } from '../../../shared/records/recipe';
+import { restoreRecipe } from '../../../store/actions/recipes';
+import { selectPriceBook } from '../../../store/selectors/costs';
+import { selectLocale } from '../../../store/selectors/phone';
+import { CostGapNotice } from '../../orders/CostGapNotice';
+import { ScaleSheet } from '../../orders/editor/ScaleSheet';
+import { RecipeTile } from '../RecipeTile';
+import { CostShares } from './CostShares';
+import { MethodSteps } from './MethodSteps';
+import { RecipeActions } from './RecipeActions';
+import { ScalePills } from './ScalePills';
+import { WeighOut } from './WeighOut';
+
+interface RecipeDetailProps {
+  recipe: Recipe;
+  cost: RecipeCost;
+  /** Set when it was opened from an order. */
+  orderScale: DecimalText | undefined;
+}
+
+export function RecipeDetail({ recipe, cost, orderScale }: RecipeDetailProps): ReactElement {
+  const { id: recipeId, yieldServings } = recipe;
+  const navigation = useNavigation();
+  const act = useAct();
+  const whenWritable = useWhenWritable();
+  const money = useMoney();
+  const locale = useAppSelector(selectLocale);
+  const book = useAppSelector(selectPriceBook);
+  const [scale, setScale] = useState(orderScale ?? '1');
+  const [isScaling, setIsScaling] = useState(false);
+
+  const { ingredients, gaps } = costMaterials(
+    { recipes: [{ recipeId, scale }], supplies: [] },
+    0,
+    book,
+  );
+  const edit = (): void => whenWritable(() => navigation.navigate('RecipeEditor', { recipeId }));
+  const facts = [
+    `Serves ${servingsAt(scale, yieldServings)}`,
+    scale === orderScale
+      ? `${formatTimes(scale, locale)} for this order`
+      : pluralize('ingredient', cost.lines.length, true),
+  ];
+
+  return (
+    <InnerScreen
+      title="Recipe"
+      action={!recipe.deletedAt && <TextButton label="Edit" onPress={edit} />}
+      footer={<Button label="Scale recipe" icon={Scaling} onPress={() => setIsScaling(true)} />}
+    >
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="headline" role="heading" aria-level={2}>
+            {recipe.name}
+          </Text>
+          <Text variant="note">{facts.join(' · ')}</Text>
+        </View>
+        <RecipeTile recipe={recipe} />
+      </View>
+      {recipe.deletedAt ? (
+        <Notice
+          title="Archived"
+          message="It was deleted from your library. Orders that use it keep it."
+          action={{
+            label: 'Restore recipe',
+            onPress: () => act(restoreRecipe(recipeId), { done: 'Recipe restored' }),
+          }}
+        />
+      ) : null}
+      <ScalePills value={scale} orderScale={orderScale} onChange={setScale} />
+      <View className="flex-row gap-2">
+        <StatTile
+          size="figure"
+          label={scale === '1' ? 'Cost per batch' : `Cost at ${formatTimes(scale, locale)}`}
+          value={money(ingredients)}
+        />
+        <StatTile size="figure" label="Cost per serving" value={money(cost.serving)} />
+      </View>
+      <CostGapNotice gaps={gaps} />
+      <WeighOut recipeId={recipeId} cost={cost} scale={scale} onEdit={edit} />
+      <MethodSteps method={recipe.method} onEdit={edit} />
+      <CostShares cost={cost} scale={scale} />
+      {!recipe.deletedAt && <RecipeActions recipe={recipe} />}
+      {isScaling && (
+        <ScaleSheet
+          recipe={recipe}
+          scale={scale}
+          orderServings=""
+          describe={times => `Serves ${servingsAt(times, yieldServings)}`}
+          onChange={setScale}
+          onClose={() => setIsScaling(false)}
+        />
+      )}
+    </InnerScreen>
+  );
+}

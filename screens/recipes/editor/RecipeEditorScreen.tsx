@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { Notice } from '../../../components/feedback/Notice';
+import { useAct } from '../../../hooks/useAct';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import type { ScreenProps } from '../../../navigation/params';
+import { recipeValues, type RecipeDetails } from '../../../shared/forms/recipeForm';
+import { createRecipe, editRecipe } from '../../../store/actions/recipes';
+import { selectRecipeDetails } from '../../../store/selectors/recipes';
+import { selectRecord } from '../../../store/tables/views';
+import { RecipeForm } from './RecipeForm';
+import { useRecipeForm } from './useRecipeForm';
+
+export function RecipeEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'RecipeEditor'>): ReactElement {
+  const { recipeId = '' } = route.params ?? {};
+  const store = useAppStore();
+  const act = useAct();
+  const deletedAt = useAppSelector(state => selectRecord(state, 'recipes', recipeId)?.deletedAt);
+  const [opened] = useState(() => selectRecipeDetails(store.getState(), recipeId));
+  const form = useRecipeForm(recipeValues(opened));
+  const leave = useUnsavedGuard(form.formState.isDirty);
+
+  function save(details: RecipeDetails): void {
+    const done = 'Recipe saved';
+    if (opened) {
+      if (act(editRecipe(recipeId, details, opened), { done })) leave();
+      return;
+    }
+    const saved = act(createRecipe(details, 'manual'), { done });
+    if (!saved) return;
+    const isForAnOrder = navigation.getState().routes.at(-2)?.name === 'OrderEditor';
+    if (isForAnOrder) leave();
+    else leave(() => navigation.replace('Recipe', { recipeId: saved.value.recipe.id }));
+  }
+
+  return (
+    <RecipeForm title={opened ? 'Edit recipe' : 'New recipe'} form={form} onSave={save}>
+      {deletedAt ? (
+        <Notice
+          tone="warning"
+          title="This recipe was deleted"
+          message="Saving brings it back to your library."
+        />
+      ) : null}
+    </RecipeForm>
+  );
+}
