@@ -15,14 +15,14 @@ beforeAll(async () => {
   phone = await server.signIn();
 });
 
-const AWKWARD_VALUES = [
+const AWKWARD_VALUES: unknown[] = [
   ...['', '\0', '\ud83c', 'x'.repeat(LIMITS.textLength + 1)],
   ...['0000-01-01', '2023-02-29', '1900-01-01T00:00:00+14:00'],
   ...['1e400', -1, 0.5, 2 ** 31, 1e308],
   ...[null, ['\0'], { constructor: null }, { toString: 1, valueOf: 1 }],
 ];
 const anyJson = fc.jsonValue({ maxDepth: 2 });
-const anyValue = fc.oneof(anyJson, fc.constantFrom<unknown>(...AWKWARD_VALUES));
+const anyValue = fc.oneof(anyJson, fc.constantFrom(...AWKWARD_VALUES));
 
 const jsonRoutes = () =>
   routesOf(server).flatMap(({ method, path }) =>
@@ -85,6 +85,12 @@ it('answers a body that is not a JSON object', async () => {
     (await Promise.all(replies)).forEach(expectAnAnswer);
     expectAnAnswer(await phone.post(path, {}).set('Content-Encoding', 'gzip'));
   }
+});
+
+it('refuses a request with thousands of fields', async () => {
+  const fields = Object.fromEntries(Array.from({ length: 15_000 }, (_, index) => [`f${index}`, 0]));
+  const { body } = await phone.post('/auth/code', fields).expect(400);
+  expect(body.message).toBe('Send at most 100 values.');
 });
 
 it('answers any address and any token', async () => {

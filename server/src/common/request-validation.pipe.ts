@@ -1,6 +1,21 @@
 import { type ArgumentMetadata, ValidationPipe } from '@nestjs/common';
 import { ApiError } from './api-error';
 
+const MOST_VALUES = 100;
+
+/** Making a DTO overflows the stack on deep JSON, and takes quadratic time on wide JSON. */
+function holdsTooMuch(request: unknown): boolean {
+  const values = [request];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    for (const inner of Object.values(value)) {
+      if (values.length > MOST_VALUES) return true;
+      values.push(inner);
+    }
+  }
+  return false;
+}
+
 export class RequestValidationPipe extends ValidationPipe {
   constructor() {
     super({
@@ -16,15 +31,10 @@ export class RequestValidationPipe extends ValidationPipe {
     });
   }
 
-  override async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
-    try {
-      return await super.transform(value, metadata);
-    } catch (error) {
-      // The transformer recurses, so JSON nested thousands deep overflows the stack.
-      if (error instanceof RangeError) {
-        throw new ApiError('invalid_request', 'The request is nested too deeply.');
-      }
-      throw error;
+  override transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
+    if (this.toValidate(metadata) && holdsTooMuch(value)) {
+      throw new ApiError('invalid_request', `Send at most ${MOST_VALUES} values.`);
     }
+    return super.transform(value, metadata);
   }
 }
