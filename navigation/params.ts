@@ -49,7 +49,7 @@ export type RootParams = {
   Customer: { customerId: string; greet?: OccasionKind };
   CustomerEditor: { customerId?: string; searchedFor?: string } | undefined;
 
-  Timer: { orderId?: string } | undefined;
+  Timer: undefined;
   Reminders: undefined;
   Insights: undefined;
   InsightsList: { list: OrderList | 'active' | 'recipes' | 'customers'; period: Period };

@@ -57,7 +57,7 @@ export function OrderPhotos({ order }: { order: Order }): ReactElement {
             onPress={() => whenWritable(() => void pick())}
             className={clsx(
               TILE,
-              'items-center justify-center gap-1 border border-dashed border-brand-mid',
+              'items-center justify-center gap-1 border border-dashed border-brand-mid px-3',
             )}
           >
             <Icon icon={ImagePlus} colour="brand" />

@@ -86,7 +86,13 @@ export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): 
           icon={MapPin}
         />
       )}
-      <FormText control={control} name="allergies" label="Allergies" lines={1} />
+      <FormText
+        control={control}
+        name="allergies"
+        label="Allergies"
+        placeholder="Anything that a guest must avoid"
+        lines={2}
+      />
       {isAsking && (
         <DateSheet
           mode="date"
