@@ -83,7 +83,7 @@ export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOpti
       async signOut() {
         const tokens = await credentials.surrender();
         if (!tokens) return;
-        // Unheard, the server lets the forgotten token run out by itself.
+        // Signing out must work offline too; the phone has forgotten the token either way.
         await Promise.allSettled([
           command(ROUTES.signOut, { body: { refreshToken: tokens.refreshToken } }),
         ]);
