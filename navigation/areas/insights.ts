@@ -1,3 +1,5 @@
+import { InsightsListScreen } from '../../screens/insights/InsightsListScreen';
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import type { Area } from '../area';
 
-export const insightsArea: Area = {};
+export const insightsArea: Area = { Insights: InsightsScreen, InsightsList: InsightsListScreen };

@@ -49,7 +49,12 @@ export const spanOf = (period: Period): Span => ({
   end: shiftPeriod(period, 1).start,
 });
 
-export const lastDayOf = ({ end }: Span): PlainDate => addDays(end, -1);
+const lastDayOf = ({ end }: Span): PlainDate => addDays(end, -1);
+
+/** The period of another kind that holds this one's latest day so far. */
+export function switchKind(period: Period, kind: PeriodKind, today: PlainDate): Period {
+  return periodAround(isUnderWay(period, today) ? today : lastDayOf(spanOf(period)), kind);
+}
 
 /** It has begun, and has days still to come. */
 export const isUnderWay = (period: Period, today: PlainDate): boolean =>
@@ -67,13 +72,23 @@ export function spanToCompare(period: Period, today: PlainDate): Span {
 export const formatPeriod = ({ kind, start }: Period): string => worded(start, NAME_PATTERNS[kind]);
 
 /** "1–8 Dec", "29 Jan – 4 Feb" or "29 Feb". */
-export function formatSpan(span: Span): string {
+function formatSpan(span: Span): string {
   const last = lastDayOf(span);
   const until = worded(last, 'd MMM');
   if (last === span.start) return until;
   return last.startsWith(span.start.slice(0, 7))
     ? `${dateIn(span.start)}–${until}`
     : `${worded(span.start, 'd MMM')} – ${until}`;
+}
+
+/** Names `spanToCompare`: "Dec 2026", or "1–8 Dec" and "2026 to 8 Jan" for a part of it. */
+export function formatCompared(period: Period, today: PlainDate): string {
+  const whole = formatPeriod(shiftPeriod(period, -1));
+  if (!isUnderWay(period, today)) return whole;
+  const span = spanToCompare(period, today);
+  return period.kind === 'year'
+    ? `${whole} to ${worded(lastDayOf(span), 'd MMM')}`
+    : formatSpan(span);
 }
 
 /** A year's months, or else the weeks counted from the period's first day. */

@@ -1,34 +1,46 @@
 import type { Earning } from './earnings';
 
 /** Where the profit goes that no recipe can claim. */
-export type Unclaimed = 'noRecipe' | 'cancelled';
+type Unclaimed = 'noRecipe' | 'cancelled';
 export type OrderList = 'orders' | 'incomplete' | Unclaimed;
 
-export interface RecipeProfit {
-  /** A recipe's id, or one of `Unclaimed`. */
-  key: string;
+interface Ranked {
   /** In minor units. */
   profit: number;
 }
 
-export const isUnclaimed = (key: string): key is Unclaimed =>
-  key === 'noRecipe' || key === 'cancelled';
+export interface RecipeProfit extends Ranked {
+  /** A recipe's id, or one of `Unclaimed`. */
+  key: string;
+  isComplete: boolean;
+}
+
+export const UNCLAIMED_NAMES: Record<Unclaimed, string> = {
+  noRecipe: 'No recipe',
+  cancelled: 'Cancellations',
+};
+
+export const isUnclaimed = (key: string): key is Unclaimed => key in UNCLAIMED_NAMES;
 
 function unclaimedAs({ sale, byRecipe }: Earning): Unclaimed | null {
   if (sale.order.status === 'cancelled') return 'cancelled';
   return byRecipe.length === 0 ? 'noRecipe' : null;
 }
 
-/** The most profitable first. */
-export function profitByOrder(earnings: readonly Earning[], list: OrderList = 'orders'): Earning[] {
-  const belongs = (earning: Earning): boolean =>
-    list === 'incomplete' ? !earning.isComplete : unclaimedAs(earning) === list;
-  const listed = list === 'orders' ? earnings.slice() : earnings.filter(belongs);
-  return listed.sort((a, b) => b.profit - a.profit);
+const bestFirst = (a: Ranked, b: Ranked): number => b.profit - a.profit;
+
+export const profitByOrder = (earnings: readonly Earning[]): Earning[] =>
+  earnings.slice().sort(bestFirst);
+
+export function ordersOn(list: OrderList, earnings: readonly Earning[]): readonly Earning[] {
+  if (list === 'orders') return earnings;
+  return earnings.filter(earning =>
+    list === 'incomplete' ? !earning.isComplete : unclaimedAs(earning) === list,
+  );
 }
 
-/** The best few of orders ranked by profit, then the worst losses, which would be out of sight. */
-export function bestAndWorst(ranked: readonly Earning[], count: number): Earning[] {
+/** The top of a ranking, then its worst losses, which would otherwise be out of sight. */
+export function bestAndWorst<Row extends Ranked>(ranked: readonly Row[], count: number): Row[] {
   const worst = ranked.slice(Math.max(count, ranked.length - count));
   return [...ranked.slice(0, count), ...worst.filter(({ profit }) => profit < 0)];
 }
@@ -39,16 +51,17 @@ export function bestAndWorst(ranked: readonly Earning[], count: number): Earning
  */
 export function profitByRecipe(earnings: readonly Earning[]): RecipeProfit[] {
   const profits = new Map<string, RecipeProfit>();
-  function add(key: string, profit: number): void {
-    const known = profits.get(key);
-    if (known) known.profit += profit;
-    else profits.set(key, { key, profit });
+  function add(key: string, profit: number, isComplete: boolean): void {
+    let total = profits.get(key);
+    if (!total) profits.set(key, (total = { key, profit: 0, isComplete }));
+    total.profit += profit;
+    total.isComplete &&= isComplete;
   }
 
   earnings.forEach(earning => {
-    const { byRecipe, profit } = earning;
+    const { byRecipe, profit, isComplete } = earning;
     const unclaimed = unclaimedAs(earning);
-    if (unclaimed) return add(unclaimed, profit);
+    if (unclaimed) return add(unclaimed, profit, isComplete);
 
     const wholeCost = byRecipe.reduce((total, { cost }) => total + Number(cost), 0);
     let weight = 0;
@@ -57,8 +70,8 @@ export function profitByRecipe(earnings: readonly Earning[]): RecipeProfit[] {
       weight += wholeCost > 0 ? Number(cost) : 1;
       const share = Math.round((profit * weight) / (wholeCost || byRecipe.length)) - shared;
       shared += share;
-      add(recipeId, share);
+      add(recipeId, share, isComplete);
     });
   });
-  return [...profits.values()].sort((a, b) => b.profit - a.profit);
+  return [...profits.values()].sort(bestFirst);
 }

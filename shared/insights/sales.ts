@@ -55,8 +55,8 @@ export function salesAmong(
   return sales;
 }
 
-/** By customer id. */
-export function lifetimeValues(sales: readonly Sale[]): Map<string, CustomerValue> {
+/** By lifetime value, the highest first. */
+export function topCustomers(sales: readonly Sale[]): readonly CustomerValue[] {
   const values = new Map<string, CustomerValue>();
   sales.forEach(({ order: { customerId }, revenue }) => {
     let value = values.get(customerId);
@@ -64,5 +64,5 @@ export function lifetimeValues(sales: readonly Sale[]): Map<string, CustomerValu
     value.revenue += revenue;
     value.orderCount += 1;
   });
-  return values;
+  return [...values.values()].sort((a, b) => b.revenue - a.revenue);
 }

@@ -12,7 +12,7 @@ import {
 } from '../../shared/insights/summary';
 import type { PlainDate } from '../../shared/records/fields';
 import { dayOf, startOfDay } from '../../shared/time/days';
-import { needsConfirming, readSession } from '../../shared/time/sessions';
+import { needsConfirming } from '../../shared/time/sessions';
 import type { RootState } from '../state';
 import { selectLive } from '../tables/views';
 import { selectBusiness, selectCurrency } from './account';
@@ -21,6 +21,7 @@ import { selectActiveOrders } from './orders';
 import { selectTimeZone, selectToday } from './phone';
 import { selectRecipesByOrder, selectSuppliesByOrder } from './relations';
 import { selectSales } from './revenue';
+import { selectSessionReader } from './timer';
 
 export interface Report {
   summary: Summary;
@@ -36,11 +37,11 @@ interface Forecast extends Pick<Report, 'summary' | 'byOrder'> {
 }
 
 const selectMinutesByOrder = createSelector(
-  [(state: RootState) => selectLive(state, 'timeSessions')],
-  sessions => {
+  [(state: RootState) => selectLive(state, 'timeSessions'), selectSessionReader],
+  (sessions, read) => {
     const minutes = new Map<string, number>();
     sessions.forEach(saved => {
-      const session = readSession(saved, sessions);
+      const session = read(saved);
       if (needsConfirming(session)) return;
       minutes.set(session.orderId, (minutes.get(session.orderId) ?? 0) + session.minutes);
     });

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/surfaces/Card';
+import { Chip } from '../../components/surfaces/Chip';
+import { Figure } from '../../components/text/Figure';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { moneyChange } from '../../shared/insights/change';
+import { formatCompared, isUnderWay, type Period } from '../../shared/insights/periods';
+import { selectMoneyStyle } from '../../store/selectors/account';
+import type { Report } from '../../store/selectors/insights';
+import { selectToday } from '../../store/selectors/phone';
+import { changeChip } from './changeChip';
+import { TrendChart } from './TrendChart';
+import { useHeadlineMoney } from './useHeadlineMoney';
+
+interface RevenueCardProps {
+  period: Period;
+  report: Report;
+}
+
+export function RevenueCard({ period, report }: RevenueCardProps): ReactElement {
+  const { summary, before, trend } = report;
+  const headline = useHeadlineMoney();
+  const today = useAppSelector(selectToday);
+  const style = useAppSelector(selectMoneyStyle);
+  const { label, tone } = changeChip(moneyChange(summary.revenue, before.revenue, style));
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View accessible className="shrink">
+          <Text variant="secondary">
+            {isUnderWay(period, today) ? 'Revenue so far' : 'Revenue'}
+          </Text>
+          <Figure size="title">{headline(summary.revenue)}</Figure>
+        </View>
+        {(summary.revenue.gt(0) || before.revenue.gt(0)) && (
+          <Chip
+            label={`${label} on ${formatCompared(period, today)}`}
+            tone={tone}
+            className="shrink"
+          />
+        )}
+      </View>
+      <TrendChart key={period.kind + period.start} bars={trend} />
+    </Card>
+  );
+}

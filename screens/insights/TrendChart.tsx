@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect, Text as SvgText } from 'react-native-svg';
+import { Tappable } from '../../components/buttons/Tappable';
+import { Text } from '../../components/text/Text';
+import { useMoney } from '../../hooks/useMoney';
+import type { TrendBar } from '../../shared/insights/summary';
+import { FONTS, TYPE_SCALE } from '../../theme/type';
+import { usePalette } from '../../theme/usePalette';
+import { useHeadlineMoney } from './useHeadlineMoney';
+
+const TALLEST = 108;
+const SHORTEST = 3;
+const TICKS_HEIGHT = 19;
+const CORNER = 7;
+const BAR_SHARE_OF_SLOT = 0.78;
+
+const percent = (share: number): `${number}%` => `${share * 100}%`;
+
+export function TrendChart({ bars }: { bars: readonly TrendBar[] }): ReactElement {
+  const palette = usePalette();
+  const money = useMoney();
+  const headline = useHeadlineMoney();
+  const sizes = bars.map(({ revenue }) => revenue.toNumber());
+  const largest = Math.max(...sizes);
+  const [tapped, setTapped] = useState<number | null>(null);
+  const chosen = tapped ?? (largest > 0 ? sizes.indexOf(largest) : -1);
+  const chosenBar = bars[chosen];
+  const slot = 1 / bars.length;
+
+  return (
+    <View role="group" aria-label="Revenue trend">
+      {chosenBar ? (
+        <BarLabel centre={(chosen + 0.5) * slot}>
+          {`${chosenBar.name} · ${headline(chosenBar.revenue)}`}
+        </BarLabel>
+      ) : (
+        <Text variant="secondary">Nothing came in during this period.</Text>
+      )}
+      <View className="mt-1">
+        <Svg width="100%" height={TALLEST + TICKS_HEIGHT} aria-hidden>
+          {sizes.map((size, index) => {
+            const height = Math.max(SHORTEST, size > 0 ? (size / largest) * TALLEST : 0);
+            const restingFill = size > 0 ? palette.brandSoft : palette.hairline;
+            return (
+              <Rect
+                key={index}
+                x={percent((index + (1 - BAR_SHARE_OF_SLOT) / 2) * slot)}
+                y={TALLEST - height}
+                width={percent(slot * BAR_SHARE_OF_SLOT)}
+                height={height}
+                rx={Math.min(CORNER, height / 2)}
+                fill={index === chosen ? palette.brand : restingFill}
+              />
+            );
+          })}
+          {bars.map(({ start, tick }, index) => (
+            <SvgText
+              key={start}
+              x={percent((index + 0.5) * slot)}
+              y={TALLEST + TICKS_HEIGHT - 3}
+              textAnchor="middle"
+              fontFamily={FONTS.regular}
+              fontSize={TYPE_SCALE.caption[0]}
+              fill={palette.muted}
+            >
+              {tick}
+            </SvgText>
+          ))}
+        </Svg>
+        <View className="absolute inset-0 flex-row">
+          {bars.map(({ start, name, revenue }, index) => (
+            <Tappable
+              key={start}
+              aria-label={`${name}, ${money(revenue)}`}
+              onPress={() => setTapped(index)}
+              className="flex-1 rounded-lg active:bg-brand-tint"
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Over its bar, whose `centre` runs from 0 to 1, but never past the chart's edges. */
+function BarLabel({ centre, children }: { centre: number; children: string }): ReactElement {
+  const [room, setRoom] = useState(0);
+  const [width, setWidth] = useState(0);
+  const left = Math.max(0, Math.min(centre * room - width / 2, room - width));
+  return (
+    <View className="flex-row" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <View
+        className="shrink"
+        style={{ left }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Text variant="chip" colour="brand">
+          {children}
+        </Text>
+      </View>
+    </View>
+  );
+}

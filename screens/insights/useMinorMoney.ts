@@ -1,0 +1,11 @@
+import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/useStore';
+import { minorUnitsOf } from '../../shared/money/minorUnits';
+import { selectCurrency } from '../../store/selectors/account';
+
+/** Words a total that is held in minor units. */
+export function useMinorMoney(): (units: number) => string {
+  const money = useMoney();
+  const currency = useAppSelector(selectCurrency);
+  return units => money(minorUnitsOf(currency).toAmount(units));
+}
