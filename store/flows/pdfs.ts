@@ -2,10 +2,11 @@ import { drawDocument } from '../../pdf/drawDocument';
 import type { DrawnDocument } from '../../pdf/types';
 import type { DocumentImage } from '../../shared/documents/content';
 import type { DocumentContent } from '../../shared/records/document';
-import { ownFileName, readPhoto } from '../media';
+import { fetchPhoto, ownFileName, readPhoto } from '../media';
 import type { Thunk } from '../state';
 
 const PREVIEW_FILES = 4;
+const DOWNLOAD_WAIT_MS = 3_000;
 
 /** Uses the pictures that are on the phone, and never waits for the network. */
 export const drawPdf =
@@ -16,16 +17,25 @@ export const drawPdf =
       readImage: url => dispatch(readPhoto(url)),
     });
 
-/** The document's pictures that this phone has not downloaded. */
+const succeedsSoon = (download: Promise<unknown>): Promise<boolean> =>
+  new Promise(resolve => {
+    const timer = setTimeout(() => resolve(false), DOWNLOAD_WAIT_MS);
+    void download
+      .then(
+        () => resolve(true),
+        () => resolve(false),
+      )
+      .finally(() => clearTimeout(timer));
+  });
+
+/** The document's pictures that are not on this phone, and do not download within a short wait. */
 export const findAbsentImages =
   ({ business, order }: DocumentContent): Thunk<Promise<DocumentImage[]>> =>
   async dispatch => {
     const ifAbsent = async (image: DocumentImage, url: string | null): Promise<DocumentImage[]> =>
-      url && !(await dispatch(readPhoto(url))) ? [image] : [];
-    return [
-      ...(await ifAbsent('logo', business.logoUrl)),
-      ...(await ifAbsent('photo', order.photoUrl)),
-    ];
+      url && !(await succeedsSoon(dispatch(fetchPhoto(url)))) ? [image] : [];
+    const checks = [ifAbsent('logo', business.logoUrl), ifAbsent('photo', order.photoUrl)];
+    return (await Promise.all(checks)).flat();
   };
 
 /**

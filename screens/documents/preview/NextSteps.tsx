@@ -11,6 +11,7 @@ import { METHOD_NAMES } from '../../../shared/orders/payments';
 import { PAYMENT_METHODS } from '../../../shared/records/order';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
 import { confirmOrder, undoMove } from '../../../store/actions/orders';
+import { useAskForNotifications } from '../../reminders/useAskForNotifications';
 import { KINDS } from '../documentLook';
 
 const TEMPLATES = [
@@ -30,6 +31,7 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
   const { document, content, standing, balance } = view;
   const act = useAct();
   const whenWritable = useWhenWritable();
+  const askForNotifications = useAskForNotifications();
   const [isPaying, setIsPaying] = useState(false);
 
   if (standing === 'draft') {
@@ -46,11 +48,12 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
   if (standing === 'unconfirmed' || standing === 'replaced' || standing === 'cancelled')
     return null;
 
-  const accept = (): unknown =>
-    act(confirmOrder(document.orderId), {
-      done: 'Order confirmed',
-      undo: undoMove(document.orderId),
-    });
+  function accept(): void {
+    const { orderId } = document;
+    const saved = act(confirmOrder(orderId), { done: 'Order confirmed', undo: undoMove(orderId) });
+    if (saved) void askForNotifications();
+  }
+
   const owed = formatMoney(balance, content);
   return (
     <>
