@@ -8,33 +8,39 @@ import { shallowEqual } from 'react-redux';
 import { Tappable } from '../components/buttons/Tappable';
 import { Chip, type ChipProps } from '../components/surfaces/Chip';
 import { useAppSelector } from '../hooks/useStore';
-import { selectIsReadOnly } from '../store/selectors/account';
-import { selectRefusedCount, selectWaitingCount } from '../store/selectors/sync';
+import {
+  selectRefusedCount,
+  selectSyncStanding,
+  selectWaitingCount,
+} from '../store/selectors/sync';
 import type { RootState } from '../store/state';
 
 const changes = (count: number): string => pluralize('change', count, true);
 
 /** Says nothing while changes are simply on their way. */
 function selectIndication(state: RootState): ChipProps | null {
-  const { problem, bookmark } = state.sync;
-  const refused = selectRefusedCount(state);
   const waiting = selectWaitingCount(state);
+  const toSync = `${changes(waiting)} to sync`;
 
-  if (problem === 'diskFull')
-    return { icon: CloudAlert, tone: 'danger', label: 'Phone storage is full' };
-  if (refused > 0)
-    return { icon: CloudAlert, tone: 'danger', label: `${changes(refused)} couldn’t sync` };
-  if (!state.phone.isOnline) {
-    return {
-      icon: CloudOff,
-      label: waiting > 0 ? `Offline · ${changes(waiting)} to sync` : 'Offline',
-    };
+  switch (selectSyncStanding(state)) {
+    case 'synced':
+    case 'sending':
+      return null;
+    case 'diskFull':
+      return { icon: CloudAlert, tone: 'danger', label: 'Phone storage is full' };
+    case 'needsFixing':
+      return {
+        icon: CloudAlert,
+        tone: 'danger',
+        label: `${changes(selectRefusedCount(state))} couldn’t sync`,
+      };
+    case 'offline':
+      return { icon: CloudOff, label: waiting > 0 ? `Offline · ${toSync}` : 'Offline' };
+    default:
+      if (state.sync.bookmark.isRepairing)
+        return { icon: CloudUpload, label: 'Syncing everything again' };
+      return waiting > 0 ? { icon: CloudUpload, label: toSync } : null;
   }
-  if (bookmark.isRepairing) return { icon: CloudUpload, label: 'Syncing everything again' };
-  const isHeldUp = problem !== null || selectIsReadOnly(state);
-  return isHeldUp && waiting > 0
-    ? { icon: CloudUpload, label: `${changes(waiting)} to sync` }
-    : null;
 }
 
 export function SyncIndicator(): ReactElement | null {

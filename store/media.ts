@@ -14,6 +14,8 @@ const TOO_LARGE: Refusal = {
   message: 'That photo is over 5 MB. Choose a smaller one.',
 };
 
+export const mediaUrlOf = (mediaId: string): string => MEDIA_PATH + mediaId;
+
 export const mediaFileName = (copy: LocalCopy, mediaId: string): string =>
   `${copy.filePrefix}photo-${mediaId}`;
 
@@ -48,7 +50,7 @@ export const keepPhoto =
     } catch {
       return DISK_FULL;
     }
-    return { ok: true, url: MEDIA_PATH + mediaId };
+    return { ok: true, url: mediaUrlOf(mediaId) };
   };
 
 /** The name of the file that holds a photo, downloaded first if this phone lacks it. */

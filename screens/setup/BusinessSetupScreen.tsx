@@ -8,18 +8,17 @@ import { useHardwareBack } from '../../components/layout/useHardwareBack';
 import { Text } from '../../components/text/Text';
 import { useAct } from '../../hooks/useAct';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useAppSelector } from '../../hooks/useStore';
-import { countryOf } from '../../shared/money/currency';
+import { useAppDispatch } from '../../hooks/useStore';
 import type { Business } from '../../shared/records/business';
 import { updateBusiness } from '../../store/actions/business';
-import { selectLocale } from '../../store/selectors/phone';
+import { preferencesChanged } from '../../store/slices/preferences';
 import { useSetupSteps } from './useSetupSteps';
 
 export function BusinessSetupScreen(): ReactElement {
   const act = useAct();
   const { signOut, isSigningOut } = useSignOut();
-  const locale = useAppSelector(selectLocale);
-  const answers = useRef<Partial<Business>>({ phoneCountry: countryOf(locale) });
+  const dispatch = useAppDispatch();
+  const answers = useRef<Partial<Business>>({});
 
   const steps = useSetupSteps();
   const [index, setIndex] = useState(0);
@@ -34,8 +33,9 @@ export function BusinessSetupScreen(): ReactElement {
     const given = await step.read();
     if (!given) return;
     answers.current = { ...answers.current, ...given };
-    if (isLast) act(updateBusiness(answers.current), { done: 'Your bakery is ready' });
-    else setIndex(index + 1);
+    if (!isLast) return setIndex(index + 1);
+    const saved = act(updateBusiness(answers.current), { done: 'Your bakery is ready' });
+    if (saved) dispatch(preferencesChanged({ setupDraft: {} }));
   };
 
   return (

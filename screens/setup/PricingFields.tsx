@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormAmount, FormMoney, FormSelect } from '../../components/fields/formFields';
 import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
@@ -19,11 +19,16 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name, symbol }) => ({
     Number(isWidelyUsed(b)) - Number(isWidelyUsed(a)) || compareText(fold(a.label), fold(b.label)),
 );
 
-export function PricingFields({ control }: BusinessFieldsProps<PricingField>): ReactElement {
+interface PricingFieldsProps extends BusinessFieldsProps<PricingField> {
+  currencyNotice?: ReactNode;
+}
+
+export function PricingFields({ control, currencyNotice }: PricingFieldsProps): ReactElement {
   const currency = useWatch({ control, name: 'currency' });
   return (
     <>
       <FormSelect control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
+      {currencyNotice}
       <FormMoney
         control={control}
         name="hourlyRate"

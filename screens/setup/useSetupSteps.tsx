@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useBusinessForm } from '../../hooks/useBusinessForm';
 import {
   PAYMENT_FORM,
   PRICING_FORM,
@@ -11,6 +10,7 @@ import { PaymentFields } from './PaymentFields';
 import { PricingFields } from './PricingFields';
 import { ProfileFields } from './ProfileFields';
 import { TermsFields } from './TermsFields';
+import { useDraftedForm } from './useDraftedForm';
 
 interface SetupStep {
   title: string;
@@ -34,10 +34,10 @@ const reader =
 
 /** Every step's form lives here, so going back and forth loses nothing. */
 export function useSetupSteps(): [SetupStep, ...SetupStep[]] {
-  const profile = useBusinessForm(PROFILE_FORM);
-  const pricing = useBusinessForm(PRICING_FORM);
-  const payment = useBusinessForm(PAYMENT_FORM);
-  const terms = useBusinessForm(TERMS_FORM);
+  const profile = useDraftedForm(PROFILE_FORM);
+  const pricing = useDraftedForm(PRICING_FORM);
+  const payment = useDraftedForm(PAYMENT_FORM);
+  const terms = useDraftedForm(TERMS_FORM);
 
   return [
     {

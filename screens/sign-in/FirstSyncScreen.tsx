@@ -11,7 +11,7 @@ import { PageBody } from '../../components/layout/PageBody';
 import { Text } from '../../components/text/Text';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { UNREACHABLE } from '../../services/describeFailure';
+import { UNREACHABLE, VAULT_LOCKED } from '../../services/describeFailure';
 import type { SyncProblem } from '../../store/slices/sync';
 import { syncNow } from '../../store/sync/syncNow';
 
@@ -21,7 +21,7 @@ const JUST_BEGUN = 0.06;
 const PROBLEMS: Record<SyncProblem, string> = {
   unreachable: UNREACHABLE,
   refused: 'Crumbcoat can’t answer just now. Try again in a moment.',
-  keychainLocked: 'Unlock your phone, then try again.',
+  keychainLocked: VAULT_LOCKED,
   diskFull: 'This phone’s storage is full. Free some space, then try again.',
 };
 

@@ -11,6 +11,7 @@ const trading = {
   name: 'Wren & Whisk',
   logoUrl: `/media/${unset.id}`,
   contactEmail: 'hello@wren.example',
+  phoneCountry: 'KW',
   currency: 'KWD',
   hourlyRate: '1.125',
   defaultMarginPct: '32.5',

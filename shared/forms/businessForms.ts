@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { likelyCurrency } from '../money/currency';
+import { countryOf, likelyCurrency } from '../money/currency';
 import { moneyForEditing } from '../money/money';
 import { numberForEditing } from '../numbers/formatNumber';
 import type { Business } from '../records/business';
@@ -15,7 +15,8 @@ export interface BusinessForm<Name extends keyof Business> {
   valuesOf(business: Business, locale: string): TypedFields<Name>;
 }
 
-export type ProfileField = 'name' | 'logoUrl' | 'contactPhone' | 'contactEmail' | 'address';
+export type ProfileField =
+  'name' | 'logoUrl' | 'contactPhone' | 'contactEmail' | 'address' | 'phoneCountry';
 
 export const PROFILE_FORM: BusinessForm<ProfileField> = {
   rules: () =>
@@ -25,13 +26,15 @@ export const PROFILE_FORM: BusinessForm<ProfileField> = {
       contactPhone: orBlank(field.shortText, null),
       contactEmail: orBlank(typedEmail, null),
       address: typedText(field.lineOfText),
+      phoneCountry: orBlank(z.string(), null),
     }),
-  valuesOf: business => ({
+  valuesOf: (business, locale) => ({
     name: business.name,
     logoUrl: business.logoUrl ?? '',
     contactPhone: business.contactPhone ?? '',
     contactEmail: business.contactEmail ?? '',
     address: business.address,
+    phoneCountry: business.phoneCountry ?? countryOf(locale) ?? '',
   }),
 };
 

@@ -42,9 +42,15 @@ export interface Preferences {
   shoppingDays: number;
   /** The quotes and invoices that this phone handed to a share sheet. */
   sharedCopyIds: string[];
+  /** What has been typed in Business Setup, by field, until it is finished. */
+  setupDraft: Record<string, string>;
 }
 
-export const USUAL_PREFERENCES: Preferences = { shoppingDays: 7, sharedCopyIds: [] };
+export const USUAL_PREFERENCES: Preferences = {
+  shoppingDays: 7,
+  sharedCopyIds: [],
+  setupDraft: {},
+};
 
 export interface StoredBakery {
   tables: Tables;

@@ -36,6 +36,10 @@ export function selectSubscription(state: RootState): SubscriptionStatus {
 export const selectIsReadOnly = (state: RootState): boolean =>
   selectSubscription(state) === 'expired';
 
+/** The booking form closes with the trial, whatever its switch says. */
+export const selectTakesBookings = (state: RootState): boolean =>
+  selectBusiness(state).bookingEnabled && !selectIsReadOnly(state);
+
 export function selectTrialDaysLeft(state: RootState): number {
   const account = selectAccount(state);
   return account ? trialDaysLeft(account, correctedTime(state, state.phone.time)) : 0;

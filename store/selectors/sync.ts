@@ -1,4 +1,9 @@
+import type { SyncProblem } from '../slices/sync';
 import type { RootState } from '../state';
+import { selectIsReadOnly } from './account';
+
+export type SyncStanding =
+  SyncProblem | 'needsFixing' | 'offline' | 'repairing' | 'awaitsUpgrade' | 'sending' | 'synced';
 
 /** Records and photos that will go with the next sync. */
 export const selectWaitingCount = ({ sync }: RootState): number =>
@@ -11,3 +16,15 @@ export const selectRefusedCount = ({ sync }: RootState): number =>
 /** Everything that is only on this phone. */
 export const selectUnsentCount = (state: RootState): number =>
   selectWaitingCount(state) + selectRefusedCount(state);
+
+/** The one thing about sync that the baker most needs to know. */
+export function selectSyncStanding(state: RootState): SyncStanding {
+  const { problem, bookmark } = state.sync;
+  if (problem === 'diskFull') return problem;
+  if (selectRefusedCount(state) > 0) return 'needsFixing';
+  if (!state.phone.isOnline) return 'offline';
+  if (problem) return problem;
+  if (bookmark.isRepairing) return 'repairing';
+  if (selectWaitingCount(state) === 0) return 'synced';
+  return selectIsReadOnly(state) ? 'awaitsUpgrade' : 'sending';
+}

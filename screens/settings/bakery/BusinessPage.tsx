@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { SubmitErrorHandler } from 'react-hook-form';
+import { Button } from '../../../components/buttons/Button';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { useAct } from '../../../hooks/useAct';
+import type { OpenForm } from '../../../hooks/useBusinessForm';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import type { TypedFields } from '../../../shared/forms/businessForms';
+import type { Business } from '../../../shared/records/business';
+import { updateBusiness } from '../../../store/actions/business';
+import { selectIsReadOnly } from '../../../store/selectors/account';
+import { TrialNotice } from '../../business/TrialNotice';
+
+interface BusinessPageProps<Name extends keyof Business> {
+  title: string;
+  form: OpenForm<Name>;
+  pinned?: ReactNode;
+  /** What the fields amount to. Once the trial has ended, it shows without them. */
+  preview: ReactNode;
+  /** For a preview that grows with typing, and would push the field from under the cursor. */
+  previewLast?: boolean;
+  children: ReactNode;
+  confirmSave?: () => Promise<boolean>;
+  onInvalid?: SubmitErrorHandler<TypedFields<Name>>;
+}
+
+/** Saves only the fields that were edited, so that another phone's changes to the rest stand. */
+export function BusinessPage<Name extends keyof Business>({
+  title,
+  form,
+  pinned,
+  preview,
+  previewLast = false,
+  children,
+  confirmSave,
+  onInvalid,
+}: BusinessPageProps<Name>): ReactElement {
+  const act = useAct();
+  const { isDirty, dirtyFields } = form.formState;
+  const leave = useUnsavedGuard(isDirty);
+  const isLocked = useAppSelector(selectIsReadOnly) && !isDirty;
+
+  const save = form.handleSubmit(async fields => {
+    if (confirmSave && !(await confirmSave())) return;
+    const edited = Object.entries(fields).filter(([name]) => name in dirtyFields);
+    if (act(updateBusiness(Object.fromEntries(edited)), { done: `${title} saved`, undo: true }))
+      leave();
+  }, onInvalid);
+
+  return (
+    <InnerScreen
+      title={title}
+      pinned={pinned}
+      footer={!isLocked && <Button label="Save changes" onPress={save} />}
+    >
+      {!previewLast && preview}
+      {isLocked ? <TrialNotice /> : children}
+      {previewLast && preview}
+    </InnerScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormSelect } from '../../../components/fields/formFields';
+import { Avatar } from '../../../components/graphics/Avatar';
+import { Text } from '../../../components/text/Text';
+import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBusinessForm';
+import { usePhotoUri } from '../../../hooks/usePhotoUri';
+import countryNames from '../../../shared/customers/countryNames.json';
+import { PROFILE_FORM, type ProfileField } from '../../../shared/forms/businessForms';
+import { ProfileFields } from '../../setup/ProfileFields';
+import { BusinessPage } from './BusinessPage';
+import { Preview } from './Preview';
+
+/** Named as in Unicode CLDR. Hermes cannot name countries itself. */
+const COUNTRY_OPTIONS = Object.entries(countryNames).flatMap(([value, label]) =>
+  isSupportedCountry(value) ? { value, label, detail: `+${getCountryCallingCode(value)}` } : [],
+);
+
+function Letterhead({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
+  const { name = '', logoUrl, address, contactPhone, contactEmail } = useWatch({ control });
+  const { uri } = usePhotoUri(logoUrl || null);
+  const lines = [address, contactEmail, contactPhone].filter(line => line?.trim());
+  return (
+    <Preview caption="On your quotes and invoices">
+      <View className="flex-row items-center gap-3">
+        <Avatar square size="large" name={name} logoUri={uri} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="section" numberOfLines={3}>
+            {name.trim() || 'Your bakery'}
+          </Text>
+          {lines.length > 0 && <Text variant="caption">{lines.join('\n')}</Text>}
+        </View>
+      </View>
+    </Preview>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const form = useBusinessForm(PROFILE_FORM);
+  return (
+    <BusinessPage title="Profile" form={form} preview={<Letterhead control={form.control} />}>
+      <ProfileFields control={form.control} />
+      <FormSelect
+        control={form.control}
+        name="phoneCountry"
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        hint="So that WhatsApp finds customers whose numbers have no country code."
+      />
+    </BusinessPage>
+  );
+}

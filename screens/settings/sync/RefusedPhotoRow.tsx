@@ -1,0 +1,67 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { MenuRow } from '../../../components/lists/MenuRow';
+import { ActionMenu } from '../../../components/overlays/ActionMenu';
+import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useToast } from '../../../contexts/ToastContext';
+import { useExplainRefusal, useWhenWritable } from '../../../hooks/useAct';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { dropPhoto } from '../../../store/flows/unsent';
+import { mediaUrlOf } from '../../../store/media';
+import type { Upload } from '../../../store/persistence/storedShapes';
+import { selectPhotoName } from '../../../store/selectors/syncDetail';
+import { useSendAgain } from './useSendAgain';
+
+export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const explain = useExplainRefusal();
+  const whenWritable = useWhenWritable();
+  const sendAgain = useSendAgain();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = useAppSelector(state => selectPhotoName(state, mediaUrlOf(upload.mediaId)));
+  const words = { title, subtitle: upload.refusal ?? undefined };
+
+  async function drop(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Remove this photo?',
+      message: 'It goes from Crumbcoat only. Your photo library isn’t touched.',
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (!agreed) return;
+    const outcome = dispatch(dropPhoto(upload.mediaId));
+    if (outcome.ok) toast('Photo removed');
+    else explain(outcome);
+  }
+
+  return (
+    <>
+      <MenuRow
+        {...words}
+        icon={ImageOff}
+        tone="danger"
+        titleColour="ink"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionMenu
+          {...words}
+          onClose={() => setIsOpen(false)}
+          actions={[
+            { icon: RefreshCw, label: 'Try again', onPress: () => sendAgain([upload]) },
+            {
+              icon: Trash2,
+              label: 'Remove photo',
+              danger: true,
+              onPress: () => whenWritable(() => void drop()),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { MenuRow } from '../../../components/lists/MenuRow';
+import { ActionMenu } from '../../../components/overlays/ActionMenu';
+import { useWhenWritable } from '../../../hooks/useAct';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { Rejection } from '../../../shared/contract';
+import { explainRejection, type Subject } from '../../../shared/sync/subjects';
+import { selectRejectedSubject } from '../../../store/selectors/syncDetail';
+import { SUBJECT_ICONS } from './subjectIcons';
+import { useSendAgain } from './useSendAgain';
+
+export function RejectedRecordRow({ rejection }: { rejection: Rejection }): ReactElement {
+  const navigation = useNavigation();
+  const whenWritable = useWhenWritable();
+  const sendAgain = useSendAgain();
+  const [isOpen, setIsOpen] = useState(false);
+  const subject = useAppSelector(state => selectRejectedSubject(state, rejection), shallowEqual);
+  const words = { title: subject?.name ?? 'A change', subtitle: explainRejection(rejection) };
+
+  function edit({ table, id }: Subject): void {
+    switch (table) {
+      case 'businesses':
+        return navigation.navigate('Settings');
+      case 'customers':
+        return navigation.navigate('CustomerEditor', { customerId: id });
+      case 'recipes':
+        return navigation.navigate('RecipeEditor', { recipeId: id });
+      // Payments, time, documents and stock changes are edited from their order's or item's screen.
+      case 'orders':
+        return navigation.navigate(table === rejection.table ? 'OrderEditor' : 'Order', {
+          orderId: id,
+        });
+      default:
+        return navigation.navigate(table === rejection.table ? 'PantryItemEditor' : 'PantryItem', {
+          itemId: id,
+          itemKind: table === 'supplies' ? 'supply' : 'ingredient',
+        });
+    }
+  }
+
+  return (
+    <>
+      <MenuRow
+        {...words}
+        icon={subject ? SUBJECT_ICONS[subject.table] : CloudAlert}
+        tone="danger"
+        titleColour="ink"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionMenu
+          {...words}
+          onClose={() => setIsOpen(false)}
+          actions={[
+            subject?.isLive === true && {
+              icon: Pencil,
+              label: 'Open and fix',
+              hint: 'Saving a change sends it again',
+              onPress: () => whenWritable(() => edit(subject)),
+            },
+            {
+              icon: RefreshCw,
+              label: 'Try again',
+              hint: 'Send it just as it is',
+              onPress: () => sendAgain([rejection]),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
