@@ -23,9 +23,13 @@ export const digitsOf = (typed: string): string => typed.replace(/\D+/g, parseDi
 export const looksLikePhone = (typed: string): boolean =>
   !typed.includes('@') && digitsOf(typed).length >= FEWEST_DIGITS;
 
-function readPhone(typed: string, country: Country): PhoneNumber | undefined {
+function readSoFar(typed: string, country: Country): PhoneNumber | undefined {
   const home = country && isSupportedCountry(country) ? country : undefined;
-  const number = parsePhoneNumberFromString(typed.replace(/\s/g, ' '), home);
+  return parsePhoneNumberFromString(typed.replace(/\s/g, ' '), home);
+}
+
+function readPhone(typed: string, country: Country): PhoneNumber | undefined {
+  const number = readSoFar(typed, country);
   return number?.isPossible() ? number : undefined;
 }
 
@@ -66,8 +70,8 @@ const spacedAnyhow = (digits: string): string => [...digits].join('\\D*');
 /** Finds part of a number, with or without its country code. Null if the query is not a number. */
 export function phoneSearch(query: string, country: Country): RegExp | null {
   if (!ONLY_A_NUMBER.test(query)) return null;
-  const digits = readPhone(query, country)?.nationalNumber ?? digitsOf(query).replace(/^0+/, '');
-  return new RegExp(spacedAnyhow(digits));
+  const digits = readSoFar(query, country)?.nationalNumber ?? digitsOf(query);
+  return new RegExp(spacedAnyhow(digits.replace(/^0+/, '')));
 }
 
 function withEmail<Known extends Contact>(
