@@ -21,7 +21,7 @@ const GAP = 24;
 function ToastCard({ message, action, tone = 'done', dismiss }: ShownToast): ReactElement {
   return (
     <View
-      className="min-h-12 flex-row items-center gap-4 rounded-notice bg-night px-4"
+      className="min-h-12 flex-row items-center gap-4 rounded-notice border border-on-night/20 bg-night px-4"
       style={[LIFT.floating, TOUCHES.childrenOnly]}
     >
       <View className="flex-1 flex-row items-center gap-2.5 py-3" style={TOUCHES.none}>

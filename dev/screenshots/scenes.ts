@@ -24,4 +24,6 @@ export const SCENES: Record<string, Scene> = {
   'shopping-list': tapping('Pantry', /^Shopping list/),
   recipes: tapping('Recipes'),
   business: tapping('Business'),
+  timer: tapping('Business', 'Timer'),
+  reminders: tapping('Business', 'Reminders', 'Turn on notifications'),
 };

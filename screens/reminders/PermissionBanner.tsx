@@ -21,7 +21,7 @@ export function PermissionBanner({ isDenied }: { isDenied: boolean }): ReactElem
       tone="brand"
       icon={BellRing}
       title="Get a nudge on the day"
-      message="Reminders can reach you while the app is closed."
+      message="Be reminded even with the app closed."
       action={{ label: 'Turn on notifications', onPress: ask }}
     />
   );

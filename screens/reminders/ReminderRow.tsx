@@ -12,6 +12,7 @@ import { TONES, type Tone } from '../../components/tones';
 import { useAct } from '../../hooks/useAct';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ReminderKind } from '../../shared/records/time';
+import { isGreeting } from '../../shared/reminders/cues';
 import type { PlannedReminder } from '../../shared/reminders/plan';
 import { formatMoment, formatTime } from '../../shared/time/wording';
 import { editReminder } from '../../store/actions/reminders';
@@ -29,14 +30,14 @@ const LOOKS: Record<ReminderKind, { icon: LucideIcon; tone: Tone }> = {
 
 interface ReminderRowProps {
   reminder: PlannedReminder;
-  /** For a list that is not grouped by day. */
-  showsDay?: boolean;
+  /** The order or customer whose screen this is. The row then gives its day, and not their name. */
+  hostId?: string;
   onPress: (reminder: PlannedReminder) => void;
 }
 
 export const ReminderRow = memo(function ReminderRow({
   reminder,
-  showsDay,
+  hostId,
   onPress,
 }: ReminderRowProps): ReactElement | null {
   const { kind, fireAt, enabled, message } = reminder;
@@ -49,8 +50,9 @@ export const ReminderRow = memo(function ReminderRow({
   const { task, subject, detail } = words;
   const quietBecause = enabled ? hasPassed && 'Passed' : 'Off';
   const tone = quietBecause ? 'neutral' : LOOKS[kind].tone;
-  const time = showsDay ? formatMoment(fireAt, today) : formatTime(fireAt);
-  const heading = [time, task, quietBecause].filter(Boolean);
+  const time = hostId ? formatMoment(fireAt, today) : formatTime(fireAt);
+  const namesSubject = reminder.subjectId !== hostId;
+  const heading = [time, namesSubject && task, quietBecause].filter(Boolean);
 
   return (
     <View className="flex-row items-center gap-3">
@@ -65,21 +67,23 @@ export const ReminderRow = memo(function ReminderRow({
             {heading.join(' · ')}
           </Text>
           <Text variant="strong" colour={quietBecause ? 'muted' : 'ink'} numberOfLines={2}>
-            {subject}
+            {namesSubject ? subject : task}
           </Text>
-          {message || !showsDay ? (
+          {message || !hostId ? (
             <Text variant="secondary" numberOfLines={2}>
               {message || detail}
             </Text>
           ) : null}
         </View>
       </Tappable>
-      <Switch
-        hideLabel
-        label={`${task} reminder for ${subject}`}
-        value={enabled}
-        onChange={isOn => act(editReminder(reminder, { enabled: isOn }))}
-      />
+      {(!hasPassed || isGreeting(kind)) && (
+        <Switch
+          hideLabel
+          label={`${task} reminder for ${subject}`}
+          value={enabled}
+          onChange={isOn => act(editReminder(reminder, { enabled: isOn }))}
+        />
+      )}
     </View>
   );
 });

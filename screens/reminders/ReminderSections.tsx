@@ -28,7 +28,12 @@ function ReminderSection({ subjectId, reminders }: ReminderSectionProps): ReactE
     <Section title="Reminders" action={reminders.length > MOST_SHOWN ? seeAll : undefined}>
       <Rows>
         {reminders.slice(0, MOST_SHOWN).map(reminder => (
-          <ReminderRow key={keyOfCue(reminder)} showsDay reminder={reminder} onPress={edit} />
+          <ReminderRow
+            key={keyOfCue(reminder)}
+            hostId={subjectId}
+            reminder={reminder}
+            onPress={edit}
+          />
         ))}
       </Rows>
       {sheet}

@@ -5,12 +5,12 @@ import { FilterPills } from '../../components/buttons/FilterPills';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { List } from '../../components/lists/List';
-import { useWhenWritable } from '../../hooks/useAct';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/params';
 import { keyOfCue } from '../../shared/reminders/cues';
 import { selectReminderGroups, type ReminderFilter } from '../../store/selectors/reminderList';
 import { syncNow } from '../../store/sync/syncNow';
+import { useNewOrder } from '../orders/useNewOrder';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderRow } from './ReminderRow';
 import { useReminderSheet } from './useReminderSheet';
@@ -23,7 +23,7 @@ const FILTERS: { value: ReminderFilter; label: string }[] = [
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
   const dispatch = useAppDispatch();
-  const whenWritable = useWhenWritable();
+  const newOrder = useNewOrder();
   const [filter, setFilter] = useState<ReminderFilter>('all');
   const groups = useAppSelector(state => selectReminderGroups(state, filter));
   const permission = useAppSelector(state => state.notices.permission);
@@ -41,11 +41,8 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
       <EmptyState
         icon={Bell}
         title="Nothing coming up"
-        hint="Confirm an order, and its reminders set themselves."
-        action={{
-          label: 'New order',
-          onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
-        }}
+        hint="Confirming an order sets its reminders."
+        action={{ label: 'New order', onPress: newOrder }}
       />
     );
 

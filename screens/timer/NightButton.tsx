@@ -26,7 +26,7 @@ export function NightButton({
       onPress={onPress}
       className={clsx(
         'flex-row items-center justify-center gap-2.5 rounded-full',
-        isRound ? 'h-target w-target' : 'min-h-16 grow basis-32 px-4',
+        isRound ? 'h-target w-target' : 'min-h-16 grow basis-32 px-2',
         isMain ? 'bg-on-night' : 'bg-on-night/15',
       )}
     >

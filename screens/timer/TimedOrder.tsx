@@ -7,6 +7,7 @@ import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { describeTracked } from '../../shared/time/estimates';
 import { selectOrderPricing } from '../../store/selectors/costs';
+import { selectRunningMinutes } from '../../store/selectors/timer';
 import { OrderPicker } from './OrderPicker';
 import { useOrderTitle } from './useOrderTitle';
 
@@ -20,6 +21,7 @@ export function TimedOrder({ orderId, onChange }: TimedOrderProps): ReactElement
   const [isPicking, setPicking] = useState(false);
   const title = useOrderTitle(orderId);
   const terms = useAppSelector(state => selectOrderPricing(state, orderId)?.terms);
+  const runningMinutes = useAppSelector(selectRunningMinutes);
   return (
     <>
       <Tappable
@@ -35,7 +37,7 @@ export function TimedOrder({ orderId, onChange }: TimedOrderProps): ReactElement
         </View>
         {terms && (
           <Text variant="note" colour="onNightSoft" className="text-center">
-            {describeTracked(terms)}
+            {describeTracked({ ...terms, trackedMinutes: terms.trackedMinutes + runningMinutes })}
           </Text>
         )}
       </Tappable>

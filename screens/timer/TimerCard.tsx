@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { Tappable } from '../../components/buttons/Tappable';
 import { Card } from '../../components/surfaces/Card';
-import { Text } from '../../components/text/Text';
+import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TimeSession } from '../../shared/records/time';
 import { formatElapsed } from '../../shared/time/wording';
@@ -22,9 +23,8 @@ interface TimerCardProps {
 
 function SmallClock({ session }: { session: TimeSession }): ReactElement {
   const time = formatElapsed(useSecondsWorked(session));
-  return (
-    <ClockDigits time={time} size={TYPE_SCALE.figure[0]} isDimmed={session.pausedAt !== null} />
-  );
+  const size = TYPE_SCALE.figure[0] * Math.min(PixelRatio.getFontScale(), SNUG_TEXT_GROWTH);
+  return <ClockDigits time={time} size={size} isDimmed={session.pausedAt !== null} />;
 }
 
 export function TimerCard({ session, onCorrect }: TimerCardProps): ReactElement {

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/text/Text';
-import { useWhenWritable } from '../../hooks/useAct';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TimeSession } from '../../shared/records/time';
 import { dayOf } from '../../shared/time/days';
 import { formatMoment, formatTime } from '../../shared/time/wording';
 import { selectToday } from '../../store/selectors/phone';
 import { selectLikelyTask, selectRunningSession, type Task } from '../../store/selectors/timer';
+import { useNewOrder } from '../orders/useNewOrder';
 import { Dial } from './Dial';
 import { NightButton } from './NightButton';
 import { TimedOrder } from './TimedOrder';
@@ -37,16 +36,14 @@ function RunningButtons({
 }
 
 function NothingToTime(): ReactElement {
-  const navigation = useNavigation();
-  const whenWritable = useWhenWritable();
-  const createOrder = (): void => whenWritable(() => navigation.navigate('OrderEditor'));
+  const newOrder = useNewOrder();
   return (
     <>
       <Text variant="lead" colour="onNightSoft" className="text-center">
         Add an order, then time it to see what your work is worth.
       </Text>
       <View className="flex-row">
-        <NightButton isMain icon={Plus} label="New order" onPress={createOrder} />
+        <NightButton isMain icon={Plus} label="New order" onPress={newOrder} />
       </View>
     </>
   );

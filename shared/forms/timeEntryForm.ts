@@ -9,7 +9,7 @@ import { readDuration } from '../time/readDuration';
 import { formatMinutes } from '../time/wording';
 import type { Typed } from './typed';
 
-export interface TimeEntryValues {
+interface TimeEntryValues {
   orderId: string;
   type: SessionType;
   day: string;

@@ -13,7 +13,7 @@ import type { PlannedReminder } from './plan';
 /** A lock screen shows little more than this of one detail. */
 const MOST_LETTERS = 80;
 
-export interface NoticeWords {
+interface NoticeWords {
   title: string;
   body: string;
 }

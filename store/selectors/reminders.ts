@@ -18,7 +18,7 @@ import { selectTimeZone, selectToday } from './phone';
 type Plans = readonly PlannedReminder[];
 type Planner = (subject: Order | Customer, stored: Groups<Reminder>) => Plans;
 
-export interface ReminderDay {
+interface ReminderDay {
   day: PlainDate;
   reminders: Plans;
 }

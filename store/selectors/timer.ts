@@ -6,12 +6,12 @@ import type { TimeSession } from '../../shared/records/time';
 import { rememberPerObject } from '../../shared/remember';
 import { compareText } from '../../shared/text';
 import { addDays, dayOf, startOfDay } from '../../shared/time/days';
-import { needsConfirming, readSession } from '../../shared/time/sessions';
+import { endedAt, needsConfirming, readSession } from '../../shared/time/sessions';
 import type { RootState } from '../state';
 import type { Chunk } from '../tables/table';
 import { selectLive } from '../tables/views';
 import { selectOpenOrders, selectOrders } from './orders';
-import { selectTimeZone, selectToday } from './phone';
+import { correctedTime, selectTimeZone, selectToday } from './phone';
 
 const RECENT_DAYS = 7;
 /** A baker often writes her hours up after the cake has gone. */
@@ -46,6 +46,12 @@ export const selectRunningSession = createSelector(
   [selectSessions, selectSessionReader],
   (all, read) => all.find(session => !session.endedAt && !read(session).endedAt),
 );
+
+/** As of the phone's last look at its clock, at most a minute ago. */
+export function selectRunningMinutes(state: RootState): number {
+  const running = selectRunningSession(state);
+  return running ? endedAt(running, correctedTime(state, state.phone.time)).minutes : 0;
+}
 
 /** Each of the last seven days with its finished sessions, today first. */
 export const selectRecentWork = createSelector(
