@@ -3,6 +3,8 @@ import { PricingScreen } from '../../screens/settings/bakery/PricingScreen';
 import { ProfileScreen } from '../../screens/settings/bakery/ProfileScreen';
 import { TermsScreen } from '../../screens/settings/bakery/TermsScreen';
 import { BookingSettingsScreen } from '../../screens/settings/booking/BookingSettingsScreen';
+import { DeleteScreen } from '../../screens/settings/data/DeleteScreen';
+import { ExportScreen } from '../../screens/settings/data/ExportScreen';
 import { MessagesScreen } from '../../screens/settings/messages/MessagesScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../../screens/settings/sync/SyncStatusScreen';
@@ -19,4 +21,6 @@ export const settingsArea: Area = {
   BookingSettings: BookingSettingsScreen,
   SyncStatus: SyncStatusScreen,
   Upgrade: UpgradeScreen,
+  ExportData: ExportScreen,
+  DeleteData: DeleteScreen,
 };

@@ -49,7 +49,7 @@ const selectMinutesByOrder = createSelector(
   },
 );
 
-const selectEarningRule = createSelector(
+export const selectEarningRule = createSelector(
   [
     selectBusiness,
     selectPriceBook,

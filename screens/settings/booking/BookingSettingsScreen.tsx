@@ -50,9 +50,7 @@ export function BookingSettingsScreen(): ReactElement {
         <Switch
           label="Take bookings"
           hint={
-            isOn
-              ? 'Each request arrives as an enquiry, and by email.'
-              : 'Your link says “Not taking bookings”.'
+            isOn ? 'Requests arrive here and by email.' : 'Your link says “Not taking bookings”.'
           }
           value={isOn}
           onChange={turn}

@@ -59,8 +59,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
     },
     active: {
       title: 'You’re subscribed',
-      message:
-        'Thank you for baking with Crumbcoat. You can change or cancel a purchase in your app store account.',
+      message: 'Thank you for baking with Crumbcoat. Purchases are managed in your app store.',
     },
   }[subscription];
 

@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Cake from 'lucide-react-native/icons/cake';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/feedback/Notice';
+import { IconTile } from '../../../components/graphics/IconTile';
+import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { GroupCaption } from '../../../components/lists/GroupCaption';
+import { MenuRow } from '../../../components/lists/MenuRow';
+import { Rows } from '../../../components/lists/Rows';
+import { Text } from '../../../components/text/Text';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useToast } from '../../../contexts/ToastContext';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { makeExport, type ExportKind } from '../../../store/flows/exportData';
+import { Headline } from '../Headline';
+import { useCount } from './useCount';
+
+const NOT_SHARED = 'Couldn’t share that file. Check that this phone has some space, and try again.';
+const TIME_TO_SHOW_BUSY_MS = 50;
+
+export function ExportScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const { sharing } = useServices();
+  const isRepairing = useAppSelector(state => state.sync.bookmark.isRepairing);
+  const {
+    mutate: share,
+    isPending,
+    variables: asked,
+  } = useMutation({
+    async mutationFn(kind: ExportKind) {
+      await new Promise<void>(resolve => setTimeout(resolve, TIME_TO_SHOW_BUSY_MS));
+      await sharing.shareFile(dispatch(makeExport(kind)), { app: 'any' });
+    },
+    onError: () => toast(NOT_SHARED, { tone: 'error' }),
+  });
+  const making = isPending ? asked : null;
+
+  const sheets = [
+    {
+      kind: 'orders',
+      icon: Cake,
+      title: 'Orders',
+      subtitle: `${useCount('orders')}, with costs and profit`,
+    },
+    {
+      kind: 'payments',
+      icon: Banknote,
+      title: 'Payments',
+      subtitle: `${useCount('payments')}, refunds included`,
+    },
+    {
+      kind: 'customers',
+      icon: Users,
+      title: 'Customers',
+      subtitle: `${useCount('customers')}, with contact details`,
+    },
+  ] as const;
+
+  return (
+    <InnerScreen
+      title="Export my data"
+      footer={
+        <Button
+          icon={Share}
+          label="Export everything"
+          busy={making === 'everything'}
+          disabled={isPending && making !== 'everything'}
+          onPress={() => share('everything')}
+        />
+      }
+    >
+      <Headline
+        picture={<IconTile icon={FolderDown} tone="brand" size="large" />}
+        title="Yours to keep"
+        message="Save a copy, or send one to your accountant. It works offline, with or without a subscription."
+      />
+      {isRepairing && (
+        <Notice
+          tone="warning"
+          title="This phone is fetching your bakery again"
+          message="Until it has finished, an export may miss some records."
+        />
+      )}
+      <GroupCaption title="For a spreadsheet" aside="CSV" />
+      <Rows card>
+        {sheets.map(({ kind, ...row }) => (
+          <MenuRow
+            key={kind}
+            {...row}
+            subtitle={making === kind ? 'Making the file…' : row.subtitle}
+            onPress={() => isPending || share(kind)}
+          />
+        ))}
+      </Rows>
+      <GroupCaption title="Everything" aside="JSON" />
+      <Text variant="note">
+        One file with your orders, customers, recipes, pantry, time, quotes, invoices and settings,
+        for safe keeping or another app. Photos and PDFs are not in it.
+      </Text>
+    </InnerScreen>
+  );
+}

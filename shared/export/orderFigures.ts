@@ -1,0 +1,42 @@
+import { currencyOf } from '../money/currency';
+import { canOwe } from '../orders/owing';
+import type { Instant } from '../records/fields';
+import type { Order } from '../records/order';
+import type { Books } from './books';
+
+type Cost = 'ingredients' | 'supplies' | 'extra' | 'labour' | 'cost';
+
+export interface OrderFigures {
+  money: Record<Cost | 'paid', number> & Record<'balance' | 'profit', number | null>;
+  minutes: number;
+  costsComplete: boolean;
+  deliveredAt: Instant | null;
+}
+
+/** 1250 pence is 12.5. One division of two whole numbers prints as the exact decimal. */
+export const inMajorUnits = (units: number, currency: string): number =>
+  units / 10 ** currencyOf(currency).minorDigits;
+
+/** As in Insights, a cancelled order cost nothing, and any money kept on it is its profit. */
+export function orderFigures(order: Order, books: Books): OrderFigures {
+  const { sale, ingredients, supplies, extra, labour, profit, minutes, isComplete } =
+    books.earning(order);
+  const paid = books.paid(order.id);
+  const major = (units: number): number => inMajorUnits(units, books.currency);
+  const isPriced = order.price !== null;
+  return {
+    money: {
+      paid: major(paid),
+      balance: isPriced && canOwe(order.status) ? major(sale.revenue - paid) : null,
+      ingredients: major(ingredients),
+      supplies: major(supplies),
+      extra: major(extra),
+      labour: major(labour),
+      cost: major(ingredients + supplies + extra + labour),
+      profit: isPriced || order.status === 'cancelled' ? major(profit) : null,
+    },
+    minutes,
+    costsComplete: isComplete,
+    deliveredAt: sale.delivery?.deliveredAt ?? null,
+  };
+}
