@@ -57,7 +57,9 @@ export const documentSchema = z.object({
   number: field.name,
   template: documentTemplate.default('classic'),
   total: field.decimal,
+  /** Read it through `standingOf`, which works out paid, expired and replaced from the order. */
   status: z.enum(['draft', 'sent', 'paid']).default('draft'),
+  /** The shared file's name. The file itself is drawn again from `content` when it is needed. */
   pdfUrl: field.lineOfText.default(''),
   issuedAt: field.instant,
   dueDate: field.optional(field.plainDate),

@@ -29,7 +29,7 @@ test('acceptance 4: sharing a quote marks it Sent and the enquiry quoted', async
   await baker.expectOnServer('orders').toMatchObject([{ status: 'quoted' }]);
 });
 
-test('offline, a bare enquiry is completed, dismissed once and then emailed', async ({ baker }) => {
+test('offline, a bare enquiry is completed, dismissed, emailed and accepted', async ({ baker }) => {
   await seedEnquiry(baker, { title: '', dueAt: null, price: null, extraCost: '20', estHours: '2' });
   const phone = await openTheOrder(await baker.openPhone());
   await phone.set({ offline: true, shareOutcome: 'dismissed' });
@@ -57,8 +57,10 @@ test('offline, a bare enquiry is completed, dismissed once and then emailed', as
     target: { address: 'priya@example.com', subject: 'Quote Q-0001 from Rye & Rose' },
     text: expect.stringMatching(/^Hi Priya, here is your quote/),
   });
+  await phone.tap('Mark accepted');
   await phone.set({ offline: false });
   await baker.expectOnServer('documents').toMatchObject([{ status: 'sent', total: '71.43' }]);
+  await baker.expectOnServer('orders').toMatchObject([{ status: 'confirmed' }]);
 });
 
 test('after a kill, the phone that was sharing asks whether it went', async ({ baker }) => {

@@ -10,8 +10,7 @@ import { formatMoney } from '../../../shared/money/money';
 import { METHOD_NAMES } from '../../../shared/orders/payments';
 import { PAYMENT_METHODS } from '../../../shared/records/order';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
-import { confirmOrder, undoMove } from '../../../store/actions/orders';
-import { useAskForNotifications } from '../../reminders/useAskForNotifications';
+import { useConfirmOrder } from '../../orders/useConfirmOrder';
 import { KINDS } from '../documentLook';
 
 const TEMPLATES = [
@@ -31,7 +30,7 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
   const { document, content, standing, balance } = view;
   const act = useAct();
   const whenWritable = useWhenWritable();
-  const askForNotifications = useAskForNotifications();
+  const confirmOrder = useConfirmOrder(document.orderId);
   const [isPaying, setIsPaying] = useState(false);
 
   if (standing === 'draft') {
@@ -48,18 +47,17 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
   if (standing === 'unconfirmed' || standing === 'replaced' || standing === 'cancelled')
     return null;
 
-  function accept(): void {
-    const { orderId } = document;
-    const saved = act(confirmOrder(orderId), { done: 'Order confirmed', undo: undoMove(orderId) });
-    if (saved) void askForNotifications();
-  }
-
   const owed = formatMoney(balance, content);
   return (
     <>
       <ButtonRow>
         {(standing === 'awaiting' || standing === 'expired') && (
-          <Button label="Mark accepted" variant="soft" size="small" onPress={accept} />
+          <Button
+            label="Mark accepted"
+            variant="soft"
+            size="small"
+            onPress={() => confirmOrder()}
+          />
         )}
         {isOwing(standing) && (
           <Button
