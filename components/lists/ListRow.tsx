@@ -17,6 +17,8 @@ export interface ListRowProps {
   value?: string;
   valueColour?: TextColour;
   chip?: ChipProps | null;
+  /** Puts the value and chip under the text, where beside it they would leave it no room. */
+  stacked?: boolean;
   /** Under the text and the value, such as a level bar. */
   below?: ReactNode;
   chevron?: boolean;
@@ -26,6 +28,19 @@ export interface ListRowProps {
   onPress?: PressHandler;
   spokenLabel?: string;
 }
+
+const LAYOUTS = {
+  beside: {
+    whole: 'flex-row items-center gap-2',
+    text: 'flex-1 gap-px',
+    figures: 'max-w-[60%] items-end gap-0.5',
+  },
+  stacked: {
+    whole: 'gap-1',
+    text: 'gap-px',
+    figures: 'flex-row flex-wrap items-center justify-between gap-1',
+  },
+};
 
 const BODY = 'min-h-target flex-1 flex-row items-center gap-3 py-3';
 
@@ -37,6 +52,7 @@ export function ListRow({
   value,
   valueColour,
   chip,
+  stacked,
   below,
   chevron,
   trailing,
@@ -44,12 +60,13 @@ export function ListRow({
   onPress,
   spokenLabel,
 }: ListRowProps): ReactElement {
+  const layout = LAYOUTS[stacked ? 'stacked' : 'beside'];
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-1.5">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-px">
+        <View className={layout.whole}>
+          <View className={layout.text}>
             <Text
               variant="strong"
               colour={struck ? 'muted' : titleColour}
@@ -65,7 +82,7 @@ export function ListRow({
             ) : null}
           </View>
           {value || chip ? (
-            <View className="max-w-[60%] items-end gap-0.5">
+            <View className={layout.figures}>
               {value ? (
                 <Text variant="strong" colour={valueColour} className="text-right">
                   {value}

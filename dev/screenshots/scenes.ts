@@ -15,6 +15,8 @@ const tapping =
 export const SCENES: Record<string, Scene> = {
   home: tapping('Home'),
   orders: tapping('Orders'),
+  calendar: tapping('Orders', 'Calendar'),
+  customer: tapping('Business', 'Customers', 'Aisha Noor'),
   order: tapping('Orders', /Lemon & elderflower/),
   'price-sheet': tapping('Orders', /Lemon & elderflower/, 'Edit', 'Price this cake'),
   quote: sampleQuote,

@@ -5,7 +5,8 @@ import { GroupCaption } from '../../components/lists/GroupCaption';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { Card } from '../../components/surfaces/Card';
 import { useAppSelector } from '../../hooks/useStore';
-import { countdownTo, OCCASION_NAMES } from '../../shared/customers/occasions';
+import { OCCASION_NAMES } from '../../shared/customers/occasions';
+import { formatNearDay } from '../../shared/time/wording';
 import { selectComingOccasions } from '../../store/selectors/customers';
 import { selectToday } from '../../store/selectors/phone';
 import { OCCASION_ICONS } from './occasionIcons';
@@ -26,8 +27,8 @@ export function ComingOccasions(): ReactElement | null {
             <MenuRow
               key={customer.id + occasion.kind}
               icon={OCCASION_ICONS[occasion.kind]}
-              title={`${customer.name}’s ${OCCASION_NAMES[occasion.kind].toLowerCase()}`}
-              subtitle={countdownTo(occasion, today) ?? undefined}
+              title={customer.name}
+              subtitle={`${OCCASION_NAMES[occasion.kind]} · ${formatNearDay(occasion.next, today)}`}
               onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
             />
           )}

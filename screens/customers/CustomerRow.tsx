@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../components/graphics/Avatar';
+import { useIsNarrow } from '../../components/layout/useIsNarrow';
 import { ListRow } from '../../components/lists/ListRow';
 import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
@@ -11,6 +12,7 @@ import { selectCustomerOrders } from '../../store/selectors/customers';
 
 export function CustomerRow({ customer: { id, name } }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const money = useMoney();
   const orders = useAppSelector(state => selectCustomerOrders(state, id));
   const owed = useAppSelector(state => selectOwedBy(state, id));
@@ -20,6 +22,7 @@ export function CustomerRow({ customer: { id, name } }: { customer: Customer }):
       title={name}
       subtitle={countOrders(orders) ?? 'No orders yet'}
       chip={owed.gt(0) ? { label: `Owes ${money(owed)}`, tone: 'warning' } : null}
+      stacked={isNarrow}
       onPress={() => navigation.navigate('Customer', { customerId: id })}
     />
   );

@@ -21,27 +21,6 @@ import { UrgencyCards } from './UrgencyCards';
 
 const TRIAL_WARNING_DAYS = 2;
 
-function Overview(): ReactElement {
-  // Stock and debts read years of records, so the first frame is drawn without them.
-  const isPastFirstFrame = useDeferredValue(true, false);
-  return (
-    <>
-      <View className="gap-2">
-        <UrgencyCards />
-        <OrderCounts />
-        <RunningTimerCard />
-      </View>
-      <UpNext />
-      {isPastFirstFrame && (
-        <>
-          <LowStockCard />
-          <MoneyOwed />
-        </>
-      )}
-    </>
-  );
-}
-
 export function DashboardScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const newOrder = useNewOrder();
@@ -49,6 +28,8 @@ export function DashboardScreen(): ReactElement {
   const name = useAppSelector(state => selectBusiness(state).name);
   const hasOrders = useAppSelector(state => selectHasAny(state, 'orders'));
   const trialDaysLeft = useAppSelector(selectTrialDaysLeft);
+  // Stock and debts read years of records, so the first frame is drawn without them.
+  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <TabScreen
@@ -58,7 +39,20 @@ export function DashboardScreen(): ReactElement {
       onRefresh={() => dispatch(syncNow())}
     >
       {trialDaysLeft <= TRIAL_WARNING_DAYS && <TrialNotice />}
-      {hasOrders ? <Overview /> : <FirstSteps />}
+      {hasOrders ? (
+        <>
+          <View className="gap-2">
+            <UrgencyCards />
+            <OrderCounts />
+            <RunningTimerCard />
+          </View>
+          <UpNext />
+        </>
+      ) : (
+        <FirstSteps />
+      )}
+      {isPastFirstFrame && <LowStockCard />}
+      {isPastFirstFrame && <MoneyOwed />}
     </TabScreen>
   );
 }

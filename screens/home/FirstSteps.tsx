@@ -5,7 +5,6 @@ import Check from 'lucide-react-native/icons/check';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { StepBar } from '../../components/graphics/StepBar';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { Rows } from '../../components/lists/Rows';
 import { Card } from '../../components/surfaces/Card';
@@ -56,10 +55,7 @@ export function FirstSteps(): ReactElement {
         <Text variant="subhead" role="heading" aria-level={2}>
           Let’s price your first cake
         </Text>
-        <Text colour="muted" className="pb-1">
-          Three steps, and you’ll see your profit before you say yes.
-        </Text>
-        <StepBar label="First steps" reached={done.length} total={STEPS.length} />
+        <Text colour="muted">Three steps, and you’ll see your profit before you say yes.</Text>
       </Card>
       <Rows card>
         {STEPS.map(step => (

@@ -15,7 +15,7 @@ export interface OrderGroup {
 }
 
 /** Takes orders soonest due first, with those that have no date last. */
-type Grouping = (orders: Order[], today: PlainDate) => OrderGroup[];
+type Grouping = (orders: readonly Order[], today: PlainDate) => OrderGroup[];
 
 const DAYS_NAMED = 7;
 
@@ -91,5 +91,8 @@ const GROUPINGS: Record<OrderFilter, Grouping> = {
 };
 
 /** A filter's orders under their captions, in the order that the list shows them. */
-export const groupOrders = (orders: Order[], filter: OrderFilter, today: PlainDate): OrderGroup[] =>
-  GROUPINGS[filter](orders, today).filter(({ items }) => items.length > 0);
+export const groupOrders = (
+  orders: readonly Order[],
+  filter: OrderFilter,
+  today: PlainDate,
+): OrderGroup[] => GROUPINGS[filter](orders, today).filter(({ items }) => items.length > 0);

@@ -9,6 +9,8 @@ import { dayOf } from '../../../shared/time/days';
 import { formatMonth } from '../../../shared/time/wording';
 import { useContactActions } from '../useContactActions';
 
+const LONG_NAME = 24;
+
 export function CustomerHeading({ customer }: { customer: Customer }): ReactElement {
   const actions = useContactActions(customer);
   return (
@@ -16,7 +18,11 @@ export function CustomerHeading({ customer }: { customer: Customer }): ReactElem
       <View className="flex-row items-center gap-3.5 pb-1">
         <Avatar name={customer.name} size="large" />
         <View className="flex-1 gap-0.5">
-          <Text variant="figure" role="heading" aria-level={2}>
+          <Text
+            variant={customer.name.length > LONG_NAME ? 'section' : 'figure'}
+            role="heading"
+            aria-level={2}
+          >
             {customer.name}
           </Text>
           <Text variant="note">Since {formatMonth(dayOf(customer.createdAt))}</Text>

@@ -3,14 +3,17 @@ import { Section } from '../../../components/layout/Section';
 import { FewRows } from '../../../components/lists/FewRows';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
+import { groupOrders } from '../../../shared/orders/groups';
 import { selectCustomerDocuments } from '../../../store/selectors/customerDetail';
 import { selectCustomerOrders } from '../../../store/selectors/customers';
+import { selectToday } from '../../../store/selectors/phone';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { OrderRow } from '../../orders/list/OrderRow';
 import { CustomerReminders } from '../../reminders/ReminderSections';
 
 /** The orders, documents and reminders that are linked to a customer. */
 export function CustomerHistory({ customerId }: { customerId: string }): ReactElement {
+  const today = useAppSelector(selectToday);
   const orders = useAppSelector(state => selectCustomerOrders(state, customerId));
   const documents = useAppSelector(state => selectCustomerDocuments(state, customerId));
 
@@ -18,7 +21,7 @@ export function CustomerHistory({ customerId }: { customerId: string }): ReactEl
     <>
       <Section title="Orders">
         <FewRows
-          items={orders.toReversed()}
+          items={groupOrders(orders, 'all', today).flatMap(({ items }) => items)}
           renderItem={order => <OrderRow key={order.id} order={order} hidesCustomer />}
         />
         {orders.length === 0 && (

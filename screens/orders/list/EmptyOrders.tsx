@@ -5,11 +5,17 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Plus from 'lucide-react-native/icons/plus';
+import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { Tone } from '../../../components/tones';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { Narrowing, OrderFilter, OrderView } from '../../../shared/orders/filters';
+import { selectCount, selectHasAny } from '../../../store/selectors/dashboard';
 import { useNewOrder } from '../useNewOrder';
+import type { ListChoices } from './useListChoices';
+
+const ENQUIRIES: OrderView = { filter: 'enquiry' };
 
 interface Emptiness {
   icon: LucideIcon;
@@ -52,12 +58,28 @@ const EMPTY: Record<OrderFilter | Narrowing, Emptiness> = {
   },
 };
 
-export function EmptyOrders({ view }: { view: OrderView }): ReactElement {
+export function EmptyOrders({
+  view,
+  setView,
+}: Pick<ListChoices, 'view' | 'setView'>): ReactElement {
   const newOrder = useNewOrder();
+  const hasOrders = useAppSelector(state => selectHasAny(state, 'orders'));
+  const enquiries = useAppSelector(state => selectCount(state, ENQUIRIES));
+  const shown = view.narrowTo ?? view.filter;
+  // A new order starts as an enquiry, so this is where a baker looks for her first in vain.
+  const pointsToEnquiries = shown === 'active' && enquiries > 0;
   return (
     <EmptyState
-      {...EMPTY[view.narrowTo ?? view.filter]}
+      {...EMPTY[shown === 'active' && !hasOrders ? 'all' : shown]}
       action={{ label: 'Add an order', icon: Plus, onPress: newOrder }}
+      secondaryAction={
+        pointsToEnquiries
+          ? {
+              label: `See ${pluralize('enquiry', enquiries, true)}`,
+              onPress: () => setView(ENQUIRIES),
+            }
+          : undefined
+      }
     />
   );
 }

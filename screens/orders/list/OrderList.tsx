@@ -68,7 +68,7 @@ export function OrderList({ view, setView, query, setQuery }: ListChoices): Reac
         isSearching ? (
           foundElsewhere === 0 && <NoResults query={query} onClear={() => setQuery('')} />
         ) : (
-          <EmptyOrders view={view} />
+          <EmptyOrders view={view} setView={setView} />
         )
       }
     />

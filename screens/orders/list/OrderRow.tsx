@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { DateTile } from '../../../components/graphics/DateTile';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { ChipProps } from '../../../components/surfaces/Chip';
 import { useMoney } from '../../../hooks/useMoney';
@@ -8,7 +9,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { minorUnitsOf } from '../../../shared/money/minorUnits';
 import { nameOnOrder, titleOf } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
-import { dayOf } from '../../../shared/time/days';
+import { dayOf, daysBetween } from '../../../shared/time/days';
 import { formatMoment, formatTime } from '../../../shared/time/wording';
 import { selectCurrency } from '../../../store/selectors/account';
 import { selectCustomer } from '../../../store/selectors/customers';
@@ -16,6 +17,9 @@ import { selectDebts } from '../../../store/selectors/debts';
 import { selectUrgency } from '../../../store/selectors/orderLists';
 import { selectToday } from '../../../store/selectors/phone';
 import { statusChip, urgencyChip, URGENCY_TONES } from './orderChips';
+
+/** The tile has no year, so an order further off than this gives its whole date. */
+const YEAR_IS_OBVIOUS_DAYS = 300;
 
 interface OrderRowProps {
   /** With its true status. */
@@ -33,6 +37,7 @@ export const OrderRow = memo(function OrderRow({
 }: OrderRowProps): ReactElement {
   const { id, status, dueAt, price } = order;
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const money = useMoney();
   const today = useAppSelector(selectToday);
   const currency = useAppSelector(selectCurrency);
@@ -52,6 +57,7 @@ export const OrderRow = memo(function OrderRow({
 
   const chip = chooseChip();
   const due = dueAt ? formatMoment(dueAt, today) : 'No date yet';
+  const isFarOff = dueAt !== null && daysBetween(today, dayOf(dueAt)) > YEAR_IS_OBVIOUS_DAYS;
   const value = price === null ? 'No price' : money(price);
 
   return (
@@ -60,10 +66,13 @@ export const OrderRow = memo(function OrderRow({
         <DateTile day={dueAt && dayOf(dueAt)} tone={urgency ? URGENCY_TONES[urgency] : 'neutral'} />
       }
       title={titleOf(order)}
-      subtitle={hidesCustomer ? due : `${customer} · ${dueAt ? formatTime(dueAt) : due}`}
+      subtitle={
+        hidesCustomer ? due : `${customer} · ${dueAt && !isFarOff ? formatTime(dueAt) : due}`
+      }
       value={value}
       valueColour={price === null || status === 'cancelled' ? 'muted' : 'ink'}
       chip={chip}
+      stacked={isNarrow}
       spokenLabel={[titleOf(order), customer, due, value, chip.label].join(', ')}
       onPress={() => navigation.navigate('Order', { orderId: id })}
     />
