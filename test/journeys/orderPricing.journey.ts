@@ -98,3 +98,29 @@ test('the editor keeps archived records, and points out a missing price and extr
     .expectOnServer('orderSupplies')
     .toMatchObject([{ supplyId: box.id, deletedAt: null }]);
 });
+
+test('a customer and a supply are added on the way, without losing the form', async ({ baker }) => {
+  const phone = await baker.openPhone({ viewport: { width: 320, height: 640 } });
+  await phone.control('New order').first().click();
+  await phone.fill('Cake', 'Two dozen cupcakes');
+  await phone.tap(/^Customer:/);
+  await phone.tap('New customer');
+  await phone.dialog.fill('Name', 'Zoë Martin');
+  await phone.tap('Save customer');
+
+  await phone.tap('Add supply');
+  await phone.fill('Search', 'Gold case');
+  await phone.tap(/^New supply/);
+  await phone.fill('Pack size', '50');
+  await phone.fill('Pack price', '4');
+  await phone.tap('Save supply');
+  await phone.tap(/^Change quantity of Gold case/);
+  await phone.fill('Quantity', '24');
+  await phone.tap('Done');
+  await phone.tap('Save order');
+
+  await expect(phone.role('heading', 'Two dozen cupcakes')).toBeVisible();
+  await expect(phone.text('Zoë Martin')).toBeVisible();
+  await expect(phone.text('Cost to you').locator('..')).toContainText('£1.92');
+  await phone.expectSoundScreen();
+});
