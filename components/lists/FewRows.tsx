@@ -3,6 +3,8 @@ import { TextButton } from '../buttons/TextButton';
 import { Rows } from './Rows';
 
 const AT_FIRST = 4;
+/** These rows are not recycled, and a café that orders weekly has hundreds. */
+const MOST_AT_ONCE = 30;
 
 interface FewRowsProps<Item> {
   items: readonly Item[];
@@ -11,12 +13,17 @@ interface FewRowsProps<Item> {
 
 /** The first few rows, and the rest on request, so that what lies below stays within reach. */
 export function FewRows<Item>({ items, renderItem }: FewRowsProps<Item>): ReactElement {
-  const [showsAll, setShowsAll] = useState(false);
-  const isCut = !showsAll && items.length > AT_FIRST + 1;
+  const [limit, setLimit] = useState(AT_FIRST);
+  const isCutAt = (rows: number): boolean => items.length > rows + 1;
   return (
     <Rows>
-      {(isCut ? items.slice(0, AT_FIRST) : items).map(renderItem)}
-      {isCut && <TextButton label={`Show all ${items.length}`} onPress={() => setShowsAll(true)} />}
+      {(isCutAt(limit) ? items.slice(0, limit) : items).map(renderItem)}
+      {isCutAt(limit) && (
+        <TextButton
+          label={isCutAt(limit + MOST_AT_ONCE) ? 'Show more' : `Show all ${items.length}`}
+          onPress={() => setLimit(limit + MOST_AT_ONCE)}
+        />
+      )}
     </Rows>
   );
 }
