@@ -6,16 +6,12 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { MenuAction } from '../../../components/overlays/ActionMenu';
 import { useAct } from '../../../hooks/useAct';
-import { useAppStore } from '../../../hooks/useStore';
 import { canMove, lacksDateFor, statusBefore } from '../../../shared/orders/moves';
 import { STATUS_NAMES } from '../../../shared/orders/status';
-import { describeShortages } from '../../../shared/pantry/warnings';
 import type { Instant } from '../../../shared/records/fields';
 import type { Order, OrderStatus } from '../../../shared/records/order';
-import { advanceOrder, confirmOrder, undoMove } from '../../../store/actions/orders';
-import { selectLocale } from '../../../store/selectors/phone';
-import { selectOrderShortages } from '../../../store/selectors/stock';
-import { useAskForNotifications } from '../../reminders/useAskForNotifications';
+import { advanceOrder, undoMove } from '../../../store/actions/orders';
+import { useConfirmOrder } from '../useConfirmOrder';
 import { useCancelOrder } from './useCancelOrder';
 
 export type OrderSheet = 'price' | 'payment' | 'status' | 'dueDate' | 'deliver' | 'timer';
@@ -31,20 +27,10 @@ export interface OrderMoves {
 
 export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): OrderMoves {
   const act = useAct();
-  const store = useAppStore();
   const askToCancel = useCancelOrder(order);
-  const askForNotifications = useAskForNotifications();
+  const confirm = useConfirmOrder(order.id);
   const before = statusBefore(order);
   const undo = undoMove(order.id);
-
-  function confirm(dueAt?: Instant): boolean {
-    const state = store.getState();
-    const lacks = describeShortages(selectOrderShortages(state, order.id), selectLocale(state));
-    const done = lacks ? `Order confirmed. ${lacks}` : 'Order confirmed';
-    const saved = act(confirmOrder(order.id, dueAt), { done, undo });
-    if (saved) askForNotifications();
-    return saved !== null;
-  }
 
   const agree = {
     icon: CalendarCheck,
