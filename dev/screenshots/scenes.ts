@@ -27,5 +27,5 @@ export const SCENES: Record<string, Scene> = {
   recipes: tapping('Recipes'),
   business: tapping('Business'),
   timer: tapping('Business', 'Timer'),
-  reminders: tapping('Business', 'Reminders', 'Turn on notifications'),
+  reminders: tapping('Business', 'Reminders'),
 };
