@@ -12,8 +12,13 @@ import { Text } from '../../components/text/Text';
 import { useAct } from '../../hooks/useAct';
 import { useAppSelector } from '../../hooks/useStore';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
-import { readStockTake, type StockTake, type TypedAmount } from '../../shared/forms/stockForms';
-import { formatStock, shelfUnitFor } from '../../shared/pantry/amounts';
+import {
+  describeCount,
+  readStockTake,
+  type StockTake,
+  type TypedAmount,
+} from '../../shared/forms/stockForms';
+import { shelfUnitFor } from '../../shared/pantry/amounts';
 import type { Outlook } from '../../shared/pantry/outlook';
 import { everyShelf } from '../../shared/pantry/shelves';
 import { listOf } from '../../shared/text';
@@ -51,10 +56,11 @@ export function StockTakeScreen(): ReactElement {
 
   function renderRow(outlook: Outlook): ReactElement {
     const { item, stock } = outlook;
+    const count = typed[item.id] ?? { text: '', unit: shelfUnitFor(stock, item) };
     return (
       <ListRow
         title={item.name}
-        subtitle={`Expected ${formatStock(stock, item, locale)}`}
+        subtitle={describeCount(outlook, count, locale)}
         trailing={
           <StockField
             // A recycled row must not keep the keyboard, or typing would go on into another item.
@@ -63,7 +69,7 @@ export function StockTakeScreen(): ReactElement {
             item={item}
             label={`Count of ${item.name}`}
             hideLabel
-            value={typed[item.id] ?? { text: '', unit: shelfUnitFor(stock, item) }}
+            value={count}
             error={mistakes.find(mistake => mistake.item.id === item.id)?.message}
             onChange={amount => {
               setTyped(before => ({ ...before, [item.id]: amount }));

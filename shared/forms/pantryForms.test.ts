@@ -2,7 +2,7 @@ import { anIngredient, aSupply } from '../../test/support/records';
 import { toMoneyText } from '../money/money';
 import { dec } from '../numbers/decimal';
 import { asPantryItem } from '../pantry/items';
-import { formatPackPrice, formatUnitPrice } from '../pantry/prices';
+import { formatPrices } from '../pantry/prices';
 import { costLine } from '../recipes/cost';
 import {
   changedFields,
@@ -43,9 +43,7 @@ test.each([
   'a pack of %s %s is stored as %s and reads as on the shelf',
   (packSize, packUnit, stored, pack, perUnit) => {
     const item = asPantryItem(anIngredient(read({ packSize, packUnit, packPrice: '£3' }).data));
-    expect([item.packSize, formatPackPrice(item, BRITISH), formatUnitPrice(item, BRITISH)]).toEqual(
-      [stored, pack, perUnit],
-    );
+    expect([item.packSize, formatPrices(item, BRITISH)]).toEqual([stored, `${pack} · ${perUnit}`]);
   },
 );
 

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { dec, round, toDecimalText, type Numeric } from '../numbers/decimal';
 import { numberForEditing } from '../numbers/formatNumber';
-import { shelfUnitFor, shelfUnitsOf, shelvedAs, type Shelved } from '../pantry/amounts';
+import { readNumber } from '../numbers/readNumber';
+import {
+  formatStock,
+  shelfUnitFor,
+  shelfUnitsOf,
+  shelvedAs,
+  type Shelved,
+} from '../pantry/amounts';
 import type { PantryItem } from '../pantry/items';
+import type { Outlook } from '../pantry/outlook';
 import { baseUnitOf, fromBaseUnit, toBaseUnit } from '../pantry/units';
 import type { DecimalText } from '../records/fields';
 import * as field from '../records/fields';
@@ -17,7 +25,7 @@ export interface TypedAmount {
 
 type AmountRule = z.ZodType<DecimalText, string>;
 
-export interface AdjustmentValues {
+interface AdjustmentValues {
   qty: TypedAmount;
   note: string;
 }
@@ -101,4 +109,17 @@ export function readStockTake(
     else take.counts.push({ itemId: item.id, qty: data });
   }
   return take;
+}
+
+/** Sets a count against the stock as it is typed, so that grams typed as kilograms stand out. */
+export function describeCount(
+  { item, stock }: Outlook,
+  typed: TypedAmount,
+  locale: string,
+): string {
+  const expected = `Expected ${formatStock(stock, item, locale)}`;
+  const reading = readNumber(typed.text, locale);
+  const extra = reading && round(toBaseUnit(reading.value, typed.unit).minus(stock), 2);
+  if (!extra || extra.isZero()) return expected;
+  return `${expected} · ${formatStock(extra.abs(), item, locale)} ${extra.gt(0) ? 'over' : 'under'}`;
 }

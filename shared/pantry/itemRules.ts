@@ -51,7 +51,8 @@ export function unitRefusal(
     stock.isZero() ? '' : 'you have some in stock',
   ].filter(Boolean);
   if (reasons.length === 0) return null;
-  return `${item.name} has to be measured ${MEASURED_BY[item.unit]} while ${reasons.join(', and ')}.`;
+  const wayOut = recipes ? '' : ' Save a count of 0 first.';
+  return `${item.name} has to be measured ${MEASURED_BY[item.unit]} while ${reasons.join(', and ')}.${wayOut}`;
 }
 
 /** What the baker is told before deleting an item. */

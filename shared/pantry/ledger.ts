@@ -33,6 +33,8 @@ const EMPTY_LEDGER: Ledger = { events: [], qtys: [], levels: [] };
 const GRAINS_PER_UNIT = 10 ** LIMITS.decimalPlaces;
 /** Below this an amount has at most 15 digits, all of which a double keeps. */
 const MOST_READ_AS_DOUBLE = 1e7;
+/** The same recipes give the same amounts again and again, so each is read once. */
+const MOST_AMOUNTS_KEPT = 4000;
 
 function toGrains(qty: DecimalText): Grains {
   const amount = Number(qty);
@@ -63,12 +65,18 @@ export const historyOf = ({ events, qtys, levels }: Ledger): HistoryEntry[] =>
 
 function postingsByItem(events: readonly StockEvent[]): Map<string, Postings> {
   const byItem = new Map<string, Postings>();
+  const known = new Map<DecimalText, Grains>();
   [...events].sort(compareEvents).forEach(event =>
     event.amounts.forEach(({ itemId, qty }) => {
       let postings = byItem.get(itemId);
       if (!postings) byItem.set(itemId, (postings = { events: [], qtys: [] }));
+      let grains = known.get(qty);
+      if (grains === undefined) {
+        grains = toGrains(qty);
+        if (known.size < MOST_AMOUNTS_KEPT) known.set(qty, grains);
+      }
       postings.events.push(event);
-      postings.qtys.push(toGrains(qty));
+      postings.qtys.push(grains);
     }),
   );
   return byItem;

@@ -24,7 +24,7 @@ export interface MovedOrder {
   isUnderTarget: boolean;
 }
 
-export interface PriceImpact {
+interface PriceImpact {
   recipes: { recipe: Recipe; before: Decimal; after: Decimal }[];
   /** Those under their target margin come first. */
   orders: MovedOrder[];
@@ -47,11 +47,12 @@ export function formatPackPrice(item: PantryItem, style: MoneyStyle): string {
   return isSoldSingly(item) ? `${price} each` : `${price} per ${formatPack(item, style.locale)}`;
 }
 
-/** For comparing shops: "£8.60 per kg", "£1.10 per litre" or "£0.28 each". */
-export function formatUnitPrice(item: PantryItem, style: MoneyStyle): string {
+/** With the price to compare shops by, if that is another: "£2.15 per 250 g · £8.60 per kg". */
+export function formatPrices(item: PantryItem, style: MoneyStyle): string {
   const [, unit] = shelfUnitsOf(item);
-  const price = formatMoney(toBaseUnit(1, unit).times(unitPriceOf(item)), style);
-  return `${price} ${PER_UNIT[unit] ?? `per ${UNIT_NAMES[unit]}`}`;
+  const size = toBaseUnit(1, unit);
+  const price = `${formatMoney(size.times(unitPriceOf(item)), style)} ${PER_UNIT[unit] ?? `per ${UNIT_NAMES[unit]}`}`;
+  return size.eq(item.packSize) ? price : `${formatPackPrice(item, style)} · ${price}`;
 }
 
 /** What moves when one gram, millilitre or piece of an item costs `rise` more. */

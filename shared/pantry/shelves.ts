@@ -6,7 +6,7 @@ import type { Outlook } from './outlook';
 
 export type PantryFilter = 'ingredients' | 'supplies' | 'low' | 'needsPrice';
 
-export interface ItemGroup {
+interface ItemGroup {
   title?: string;
   items: readonly Outlook[];
 }

@@ -17,7 +17,7 @@ export interface ShoppingLine {
   tick: ShoppingTick | null;
 }
 
-export interface ShoppingGroup {
+interface ShoppingGroup {
   title: string;
   items: ShoppingLine[];
 }

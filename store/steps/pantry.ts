@@ -3,7 +3,7 @@ import type { Ingredient, ItemAmount, StockAdjustment } from '../../shared/recor
 import { selectNextEventTime } from '../selectors/stock';
 import type { Draft, NewRecord } from '../writing/draft';
 
-export type Adjustment = Pick<StockAdjustment, 'itemId' | 'reason' | 'qty'> & { note?: string };
+type Adjustment = Pick<StockAdjustment, 'itemId' | 'reason' | 'qty'> & { note?: string };
 
 export const createIngredient = (draft: Draft, fields: NewRecord<'ingredients'>): Ingredient =>
   draft.create('ingredients', { ...fields, createdAt: draft.now });

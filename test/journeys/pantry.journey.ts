@@ -113,16 +113,14 @@ test('an empty pantry adds several basics at once, then steps through their pric
   await phone.tap('Buttermilk');
   await phone.expectSoundScreen();
   await phone.tap('Save ingredient');
-  await baker
-    .expectOnServer('ingredients')
-    .toContainEqual(
-      expect.objectContaining({
-        name: 'Buttermilk',
-        unit: 'ml',
-        gramsPerCup: expect.any(String),
-        needsPrice: true,
-      }),
-    );
+  await baker.expectOnServer('ingredients').toContainEqual(
+    expect.objectContaining({
+      name: 'Buttermilk',
+      unit: 'ml',
+      gramsPerCup: expect.any(String),
+      needsPrice: true,
+    }),
+  );
 });
 
 test('an item keeps a long history, forgives a mistake, and says what a price or deleting it touches', async ({
@@ -174,12 +172,14 @@ test('a stock take saves every count at once and leaves blank items alone', asyn
       anIngredient({ stockQty: '3000' }),
       anIngredient({ name: 'Cocoa', stockQty: '80' }),
     ],
+    orders: [anOrder()],
     supplies: [aSupply({ name: 'Cake stand', category: 'equipment', stockQty: 3, lowStockAt: 0 })],
   });
   const phone = await baker.openPhone();
   await phone.tap('Pantry');
   await phone.tap('Stock take');
   await phone.fill('Count of Flour', '1,5');
+  await expect(phone.text('Expected 3 kg · 1.5 kg under')).toBeVisible();
   await phone.page.keyboard.press('Enter');
   await expect(phone.field('Count of Cake stand')).toBeFocused();
   await phone.fill('Count of Cake stand', 'none');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { FormAmount, FormText } from '../../../components/fields/formFields';
 import { Section } from '../../../components/layout/Section';
 import type { CommonIngredient } from '../../../shared/pantry/commonIngredients';
@@ -20,6 +20,7 @@ interface IngredientInputsProps {
 
 export function IngredientInputs({ form, itemId }: IngredientInputsProps): ReactElement {
   const { control, setValue } = form;
+  const { errors } = useFormState({ control, name: 'gramsPerCup' });
   const [name, packSize, packUnit, packPrice] = useWatch({
     control,
     name: ['name', 'packSize', 'packUnit', 'packPrice'],
@@ -43,7 +44,7 @@ export function IngredientInputs({ form, itemId }: IngredientInputsProps): React
       <StockInputs form={form} />
       <StockHint isNew={!itemId} />
 
-      {packUnit !== 'each' && (
+      {(packUnit !== 'each' || errors.gramsPerCup) && (
         <>
           <Section title="Cups and spoons" />
           <FormAmount

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 import { useAct } from '../../../hooks/useAct';
 import { useAppStore } from '../../../hooks/useStore';
 import {
@@ -17,6 +18,7 @@ import {
   type SupplyFields,
   type SupplyValues,
 } from '../../../shared/forms/pantryForms';
+import type { MoneyStyle } from '../../../shared/money/money';
 import { baseUnitOf } from '../../../shared/pantry/units';
 import {
   addIngredient,
@@ -29,6 +31,7 @@ import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectNameRefusal, selectUnitRefusal } from '../../../store/selectors/pantry';
 import { selectStock } from '../../../store/selectors/stock';
 import { selectRecord } from '../../../store/tables/views';
+import type { Action } from '../../../store/writing/defineAction';
 
 /** Calls `then` only once the item is saved. */
 export type SaveItem = (then: (itemId: string) => void) => Promise<void>;
@@ -41,57 +44,58 @@ const checksFor = (store: AppStore, itemId: string): ItemChecks => ({
   unit: unit => selectUnitRefusal(store.getState(), baseUnitOf(unit), itemId),
 });
 
-/** Edits the ingredient with this id, or without one makes a new one. */
-export function useIngredientForm(
-  itemId = '',
-  name = '',
-): { form: IngredientFormState; save: SaveItem } {
+interface ItemFormPlan<Values, Fields> {
+  schema: z.ZodType<Fields, Values>;
+  defaultValues: DefaultValues<Values>;
+  /** `edits` holds only those of the fields that the baker changed. */
+  saving: (fields: Fields, edits: Partial<Fields>) => Action<{ id: string }>;
+}
+
+function useItemForm<Values extends FieldValues, Fields extends object>(
+  plan: (store: AppStore, style: MoneyStyle) => ItemFormPlan<Values, Fields>,
+): { form: UseFormReturn<Values, unknown, Fields>; save: SaveItem } {
   const store = useAppStore();
   const act = useAct();
-  const [{ schema, defaultValues }] = useState(() => {
-    const state = store.getState();
-    const style = selectMoneyStyle(state);
-    const saved = selectRecord(state, 'ingredients', itemId);
-    return {
-      schema: ingredientForm(style.locale, checksFor(store, itemId)),
-      defaultValues: saved
-        ? ingredientValues(saved, selectStock(state, itemId), style)
-        : newIngredientValues(name),
-    };
-  });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [{ schema, defaultValues, saving }] = useState(() =>
+    plan(store, selectMoneyStyle(store.getState())),
+  );
+  const form = useForm<Values, unknown, Fields>({ resolver: zodResolver(schema), defaultValues });
 
   const save: SaveItem = then =>
     form.handleSubmit(fields => {
-      const edits = changedFields(schema.safeParse(defaultValues).data, fields);
-      const saved = act(itemId ? editIngredient(itemId, edits) : addIngredient(fields));
+      const saved = act(
+        saving(fields, changedFields(schema.safeParse(defaultValues).data, fields)),
+      );
       if (saved) then(saved.value.id);
     })();
   return { form, save };
 }
 
-/** Edits the supply with this id, or without one makes a new one. */
-export function useSupplyForm(itemId = '', name = ''): { form: SupplyFormState; save: SaveItem } {
-  const store = useAppStore();
-  const act = useAct();
-  const [{ schema, defaultValues }] = useState(() => {
-    const state = store.getState();
-    const style = selectMoneyStyle(state);
-    const saved = selectRecord(state, 'supplies', itemId);
+/** Edits the ingredient with this id, or without one makes a new one. */
+export function useIngredientForm(
+  itemId = '',
+  name = '',
+): { form: IngredientFormState; save: SaveItem } {
+  return useItemForm((store, style) => {
+    const saved = selectRecord(store.getState(), 'ingredients', itemId);
+    const stock = selectStock(store.getState(), itemId);
     return {
-      schema: supplyForm(style.locale, checksFor(store, itemId)),
-      defaultValues: saved
-        ? supplyValues(saved, selectStock(state, itemId), style)
-        : newSupplyValues(name),
+      schema: ingredientForm(style.locale, checksFor(store, itemId)),
+      defaultValues: saved ? ingredientValues(saved, stock, style) : newIngredientValues(name),
+      saving: (fields, edits) => (itemId ? editIngredient(itemId, edits) : addIngredient(fields)),
     };
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+}
 
-  const save: SaveItem = then =>
-    form.handleSubmit(fields => {
-      const edits = changedFields(schema.safeParse(defaultValues).data, fields);
-      const saved = act(itemId ? editSupply(itemId, edits) : addSupply(fields));
-      if (saved) then(saved.value.id);
-    })();
-  return { form, save };
+/** Edits the supply with this id, or without one makes a new one. */
+export function useSupplyForm(itemId = '', name = ''): { form: SupplyFormState; save: SaveItem } {
+  return useItemForm((store, style) => {
+    const saved = selectRecord(store.getState(), 'supplies', itemId);
+    const stock = selectStock(store.getState(), itemId);
+    return {
+      schema: supplyForm(style.locale, checksFor(store, itemId)),
+      defaultValues: saved ? supplyValues(saved, stock, style) : newSupplyValues(name),
+      saving: (fields, edits) => (itemId ? editSupply(itemId, edits) : addSupply(fields)),
+    };
+  });
 }

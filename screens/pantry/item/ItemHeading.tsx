@@ -5,8 +5,10 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { CATEGORY_NAMES, type PantryItem } from '../../../shared/pantry/items';
-import { formatPackPrice, formatUnitPrice } from '../../../shared/pantry/prices';
+import { formatPrices } from '../../../shared/pantry/prices';
 import { selectMoneyStyle } from '../../../store/selectors/account';
+
+const LONG_NAME = 32;
 
 export function ItemHeading({
   item,
@@ -16,18 +18,21 @@ export function ItemHeading({
   onDelete: () => void;
 }): ReactElement {
   const style = useAppSelector(selectMoneyStyle);
-  const prices = item.needsPrice
-    ? ['No price yet']
-    : [formatPackPrice(item, style), formatUnitPrice(item, style)];
-  const facts = new Set(item.category ? [CATEGORY_NAMES[item.category].one, ...prices] : prices);
+  const prices = item.needsPrice ? 'No price yet' : formatPrices(item, style);
 
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1 gap-1 pt-1">
-        <Text variant="headline" role="heading" aria-level={2}>
+        <Text
+          variant={item.name.length > LONG_NAME ? 'subhead' : 'headline'}
+          role="heading"
+          aria-level={2}
+        >
           {item.name}
         </Text>
-        <Text variant="note">{[...facts].join(' · ')}</Text>
+        <Text variant="note">
+          {item.category ? `${CATEGORY_NAMES[item.category].one} · ${prices}` : prices}
+        </Text>
       </View>
       {!item.deletedAt && (
         <IconButton

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { Card } from '../../../components/surfaces/Card';
 import { Chip } from '../../../components/surfaces/Chip';
 import { Figure } from '../../../components/text/Figure';
@@ -13,6 +14,7 @@ import { StockBar } from '../StockBar';
 export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
   const locale = useAppSelector(selectLocale);
   const { item, stock, needed, isLow } = outlook;
+  const size = useIsNarrow() ? 'section' : 'figure';
   const free = freeOf(outlook);
   const figures = [
     { label: 'In stock', qty: stock, colour: 'ink' },
@@ -26,7 +28,9 @@ export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
         {figures.map(({ label, qty, colour }) => (
           <View key={label} accessible className="flex-1 gap-0.5">
             <Text variant="secondary">{label}</Text>
-            <Figure colour={colour}>{formatStock(qty, item, locale)}</Figure>
+            <Figure size={size} colour={colour}>
+              {formatStock(qty, item, locale)}
+            </Figure>
           </View>
         ))}
       </View>

@@ -26,18 +26,12 @@ export function ShoppingRow({
   const style = useAppSelector(selectMoneyStyle);
   const { item, qty, cost, demands, tick } = line;
   const stock = useAppSelector(state => selectStock(state, item.id));
-  const amount = formatStock(qty, item, style.locale);
   const orders = listOf(
     demands.map(({ order }) => titleOf(order)),
     demands.length > 2 ? 1 : 2,
   );
-  const why =
-    line.short && orders ? `For ${orders}` : `${formatStock(stock, item, style.locale)} in stock`;
-
-  function toggle(): void {
-    if (tick) act(removeStockEvent(tick.id), { done: `${amount} taken back out of stock` });
-    else act(tickOff(line), { done: `${amount} added to stock` });
-  }
+  const inStock = `${formatStock(stock, item, style.locale)} in stock${tick ? ' now' : ''}`;
+  const why = line.short && !tick ? `For ${orders}` : inStock;
 
   return (
     <View className="flex-row items-center">
@@ -46,7 +40,8 @@ export function ShoppingRow({
         hint={`${tick ? 'Bought' : 'Buy'} ${formatPacks(qty, item, style.locale)} · ${cost ? formatMoney(cost, style) : 'needs price'}\n${why}`}
         value={tick !== null}
         struck={tick !== null}
-        onChange={toggle}
+        // The row confirms it. A message would cover the next lines to tick.
+        onChange={() => act(tick ? removeStockEvent(tick.id) : tickOff(line))}
         className="flex-1"
       />
       <IconButton

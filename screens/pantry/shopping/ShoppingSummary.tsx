@@ -43,7 +43,7 @@ export function ShoppingSummary({ list }: { list: ShoppingList }): ReactElement 
       <Card className="gap-3">
         <View className="flex-row items-center gap-2">
           <View accessible className="flex-1 gap-0.5">
-            <Text variant="secondary">For orders due by</Text>
+            <Text variant="secondary">Orders due by</Text>
             <Text variant="strong">{formatDay(addDays(today, days), 'weekday', today)}</Text>
           </View>
           <Stepper
