@@ -4,7 +4,7 @@ import { TABLE_NAMES } from '../../shared/records/tables';
 import { isClockAhead } from '../../shared/sync/clockAhead';
 import { selectOrderPricing } from '../../store/selectors/costs';
 import { selectOrders } from '../../store/selectors/orders';
-import { selectLowOutlooks } from '../../store/selectors/stock';
+import { selectOutlooks } from '../../store/selectors/stock';
 import { openTestBakery } from '../../test/support/phone';
 import { travelTo } from '../../test/support/timeZone';
 import { demoBakery } from './demoBakery';
@@ -23,7 +23,8 @@ test.each([
   const { state } = (await openTestBakery(demo, now)).phone;
   const orders = selectOrders(state);
   expect(new Set(orders.map(order => order.status))).toEqual(new Set(ORDER_STATUSES));
-  expect(selectLowOutlooks(state).map(({ item, stock }) => `${item.name}: ${stock}`)).toEqual([
+  const low = selectOutlooks(state).filter(({ isLow }) => isLow);
+  expect(low.map(({ item, stock }) => `${item.name}: ${stock}`)).toEqual([
     'Butter, unsalted: 1500',
     'Eggs, large: 12',
     '10" cake box: 3',
