@@ -12,10 +12,15 @@ export const LIMITS = {
   orderExtras: 50,
   listLength: 1_000,
   bookingPhotos: 3,
+  /** Several answers share an order's notes. */
+  bookingAnswerLength: 5_000,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 120_000_000,
-  /** A progressive image is decoded whole, where any other is read a strip at a time. */
-  progressivePhotoPixels: 25_000_000,
+  /** A PNG or progressive JPEG is held at full size, where a camera's JPEG shrinks as it is read. */
+  wholePhotoPixels: 25_000_000,
+  /** The same, with 16-bit or unsubsampled colour, which takes twice the memory. */
+  deepPhotoPixels: 13_000_000,
+  photoSidePixels: 20_000,
   recipeTextLength: 20_000,
   recipeLines: 100,
   pushRecords: 2_000,

@@ -6,7 +6,8 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { LoggerModule } from 'nestjs-pino';
 import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
-import { ErrorReplyFilter } from './common/error-reply.filter';
+import { BookingModule } from './booking/booking.module';
+import { PageErrorFilter } from './booking/pages/page-error.filter';
 import { loggingOptions } from './common/logging';
 import { RequestValidationPipe } from './common/request-validation.pipe';
 import { dataSourceOptions } from './database/data-source-options';
@@ -26,11 +27,12 @@ import { SyncModule } from './sync/sync.module';
     AccountModule,
     DocumentsModule,
     MediaModule,
+    BookingModule,
     RecipeImportModule,
     HealthModule,
   ],
   providers: [
-    { provide: APP_FILTER, useClass: ErrorReplyFilter },
+    { provide: APP_FILTER, useClass: PageErrorFilter },
     { provide: APP_PIPE, useClass: RequestValidationPipe },
   ],
 })

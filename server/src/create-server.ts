@@ -9,15 +9,33 @@ import { Logger } from 'nestjs-pino';
 import sharp from 'sharp';
 import { LIMITS } from '../../shared/limits';
 import { AppModule } from './app.module';
+import { serveBookingAssets } from './booking/pages/assets';
 import { withMigratedDatabase } from './database/migrated-database';
 import type { ServerOptions } from './settings/server-options';
 import type { Settings } from './settings/settings';
 
 const OTHER_JSON_BYTES = 256 * 1024;
+const PLAIN_BOOKING_BYTES = 1024 * 1024;
 /** Longer than a proxy's own, so that it never reuses a connection just as we close it. */
 const KEEP_ALIVE_MS = 125_000;
 
+/** The booking pages load nothing inline and nothing from another host. Thumbnails are blobs. */
+const PAGE_POLICY = {
+  defaultSrc: ["'none'"],
+  scriptSrc: ["'self'"],
+  styleSrc: ["'self'"],
+  fontSrc: ["'self'"],
+  imgSrc: ["'self'", 'blob:'],
+  formAction: ["'self'"],
+  baseUri: ["'none'"],
+  frameAncestors: ["'none'"],
+};
+
 const isPush = ({ url }: IncomingMessage): boolean => url === '/sync/push';
+
+const isPlainBooking = ({ url = '', headers }: IncomingMessage): boolean =>
+  url.startsWith('/b/') &&
+  /^application\/x-www-form-urlencoded/i.test(headers['content-type'] ?? '');
 
 const forbidCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
@@ -39,13 +57,16 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.set('trust proxy', options.settings.TRUST_PROXY);
   app.disable('etag');
-  app.use(helmet(), forbidCaching);
+  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY } }));
   app.use(
     compression({
       level: zlib.Z_BEST_SPEED,
       brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
     }),
   );
+  serveBookingAssets(app);
+  app.use(forbidCaching);
+  app.useBodyParser('urlencoded', { limit: PLAIN_BOOKING_BYTES, type: isPlainBooking });
   app.useBodyParser('json', { limit: LIMITS.pushBytes, type: isPush });
   app.useBodyParser('json', { limit: OTHER_JSON_BYTES });
   return app;

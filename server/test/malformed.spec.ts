@@ -4,6 +4,7 @@ import type { Response } from 'supertest';
 import { LIMITS } from '../../shared/limits';
 import { listChanges } from '../../shared/sync/changes';
 import { checkPush } from '../../shared/sync/checkPush';
+import { ANSWERS, BookingForm } from './bookings';
 import { useServer } from './harness';
 import type { Phone } from './phone';
 import { routesOf } from './routes';
@@ -23,6 +24,14 @@ const AWKWARD_VALUES: unknown[] = [
 ];
 const anyJson = fc.jsonValue({ maxDepth: 2 });
 const anyValue = fc.oneof(anyJson, fc.constantFrom(...AWKWARD_VALUES));
+
+/** Cut short, or with one byte changed. */
+const damaged = (whole: Buffer) =>
+  fc
+    .tuple(fc.nat(whole.length - 1), fc.option(fc.nat(255)))
+    .map(([at, byte]) =>
+      byte === null ? whole.subarray(0, at) : Buffer.from(whole).fill(byte, at, at + 1),
+    );
 
 const jsonRoutes = () =>
   routesOf(server).flatMap(({ method, path }) =>
@@ -140,13 +149,72 @@ it('answers an upload that is damaged anywhere', async () => {
     ]);
   const photos = fc.constantFrom(await aJpeg(), await aPicture().png().toBuffer());
   await fc.assert(
-    fc.asyncProperty(photos, fc.nat(), fc.option(fc.nat(255)), async (photo, place, byte) => {
-      const form = formOf(photo);
-      const at = place % form.length;
-      const damaged = byte === null ? form.subarray(0, at) : form.fill(byte, at, at + 1);
+    fc.asyncProperty(photos.map(formOf).chain(damaged), async body =>
       expectAnAnswer(
-        await phone.call('post', '/media').type('multipart/form-data; boundary=x').send(damaged),
-      );
-    }),
+        await phone.call('post', '/media').type('multipart/form-data; boundary=x').send(body),
+      ),
+    ),
   );
+});
+
+describe('the booking routes answer with a page', () => {
+  let form: BookingForm;
+  beforeAll(async () => {
+    form = await BookingForm.open(server);
+  });
+
+  function expectAPage({ status, type, text }: Response) {
+    expect(status).toBeLessThan(500);
+    if (status !== 303)
+      expect([type, text]).toEqual(['text/html', expect.stringContaining('<h2>')]);
+  }
+
+  it('at any address', async () => {
+    const routes = routesOf(server).filter(({ path }) => path.startsWith('/b/'));
+    expect(routes.length).toBeGreaterThanOrEqual(4);
+    const slugs = [form.phone.account.bookingSlug, '', '%', '%00', "'", 'assets', 'a/b', '..%2Fme'];
+    for (const { method, path } of routes) {
+      for (const slug of slugs) {
+        expectAPage(await server.http[method](path.replace(/^\/b\/[^/]+/, `/b/${slug}`)));
+      }
+    }
+  });
+
+  it('for any value in any field, however it is encoded', async () => {
+    for (const name of Object.keys(ANSWERS)) {
+      const replies = AWKWARD_VALUES.flatMap(value => [
+        form.post().send({ ...ANSWERS, [name]: value }),
+        ...(typeof value === 'string' ? [form.send({ [name]: value })] : []),
+      ]);
+      (await Promise.all(replies)).forEach(expectAPage);
+    }
+    for (const type of [
+      'form',
+      'json',
+      'text',
+      'multipart/form-data',
+      'multipart/mixed; boundary=x',
+    ]) {
+      for (const body of ['', '%', 'name=a&name=b&contact[x]=1', 'a='.padEnd(2 ** 21, 'a')]) {
+        expectAPage(await form.post().type(type).send(body));
+      }
+    }
+  });
+
+  it('for a form that is damaged anywhere', async () => {
+    const part = (name: string) => `--x\r\nContent-Disposition: form-data; name="${name}"`;
+    const whole = Buffer.concat([
+      ...Object.entries(ANSWERS).map(([name, text]) =>
+        Buffer.from(`${part(name)}\r\n\r\n${text}\r\n`),
+      ),
+      Buffer.from(`${part('photos')}; filename="a"\r\n\r\n`),
+      await aJpeg(),
+      Buffer.from('\r\n--x--\r\n'),
+    ]);
+    await fc.assert(
+      fc.asyncProperty(damaged(whole), async body =>
+        expectAPage(await form.post().type('multipart/form-data; boundary=x').send(body)),
+      ),
+    );
+  });
 });

@@ -5,6 +5,7 @@ import { EntityManager } from 'typeorm';
 import { DEV_RECEIPT } from '../../../dev/billingReceipt';
 import { groupChanges, listChanges } from '../../../shared/sync/changes';
 import { aCustomer, LONG_AGO } from '../../../test/support/records';
+import { BookingForm } from '../../test/bookings';
 import { useServer } from '../../test/harness';
 import { Phone } from '../../test/phone';
 import { privateRoutesOf } from '../../test/routes';
@@ -16,8 +17,11 @@ import { Keyring } from '../settings/keyring';
 const server = useServer();
 
 async function aBusyBaker() {
-  const phone = await server.signIn();
+  const form = await BookingForm.open(server);
+  const { phone } = form;
   const { businessId, email } = phone.account;
+  await form.send({}, { 'idea.jpg': await aJpeg() }).expect(303);
+  await server.app.get(OutboxService).sendDue();
   await phone.push(everyKindOfRecord(businessId));
   await phone.takeNumber('quote');
   await phone.upload(await aJpeg()).expect(201);

@@ -40,13 +40,17 @@ export class MediaStore implements OnModuleInit {
     await lockAccount(manager, businessId);
     const folder = this.folderOf(businessId);
     const file = join(folder, id);
-    if (!(await stat(file).catch(nullIfMissing))) {
+    if (!(await this.has(businessId, id))) {
       await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(`${file}.part`, photo, { flush: true });
       await rename(`${file}.part`, file);
       await flushFolder(folder);
     }
     return `/media/${id}`;
+  }
+
+  async has(businessId: string, id: string): Promise<boolean> {
+    return (await stat(join(this.folderOf(businessId), id)).catch(nullIfMissing)) !== null;
   }
 
   read(businessId: string, id: string): Promise<Buffer | null> {

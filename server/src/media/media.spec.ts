@@ -54,6 +54,11 @@ it('takes a photo of exactly the limit', async () => {
   await phone.upload(await aJpegOfSize(LIMITS.photoBytes)).expect(201);
 });
 
+it('takes a 50-megapixel phone photo', async () => {
+  const taken = await aPicture(8_160, 6_144).jpeg({ optimiseCoding: false }).toBuffer();
+  expect(await store(taken)).toMatchObject({ width: 1_600 });
+});
+
 it.each([
   ['text named .jpg', async () => Buffer.from('a cake'), 415, 'Choose a JPEG or PNG photo.'],
   ['another format', () => aPicture().webp().toBuffer(), 415, 'Choose a JPEG or PNG photo.'],
@@ -80,6 +85,18 @@ it.each([
     () => aJpegClaiming(6_000, 6_000, true),
     413,
     'Choose a photo of at most 25 megapixels.',
+  ],
+  [
+    'too many 16-bit pixels',
+    () => aPicture(4_400, 3_000).toColourspace('grey16').png({ compressionLevel: 1 }).toBuffer(),
+    413,
+    'Choose a photo of at most 13 megapixels.',
+  ],
+  [
+    'too long a side',
+    () => aPicture(20_001, 1).png().toBuffer(),
+    413,
+    'Choose a photo of at most 20,000 pixels along each side.',
   ],
 ])('refuses %s', async (_case, make, status, message) => {
   const id = randomUUID();

@@ -8,6 +8,7 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import type { Observable } from 'rxjs';
 import { LIMITS } from '../../../shared/limits';
 import { ApiError } from '../common/api-error';
+import { PHOTO_ADVICE } from './photo';
 
 const limits = { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 1_000 };
 
@@ -26,7 +27,7 @@ export class PhotoUploadInterceptor extends FileInterceptor('file', { limits }) 
       return await super.intercept(context, next);
     } catch (error) {
       throw error instanceof PayloadTooLargeException
-        ? new ApiError('too_large', `Choose a photo of at most ${LIMITS.photoBytes / 2 ** 20} MB.`)
+        ? new ApiError('too_large', PHOTO_ADVICE.size)
         : new ApiError('invalid_request', 'Send a multipart form with an id and one file.');
     }
   }

@@ -10,6 +10,12 @@ import { RateCounterEntity } from './entities/rate-counter.entity';
 import { counterKey, RATE_LIMITS, type RateLimitName, type RateLimits } from './rate-limits';
 import { waitMessage } from './wait-message';
 
+interface Count {
+  hits: number;
+  /** Until the count starts again. */
+  seconds: number;
+}
+
 const COUNT_HIT = `
   INSERT INTO rate_counters AS counter (key_hash, hits, resets_at)
   VALUES ($1, 1, now() + $2 * interval '1 millisecond')
@@ -32,10 +38,7 @@ export class RateCountersService implements ThrottlerStorage {
     windowMs: number,
     limit: number,
   ): ReturnType<ThrottlerStorage['increment']> {
-    const [{ hits, seconds }] = await this.counters.query<[{ hits: number; seconds: number }]>(
-      COUNT_HIT,
-      [this.keyring.fingerprint(key), windowMs],
-    );
+    const { hits, seconds } = await this.countHit(this.counters.manager, key, windowMs);
     return {
       totalHits: hits,
       isBlocked: hits > limit,
@@ -44,11 +47,18 @@ export class RateCountersService implements ThrottlerStorage {
     };
   }
 
-  /** Counts one use by a subject that only the request's contents name, and refuses past the limit. */
-  async spend(name: RateLimitName, subject: string): Promise<void> {
+  /**
+   * Counts one use by a subject that only the request's contents name, and refuses past the limit.
+   * Given a transaction's manager, the use counts only if that commits.
+   */
+  async spend(
+    name: RateLimitName,
+    subject: string,
+    manager = this.counters.manager,
+  ): Promise<void> {
     const { limit, windowMs } = this.limits[name];
-    const count = await this.increment(counterKey(name, subject), windowMs, limit);
-    if (count.isBlocked) throw new ApiError('rate_limited', waitMessage(count.timeToExpire));
+    const { hits, seconds } = await this.countHit(manager, counterKey(name, subject), windowMs);
+    if (hits > limit) throw new ApiError('rate_limited', waitMessage(seconds));
   }
 
   async refund(name: RateLimitName, subject: string): Promise<void> {
@@ -66,5 +76,11 @@ export class RateCountersService implements ThrottlerStorage {
   @Interval(HOUR_MS)
   async removeExpired(): Promise<void> {
     await this.counters.delete({ resetsAt: LessThan(new Date()) });
+  }
+
+  private async countHit(manager: EntityManager, key: string, windowMs: number): Promise<Count> {
+    const values = [this.keyring.fingerprint(key), windowMs];
+    const [count] = await manager.query<[Count]>(COUNT_HIT, values);
+    return count;
   }
 }

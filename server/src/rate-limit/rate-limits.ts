@@ -6,6 +6,8 @@ export const STANDARD_RATE_LIMITS = {
   codeRequests: { limit: 60, windowMs: 15 * MINUTE_MS },
   codeChecks: { limit: 150, windowMs: 15 * MINUTE_MS },
   tokenRequests: { limit: 600, windowMs: 15 * MINUTE_MS },
+  bookingAttempts: { limit: 60, windowMs: 10 * MINUTE_MS },
+  bookingsPerVisitor: { limit: 15, windowMs: HOUR_MS },
   // For each email address, wherever the requests come from.
   codesPerEmail: { limit: 10, windowMs: HOUR_MS },
   guessesPerEmail: { limit: 20, windowMs: DAY_MS },
@@ -14,6 +16,8 @@ export const STANDARD_RATE_LIMITS = {
   documentNumbers: { limit: 1_000, windowMs: HOUR_MS },
   recipeImports: { limit: 120, windowMs: MINUTE_MS },
   receipts: { limit: 30, windowMs: HOUR_MS },
+  // Well over two of a visitor's windows, so that nobody can close a form alone.
+  bookingsPerBusiness: { limit: 100, windowMs: HOUR_MS },
 };
 
 export type RateLimits = typeof STANDARD_RATE_LIMITS;
