@@ -40,7 +40,7 @@ export function customerFromSearch(query: string): Partial<Customer> {
   return looksLikePhone(query) ? { phone: query } : { name: query };
 }
 
-export interface YearlyDateValues {
+interface YearlyDateValues {
   /** "01" to "12", like `day`, or empty. */
   month: string;
   day: string;

@@ -9,7 +9,7 @@ import type { OrderFilter } from './filters';
 import { isActive, isOpen, STATUS_NAMES } from './status';
 import { URGENCY_NAMES } from './urgency';
 
-export interface OrderGroup {
+interface OrderGroup {
   title: string;
   items: Order[];
 }
