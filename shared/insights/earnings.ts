@@ -19,7 +19,7 @@ export interface Earning {
   isComplete: boolean;
 }
 
-export interface Costing {
+interface Costing {
   currency: string;
   hourlyRate: DecimalText;
   book: PriceBook;
@@ -39,9 +39,11 @@ interface Materials {
 
 /** A speck is a millionth of a minor unit: small enough that a stored price is a whole number. */
 const SPECKS_PER_MINOR = 1e6;
+const A_HAIR_MORE = 1 + 8 * Number.EPSILON;
 const NOTHING_MADE = { ingredients: 0, supplies: 0, extra: 0, labour: 0, minutes: 0, byRecipe: [] };
 
-const toMinor = (specks: number): number => Math.round(Math.round(specks) / SPECKS_PER_MINOR);
+/** Half up. Thirds that add up to exactly a half can come out a hair under it. */
+const toMinor = (specks: number): number => Math.round((specks * A_HAIR_MORE) / SPECKS_PER_MINOR);
 
 /**
  * Gives the same cost and profit as `priceFigures`, whose decimals take too long over thousands of
@@ -69,7 +71,9 @@ export function earningsAt(costing: Costing): (sale: Sale) => Earning {
 
   function atTodaysPrices(order: Order): Materials {
     const lines = linesOf(order.id);
-    let [ingredients, supplies, isComplete] = [0, 0, true];
+    let ingredients = 0;
+    let supplies = 0;
+    let isComplete = true;
     const byRecipe = lines.recipes.map(({ recipeId, scale }) => {
       const batch = batchOf(recipeId);
       const cost = batch.specks * Number(scale);

@@ -51,9 +51,9 @@ const isMeasured = ({ qty }: LineEntry): boolean => !dec(qty).isZero();
 /** The common item's unit, unless that would not suit how the recipe measures it. */
 function unitForNew(name: string, uses: readonly LineEntry[]): BaseUnit {
   const common = findCommonIngredient(name);
-  const first = uses.find(isMeasured);
-  if (!first) return common?.unit ?? 'g';
-  return common && !unitMismatch(first.unit, common) ? common.unit : baseUnitOf(first.unit);
+  const units = uses.filter(isMeasured).map(({ unit }) => unit);
+  if (common && units.some(unit => !unitMismatch(unit, common))) return common.unit;
+  return baseUnitOf(units[0] ?? common?.unit ?? 'g');
 }
 
 function stockedFor(entry: LineEntry, pantry: Pantry): Ingredient | undefined {
@@ -114,14 +114,15 @@ export const newEntry = (ingredientId: string | null, unit: Unit): LineEntry => 
 });
 
 export function describeProblem({ problem, ingredient }: PlannedLine): string | null {
-  const measured = `${ingredient.name} is measured ${MEASURED_BY[ingredient.unit]}`;
+  const way = MEASURED_BY[ingredient.unit];
+  const mismatch = `Units don’t match. Your pantry measures “${ingredient.name}” ${way}`;
   switch (problem) {
     case 'undecided':
       return `Which ${ingredient.name.toLowerCase()} do you use?`;
     case 'needsCupWeight':
-      return `Units don’t match: ${measured}. Change the unit, or add what a cup of it weighs.`;
+      return `${mismatch}, so change the unit or add what a cup weighs.`;
     case 'piecesAndMeasures':
-      return `Units don’t match: ${measured}. Give this amount the same way.`;
+      return `${mismatch}, so give this amount ${way} too.`;
     case null:
       return null;
   }

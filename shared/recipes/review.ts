@@ -23,11 +23,11 @@ export const matchedTo = (entry: LineEntry, ingredient: Ingredient): LineEntry =
 /** One answer to "Which butter?" settles every line that asks the same. */
 export const decidedAs = (
   ingredient: Ingredient,
-  asked: LineEntry,
+  name: string,
   entries: readonly LineEntry[],
 ): LineEntry[] =>
   entries.map(entry =>
-    entry.undecided.length > 0 && entry.name === asked.name ? matchedTo(entry, ingredient) : entry,
+    entry.undecided.length > 0 && entry.name === name ? matchedTo(entry, ingredient) : entry,
   );
 
 export const unmatched = (entry: LineEntry): LineEntry => ({

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { FieldError } from '../../../components/fields/Field';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow';
@@ -88,7 +89,18 @@ export function IngredientLine({
       {problem ? (
         <View className="-mt-1 gap-2 pb-3">
           <FieldError message={problem} />
-          <IngredientChoices choices={choices} onPick={onDecide} />
+          {line.problem === 'undecided' ? (
+            <IngredientChoices choices={choices} onPick={onDecide} />
+          ) : (
+            <Button
+              label="Fix the amount"
+              spokenLabel={`Fix the amount of ${ingredient.name}`}
+              variant="soft"
+              size="small"
+              onPress={onEdit}
+              className="self-start"
+            />
+          )}
         </View>
       ) : null}
     </View>

@@ -34,7 +34,7 @@ export function IngredientLines({ lines, onChange }: IngredientLinesProps): Reac
             key={index}
             line={line}
             onEdit={() => setEditing({ entry: line.entry, index })}
-            onDecide={ingredient => onChange(decidedAs(ingredient, line.entry, entries))}
+            onDecide={ingredient => onChange(decidedAs(ingredient, line.entry.name, entries))}
             onRemove={() => onChange(entries.filter(entry => entry !== line.entry))}
           />
         ))}

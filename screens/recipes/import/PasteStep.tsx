@@ -109,7 +109,9 @@ export function PasteStep({ text, onChange, onRead }: PasteStepProps): ReactElem
       <TextField
         label="Recipe text"
         lines={8}
-        placeholder={'Victoria sponge\nServes 10\n225g butter, softened\n1 cup sugar\n4 large eggs'}
+        placeholder={
+          'Such as:\n\nVictoria sponge\nServes 10\n225g butter, softened\n1 cup sugar\n4 large eggs'
+        }
         autoCorrect={false}
         value={text}
         onChange={change}
