@@ -22,7 +22,7 @@ export const pricingSummary = (business: Business, locale: string): string =>
 
 export const paymentSummary = ({ bankDetails, paymentLink, paypalLink }: Business): string =>
   dotted(bankDetails && 'Bank', paymentLink && 'Payment link', paypalLink && 'PayPal') ||
-  'Add a way for customers to pay';
+  'Add a way to be paid';
 
 export const termsSummary = ({ depositPct, quoteValidDays }: Business, locale: string): string =>
   dotted(
@@ -32,5 +32,5 @@ export const termsSummary = ({ depositPct, quoteValidDays }: Business, locale: s
 
 export function messagesSummary(business: Business): string {
   const own = Object.values(MESSAGES).filter(({ field }) => business[field] !== null).length;
-  return own > 0 ? `${own} in your own words` : 'For quotes, invoices and greetings';
+  return own > 0 ? `${own} in your own words` : 'Quotes, invoices, greetings';
 }

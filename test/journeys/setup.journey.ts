@@ -71,7 +71,9 @@ test('Business Setup saves every field as the baker typed it', async ({ phones }
   ]);
 });
 
-test('a name and a rate are enough, offline too, and sync on reconnect', async ({ phones }) => {
+test('a name and a rate are enough, outlive a restart offline, and sync on reconnect', async ({
+  phones,
+}) => {
   const baker = await Baker.signIn(freshEmail(), phones);
   const phone = await baker.openPhone({ locale: 'de-DE', switches: { photosDenied: true } });
 
@@ -85,21 +87,24 @@ test('a name and a rate are enough, offline too, and sync on reconnect', async (
   await phone.fill('Hourly rate', '17,50');
   await phone.tap('Continue');
   await expect(phone.text('Getting paid')).toBeVisible();
-  await phone.tap('Continue');
+
+  await phone.openApp();
+  for (const step of ['Your bakery', 'Your prices', 'Getting paid']) {
+    await expect(phone.role('heading', step)).toBeVisible();
+    await phone.tap('Continue');
+  }
   await phone.tap('Finish setup');
   await expect(phone.text('Offline · 1 change to sync')).toBeVisible();
 
   await phone.set({ offline: false });
-  await baker
-    .expectOnServer('businesses')
-    .toMatchObject([
-      {
-        name: 'Süße Stunde',
-        currency: 'EUR',
-        hourlyRate: '17.5',
-        defaultMarginPct: '30',
-        logoUrl: null,
-      },
-    ]);
+  await baker.expectOnServer('businesses').toMatchObject([
+    {
+      name: 'Süße Stunde',
+      currency: 'EUR',
+      hourlyRate: '17.5',
+      defaultMarginPct: '30',
+      logoUrl: null,
+    },
+  ]);
   await expect(phone.text(/to sync/)).toBeHidden();
 });

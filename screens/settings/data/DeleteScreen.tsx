@@ -56,7 +56,6 @@ export function DeleteScreen({ navigation }: ScreenProps<'DeleteData'>): ReactEl
         title="This is for good"
         message="Your account goes from our server and this phone. Your other devices clear themselves when they next connect."
       />
-      <WhatGoes />
       <Notice
         tone="brand"
         icon={Download}
@@ -64,6 +63,7 @@ export function DeleteScreen({ navigation }: ScreenProps<'DeleteData'>): ReactEl
         message="You may need your records for tax."
         onPress={() => navigation.navigate('ExportData')}
       />
+      <WhatGoes />
       {isSubscribed && (
         <Notice
           tone="warning"

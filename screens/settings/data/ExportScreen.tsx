@@ -12,6 +12,7 @@ import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { GroupCaption } from '../../../components/lists/GroupCaption';
 import { MenuRow } from '../../../components/lists/MenuRow';
 import { Rows } from '../../../components/lists/Rows';
+import { Card } from '../../../components/surfaces/Card';
 import { Text } from '../../../components/text/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
@@ -99,10 +100,12 @@ export function ExportScreen(): ReactElement {
         ))}
       </Rows>
       <GroupCaption title="Everything" aside="JSON" />
-      <Text variant="note">
-        One file with your orders, customers, recipes, pantry, time, quotes, invoices and settings,
-        for safe keeping or another app. Photos and PDFs are not in it.
-      </Text>
+      <Card>
+        <Text variant="note">
+          One file with your orders, customers, recipes, pantry, time, quotes, invoices and
+          settings, for safe keeping or another app. Photos and PDFs are not in it.
+        </Text>
+      </Card>
     </InnerScreen>
   );
 }

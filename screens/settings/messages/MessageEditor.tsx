@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Tappable } from '../../../components/buttons/Tappable';
@@ -25,9 +25,12 @@ export function MessageEditor({ control, kind }: MessageProps): ReactElement {
   const { field: name, usual, placeholders } = MESSAGES[kind];
   const { field, fieldState } = useController({ control, name });
   const selection = useRef<Selection>(undefined);
+  // Android reports a cursor at the start of a field that nobody has touched.
+  const [hasCursor, setHasCursor] = useState(false);
 
   function insert(placeholder: Placeholder): void {
-    const { template, cursor } = insertPlaceholder(field.value, placeholder, selection.current);
+    const at = hasCursor ? selection.current : undefined;
+    const { template, cursor } = insertPlaceholder(field.value, placeholder, at);
     selection.current = { start: cursor, end: cursor };
     field.onChange(template);
   }
@@ -46,11 +49,12 @@ export function MessageEditor({ control, kind }: MessageProps): ReactElement {
         value={field.value}
         error={fieldState.error?.message}
         onChange={field.onChange}
+        onFocus={() => setHasCursor(true)}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;
         }}
       />
-      <Field label="Add a detail" hint="Each is filled in for the customer when you send.">
+      <Field label="Add a detail" hint="Each is filled in when you send.">
         <View className="-my-1 flex-row flex-wrap gap-x-1.5">
           {placeholders.map(placeholder => (
             <Tappable

@@ -22,7 +22,7 @@ const SETBACKS: Record<Setback, { tone: Tone; title: string; message: string }> 
   },
   storeFailed: {
     tone: 'danger',
-    title: 'The app store couldn’t finish that',
+    title: 'That didn’t go through',
     message: 'Try again in a moment. If you were charged, choose Restore purchase.',
   },
   undelivered: {
@@ -73,7 +73,7 @@ export function UpgradeButtons({ billing }: { billing: Billing }): ReactElement 
     <>
       {notice ?? (
         <Text variant="secondary" className="text-center">
-          Your app store shows the price before you pay.
+          You’ll see the price before you pay.
         </Text>
       )}
       <Button
