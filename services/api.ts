@@ -18,6 +18,9 @@ export class RefusedError extends Error {
   }
 }
 
+export const isAccountDeleted = (error: unknown): boolean =>
+  error instanceof RefusedError && error.reply.code === 'account_deleted';
+
 /** No answer came, so the request may or may not have been carried out. */
 export class UnreachableError extends Error {}
 
@@ -50,6 +53,8 @@ export interface SyncApi {
 
 export interface MediaApi {
   upload(mediaId: string, fileName: string): Promise<void>;
+  /** False unless the server says that it has the photo. Never rejects. */
+  isStored(mediaId: string): Promise<boolean>;
   download(mediaId: string): Promise<Uint8Array>;
 }
 

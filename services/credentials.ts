@@ -2,28 +2,35 @@ import { RefusedError, SignedOutError, UnreachableError, VaultLockedError } from
 import type { Tokens, TokenVault } from './storage';
 
 const isUnauthorized = (error: unknown): boolean =>
-  error instanceof RefusedError && error.reply.statusCode === 401;
+  error instanceof RefusedError && error.reply.code === 'unauthorized';
 
 const asLocked = (cause: unknown): never => {
   throw new VaultLockedError('The keychain is locked', { cause });
 };
 
+/** One baker's time signed in. A request ends in the one that it began in, or not at all. */
+interface Visit {
+  renewal: Promise<Tokens> | null;
+}
+
 /** Signs requests with the access token, and renews it with one refresh in flight. */
 export class Credentials {
-  private renewal: { of: string; tokens: Promise<Tokens> } | null = null;
+  private visit: Visit = { renewal: null };
 
   constructor(
     private readonly vault: TokenVault,
     private readonly refresh: (refreshToken: string) => Promise<Tokens>,
   ) {}
 
-  keep({ accessToken, refreshToken }: Tokens): Promise<void> {
-    return this.vault.write({ accessToken, refreshToken }).catch(asLocked);
+  begin(tokens: Tokens): Promise<void> {
+    this.visit = { renewal: null };
+    return this.keep(tokens);
   }
 
   /** Empties the vault and gives back what it held. */
   async surrender(): Promise<Tokens | null> {
-    const tokens = await this.read();
+    this.visit = { renewal: null };
+    const tokens = await this.vault.read().catch(asLocked);
     await this.vault.clear().catch(asLocked);
     return tokens;
   }
@@ -32,39 +39,40 @@ export class Credentials {
     const sendWith = ({ accessToken }: Tokens): Promise<Result> =>
       send({ Authorization: `Bearer ${accessToken}` });
 
-    const tokens = await this.read();
-    if (!tokens) throw new SignedOutError();
+    const { visit } = this;
+    const tokens = await this.tokensOf(visit);
     try {
       return await sendWith(tokens);
     } catch (error) {
       if (!isUnauthorized(error)) throw error;
-      return sendWith(await this.renewOnce(tokens.refreshToken));
+      visit.renewal ??= this.renew(visit, tokens).finally(() => (visit.renewal = null));
+      return sendWith(await visit.renewal);
     }
   }
 
-  private read(): Promise<Tokens | null> {
-    return this.vault.read().catch(asLocked);
+  private keep({ accessToken, refreshToken }: Tokens): Promise<void> {
+    return this.vault.write({ accessToken, refreshToken }).catch(asLocked);
   }
 
-  private async renewOnce(refreshToken: string): Promise<Tokens> {
-    if (this.renewal?.of !== refreshToken) {
-      this.renewal = { of: refreshToken, tokens: this.renew(refreshToken) };
-    }
-    try {
-      return await this.renewal.tokens;
-    } catch (error) {
-      this.renewal = null;
-      throw isUnauthorized(error) ? new SignedOutError() : error;
-    }
+  private async tokensOf(visit: Visit): Promise<Tokens> {
+    const tokens = await this.vault.read().catch(asLocked);
+    if (visit !== this.visit) throw new UnreachableError('The account changed during the request');
+    if (!tokens) throw new SignedOutError();
+    return tokens;
   }
 
-  private async renew(refreshToken: string): Promise<Tokens> {
-    const renewed = await this.refresh(refreshToken);
-    // Someone else may have signed in meanwhile, and her tokens must stay.
-    if ((await this.read())?.refreshToken !== refreshToken) {
-      throw new UnreachableError('The account changed during the request');
+  private async renew(visit: Visit, refused: Tokens): Promise<Tokens> {
+    // A slow request may come back after others have renewed, and an old refresh token is refused.
+    const held = await this.tokensOf(visit);
+    if (held.refreshToken !== refused.refreshToken) return held;
+
+    const [outcome] = await Promise.allSettled([this.refresh(held.refreshToken)]);
+    // Someone else may have signed in meanwhile, and neither answer is about her.
+    await this.tokensOf(visit);
+    if (outcome.status === 'rejected') {
+      throw isUnauthorized(outcome.reason) ? new SignedOutError() : outcome.reason;
     }
-    await this.keep(renewed);
-    return renewed;
+    await this.keep(outcome.value);
+    return outcome.value;
   }
 }

@@ -1,12 +1,21 @@
-import type { SignInReply } from '../shared/contract';
+import type { z } from 'zod';
+import {
+  accountSchema,
+  extractedRecipeSchema,
+  numberReplySchema,
+  pullReplySchema,
+  pushReplySchema,
+  signInReplySchema,
+  tokensSchema,
+} from '../shared/sync/replies';
 import type { Api } from './api';
 import { Credentials } from './credentials';
 import type { Files } from './files';
-import { refuse, withinSeconds } from './httpAnswer';
+import { expectImage, expectNoContent, refuse, withinSeconds } from './httpAnswer';
 import type { TokenVault } from './storage';
 
 interface Route {
-  method: 'GET' | 'POST' | 'DELETE';
+  method: 'GET' | 'HEAD' | 'POST' | 'DELETE';
   path: string;
   /** How long to wait, renewing the token included. */
   seconds: number;
@@ -24,6 +33,7 @@ const ROUTES = {
   pull: { method: 'GET', path: '/sync/pull', seconds: 120 },
   number: { method: 'POST', path: '/documents/number', seconds: 3 },
   upload: { method: 'POST', path: '/media', seconds: 180 },
+  findPhoto: { method: 'HEAD', path: '/media', seconds: 30 },
   download: { method: 'GET', path: '/media', seconds: 60 },
   recipe: { method: 'POST', path: '/ai/recipe', seconds: 20 },
 } satisfies Record<string, Route>;
@@ -43,13 +53,13 @@ interface HttpApiOptions {
 
 export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOptions): Api {
   const credentials: Credentials = new Credentials(vault, refreshToken =>
-    json(ROUTES.refresh, { body: { refreshToken } }),
+    json(ROUTES.refresh, { body: { refreshToken } }, tokensSchema),
   );
 
   function call<Result>(
     route: Route,
     { body, tail = '' }: Call,
-    read: (response: Response) => Promise<Result>,
+    read: (response: Response) => Result | Promise<Result>,
   ): Promise<Result> {
     return withinSeconds(route.seconds, signal => {
       const send = async (headers: Record<string, string>): Promise<Result> => {
@@ -65,19 +75,18 @@ export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOpti
     });
   }
 
-  const json = <Reply>(route: Route, request: Call): Promise<Reply> =>
-    call(route, request, response => response.json() as Promise<Reply>);
+  const json = <Reply>(route: Route, request: Call, reply: z.ZodType<Reply>): Promise<Reply> =>
+    call(route, request, async response => reply.parse(await response.json()));
 
-  const command = async (route: Route, request: Call): Promise<void> => {
-    await call(route, request, response => response.text());
-  };
+  const command = (route: Route, request: Call): Promise<void> =>
+    call(route, request, expectNoContent);
 
   return {
     account: {
       requestCode: email => command(ROUTES.code, { body: { email } }),
       async verifyCode(email, code) {
-        const reply = await json<SignInReply>(ROUTES.verify, { body: { email, code } });
-        await credentials.keep(reply);
+        const reply = await json(ROUTES.verify, { body: { email, code } }, signInReplySchema);
+        await credentials.begin(reply);
         return reply;
       },
       async signOut() {
@@ -88,16 +97,20 @@ export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOpti
           command(ROUTES.signOut, { body: { refreshToken: tokens.refreshToken } }),
         ]);
       },
-      submitReceipt: receipt => json(ROUTES.subscription, { body: { receipt } }),
+      submitReceipt: receipt => json(ROUTES.subscription, { body: { receipt } }, accountSchema),
       deleteAccount: () => command(ROUTES.deleteAccount, {}),
     },
     sync: {
-      push: body => json(ROUTES.push, { body }),
+      push: body => json(ROUTES.push, { body }, pushReplySchema),
       pull: ({ since, epoch }) =>
-        json(ROUTES.pull, {
-          tail: `?since=${since}${epoch ? `&epoch=${encodeURIComponent(epoch)}` : ''}`,
-        }),
-      takeNumber: body => json(ROUTES.number, { body }),
+        json(
+          ROUTES.pull,
+          {
+            tail: `?since=${since}${epoch ? `&epoch=${encodeURIComponent(epoch)}` : ''}`,
+          },
+          pullReplySchema,
+        ),
+      takeNumber: body => json(ROUTES.number, { body }, numberReplySchema),
     },
     media: {
       upload: (id, fileName) =>
@@ -105,16 +118,20 @@ export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOpti
           credentials.sign(async headers => {
             const url = baseUrl + ROUTES.upload.path;
             const { status, body } = await files.upload({ url, headers, fields: { id }, fileName });
-            if (status >= 300 || !body.includes(id)) refuse(status, body);
+            if (status !== 201 || !body.includes(id)) refuse(status, body);
           }),
         ),
-      download: id =>
-        call(
-          ROUTES.download,
-          { tail: `/${id}` },
-          async response => new Uint8Array(await response.arrayBuffer()),
+      isStored: id =>
+        call(ROUTES.findPhoto, { tail: `/${id}` }, expectImage).then(
+          () => true,
+          () => false,
         ),
+      download: id =>
+        call(ROUTES.download, { tail: `/${id}` }, async response => {
+          expectImage(response);
+          return new Uint8Array(await response.arrayBuffer());
+        }),
     },
-    recipeReader: { read: text => json(ROUTES.recipe, { body: { text } }) },
+    recipeReader: { read: text => json(ROUTES.recipe, { body: { text } }, extractedRecipeSchema) },
   };
 }

@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import { resumeSession } from './session';
 import { readPhone } from './slices/phone';
 import {
+  noRounds,
   rootReducer,
   type Dispatch,
   type RootState,
@@ -16,7 +17,8 @@ export function createStore(services: StoreServices): AppStore {
   const workspace: Workspace = {
     services,
     copy: null,
-    rounds: { running: Promise.resolve(), next: null },
+    leaving: null,
+    rounds: noRounds(),
   };
   const store = configureStore({
     reducer: rootReducer,

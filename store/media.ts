@@ -1,9 +1,12 @@
 import { LIMITS } from '../shared/limits';
+import type { AnyRecord } from '../shared/records/tables';
 import type { LocalCopy } from './persistence/localCopy';
+import { listRecords } from './persistence/savedTables';
 import type { Upload } from './persistence/storedShapes';
 import { correctedTime } from './selectors/phone';
 import { uploadsChanged } from './slices/sync';
 import { openCopy, type Thunk } from './state';
+import type { Tables } from './tables/table';
 import { DISK_FULL, gate, type Refusal } from './writing/defineAction';
 
 const MEDIA_PATH = '/media/';
@@ -15,6 +18,23 @@ const TOO_LARGE: Refusal = {
 };
 
 export const mediaUrlOf = (mediaId: string): string => MEDIA_PATH + mediaId;
+
+const mediaIdOf = (url: string): string => url.slice(MEDIA_PATH.length);
+
+function photoUrlsOf(record: AnyRecord): (string | null | undefined)[] {
+  if ('logoUrl' in record) return [record.logoUrl];
+  if ('referencePhotoUrls' in record) return record.referencePhotoUrls;
+  if (!('content' in record)) return [];
+  return [record.photoUrl, record.content?.business.logoUrl, record.content?.order.photoUrl];
+}
+
+/** Every photo that a record names. */
+export const photoIdsIn = (tables: Tables): Set<string> =>
+  new Set(
+    listRecords(tables)
+      .flatMap(({ record }) => photoUrlsOf(record))
+      .flatMap(url => (url ? mediaIdOf(url) : [])),
+  );
 
 export const mediaFileName = (copy: LocalCopy, mediaId: string): string =>
   `${copy.filePrefix}photo-${mediaId}`;
@@ -59,7 +79,7 @@ export const fetchPhoto =
   async (_dispatch, _getState, workspace) => {
     const { files, api } = workspace.services;
     const copy = openCopy(workspace);
-    const mediaId = url.slice(MEDIA_PATH.length);
+    const mediaId = mediaIdOf(url);
     const fileName = mediaFileName(copy, mediaId);
     if (await files.exists(fileName)) return fileName;
 
@@ -73,6 +93,6 @@ export const readPhoto =
   (url: string): Thunk<Promise<Uint8Array | null>> =>
   async (_dispatch, _getState, workspace) => {
     const { files } = workspace.services;
-    const fileName = mediaFileName(openCopy(workspace), url.slice(MEDIA_PATH.length));
+    const fileName = mediaFileName(openCopy(workspace), mediaIdOf(url));
     return (await files.exists(fileName)) ? files.read(fileName) : null;
   };

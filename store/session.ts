@@ -1,31 +1,47 @@
+import { isAccountDeleted } from '../services/api';
 import type { Account, SignInReply } from '../shared/contract';
 import { LocalCopy, signedInAccount } from './persistence/localCopy';
 import { saveToDisk } from './persistence/saveToDisk';
+import { DiskFullError, UNREADABLE } from './persistence/shelf';
 import { selectUnsentCount } from './selectors/sync';
 import { accountReceived, bakeryClosed, bakeryOpened, serverTimeHeard } from './slices/events';
-import type { Thunk } from './state';
+import { noRounds, type RootState, type Thunk } from './state';
 
 type Closing = ReturnType<typeof bakeryClosed>['payload'];
 
 const openBakery =
   (account: Account): Thunk =>
   (dispatch, _, workspace) => {
-    workspace.copy = new LocalCopy(workspace.services.storage, account.businessId);
-    dispatch(bakeryOpened({ ...workspace.copy.load(), account }));
+    const copy = new LocalCopy(workspace.services.storage, account.businessId);
+    const stored = copy.load();
+    workspace.copy = copy;
+    // The last bakery's request may hang for minutes, and this one need not wait behind it.
+    workspace.rounds = noRounds();
+    dispatch(bakeryOpened({ ...stored, account }));
   };
+
+/** Until a repair has ended, the phone cannot tell what the server lacks. */
+const isAllOnServer = (state: RootState): boolean =>
+  selectUnsentCount(state) === 0 &&
+  !state.sync.bookmark.isRepairing &&
+  !state.sync.bookmark.owesPhotos;
 
 /** What the server does not have yet stays on the phone, for that account's next sign-in. */
 export const closeBakery =
-  (reason: Closing): Thunk<Promise<void>> =>
+  (copy: LocalCopy | null, reason: Closing): Thunk<Promise<void>> =>
   async (dispatch, getState, workspace) => {
-    const { copy, services } = workspace;
-    if (!copy) return;
-    const erases =
-      reason === 'deleted' || (reason === 'byChoice' && selectUnsentCount(getState()) === 0);
+    const { services } = workspace;
+    if (!copy || copy !== workspace.copy) return;
+    const erases = reason === 'deleted' || (reason === 'byChoice' && isAllOnServer(getState()));
 
-    if (erases) copy.erase();
-    else dispatch(saveToDisk());
-    copy.close();
+    try {
+      if (erases) copy.erase();
+      else dispatch(saveToDisk());
+      copy.close();
+    } catch (error) {
+      // Should the bakery open again, its first sync finds that it has no tokens and closes it.
+      if (!(error instanceof DiskFullError)) throw error;
+    }
     workspace.copy = null;
     dispatch(bakeryClosed(reason));
 
@@ -40,7 +56,8 @@ export const resumeSession =
   (): Thunk =>
   (dispatch, _, { services }) => {
     const account = signedInAccount(services.storage);
-    if (account) dispatch(openBakery(account));
+    if (account === UNREADABLE) dispatch(bakeryClosed('signInExpired'));
+    else if (account) dispatch(openBakery(account));
   };
 
 export const beginSession =
@@ -56,18 +73,21 @@ export const signIn =
   async (dispatch, _, { services }) =>
     dispatch(beginSession(await services.api.account.verifyCode(email, code)));
 
-export const signOut =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, _, { services }) => {
-    await services.api.account.signOut();
-    await dispatch(closeBakery('byChoice'));
-  };
+export const signOut = (): Thunk<Promise<void>> => async (dispatch, _, workspace) => {
+  const { services, copy } = workspace;
+  workspace.leaving = copy;
+  await services.api.account.signOut().finally(() => (workspace.leaving = null));
+  await dispatch(closeBakery(copy, 'byChoice'));
+};
 
 export const deleteAccount =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _, { services }) => {
-    await services.api.account.deleteAccount();
-    await dispatch(closeBakery('deleted'));
+  async (dispatch, _, { services, copy }) => {
+    await services.api.account.deleteAccount().catch((error: unknown) => {
+      // An earlier try worked, and its answer was lost.
+      if (!isAccountDeleted(error)) throw error;
+    });
+    await dispatch(closeBakery(copy, 'deleted'));
   };
 
 export const submitReceipt =

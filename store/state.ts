@@ -35,9 +35,13 @@ export interface Workspace {
   services: StoreServices;
   /** Null while nobody is signed in. */
   copy: LocalCopy | null;
+  /** The bakery that the baker is signing out of. Its tokens go before it closes. */
+  leaving: LocalCopy | null;
   /** The sync that is under way, and the one waiting behind it. */
   rounds: { running: Promise<void>; next: Promise<void> | null };
 }
+
+export const noRounds = (): Workspace['rounds'] => ({ running: Promise.resolve(), next: null });
 
 export type Dispatch = ThunkDispatch<RootState, Workspace, UnknownAction>;
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Workspace, UnknownAction>;

@@ -19,6 +19,11 @@ type Times = Partial<Record<(typeof CLOCK_TIMES)[number], Instant | null>>;
 const timesOf = (record: Times, fields: readonly (keyof Times)[]): Instant[] =>
   fields.map(field => record[field] ?? '');
 
+export const latestDecidingTime = (changes: readonly Change[]): Instant =>
+  changes
+    .flatMap(({ record }) => timesOf(record, DECIDING_TIMES))
+    .reduce((latest, time) => (time > latest ? time : latest), '');
+
 /** Such a push is refused whole: a stamp from the future would beat every edit made until then. */
 export function isClockAhead(changes: Changes, serverTime: Instant): boolean {
   const limit = shiftInstant(serverTime, LIMITS.clockAheadMs);

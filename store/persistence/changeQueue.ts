@@ -1,5 +1,7 @@
 import type { Changes } from '../../shared/records/tables';
 import { keyOf, listChanges, type Change } from '../../shared/sync/changes';
+import { judge } from '../../shared/sync/judge';
+import { changesSchema } from '../../shared/sync/replies';
 import { UNREADABLE, type Shelf } from './shelf';
 
 const entryKey = (entry: number): string => `queue/${entry}`;
@@ -15,11 +17,18 @@ export class ChangeQueue {
   /** Entries before this one have been emptied. */
   private start = 0;
 
-  constructor(private readonly shelf: Shelf) {
+  constructor(private readonly shelf: Shelf) {}
+
+  /** An unreadable entry could have been about any saved record, so it stands for all of them. */
+  load(listSaved: () => Change[]): { isWhole: boolean } {
+    const isNewer = (change: Change): boolean =>
+      judge(change.record, this.waiting.get(keyOf(change))?.record) === 'wins';
+    let isWhole = true;
     for (;;) {
-      const changes = shelf.read<Changes>(entryKey(this.length));
-      if (changes === null) break;
-      this.track(changes === UNREADABLE ? {} : changes);
+      const changes = this.shelf.read(entryKey(this.length), changesSchema);
+      if (changes === null) return { isWhole };
+      isWhole &&= changes !== UNREADABLE;
+      this.track(changes === UNREADABLE ? listSaved().filter(isNewer) : listChanges(changes));
     }
   }
 
@@ -37,7 +46,7 @@ export class ChangeQueue {
 
   add(changes: Changes): void {
     this.shelf.write(entryKey(this.length), changes);
-    this.track(changes);
+    this.track(listChanges(changes));
   }
 
   /** A record that was edited again while its push was under way keeps waiting. */
@@ -57,13 +66,13 @@ export class ChangeQueue {
   }
 
   erase(): void {
-    for (; this.length > 0; this.length -= 1) this.shelf.remove(entryKey(this.length - 1));
     this.start = 0;
     this.waiting.clear();
+    for (; this.length > 0; this.length -= 1) this.shelf.remove(entryKey(this.length - 1));
   }
 
-  private track(changes: Changes): void {
-    for (const change of listChanges(changes)) {
+  private track(changes: readonly Change[]): void {
+    for (const change of changes) {
       const key = keyOf(change);
       this.waiting.delete(key);
       this.waiting.set(key, { ...change, entry: this.length });

@@ -1,14 +1,20 @@
+import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/storage';
 import type { Account } from '../../shared/contract';
-import { groupChanges } from '../../shared/sync/changes';
-import { withChanges } from '../tables/table';
+import { groupChanges, keyOf, recordKey } from '../../shared/sync/changes';
+import { accountSchema } from '../../shared/sync/replies';
+import { withChanges, type Tables } from '../tables/table';
 import { ChangeQueue } from './changeQueue';
-import { SavedTables } from './savedTables';
-import { Shelf } from './shelf';
+import { listRecords, SavedTables } from './savedTables';
+import { Shelf, UNREADABLE } from './shelf';
 import {
+  bookmarkSchema,
   FIRST_BOOKMARK,
   FORMAT_VERSION,
+  savedPreferencesSchema,
+  uploadSchema,
   USUAL_PREFERENCES,
+  type Bookmark,
   type StoredBakery,
   type Upload,
 } from './storedShapes';
@@ -17,8 +23,19 @@ const SIGNED_IN_KEY = 'account';
 /** The ids of the businesses that have data on this phone. */
 const KEPT_KEY = 'businesses';
 
-export const signedInAccount = (storage: KeyValueStorage): Account | null =>
-  new Shelf(storage).readOr<Account | null>(SIGNED_IN_KEY, null);
+const keptSchema = z.array(z.string());
+const formatSchema = z.number();
+const uploadsSchema = z.array(uploadSchema);
+
+export const signedInAccount = (storage: KeyValueStorage): Account | null | typeof UNREADABLE =>
+  new Shelf(storage).read(SIGNED_IN_KEY, accountSchema);
+
+/** Starts the pull again. A rejection goes if the record that it was about was lost. */
+function rewound(bookmark: Bookmark, tables: Tables): Bookmark {
+  const held = new Set(listRecords(tables).map(keyOf));
+  const rejections = bookmark.rejections.filter(({ table, id }) => held.has(recordKey(table, id)));
+  return { ...bookmark, rejections, cursor: 0, isRepairing: true };
+}
 
 type Snapshot = Pick<StoredBakery, 'tables' | 'bookmark' | 'preferences'> & { account: Account };
 
@@ -33,13 +50,13 @@ export class LocalCopy {
   private needsRewind = false;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    storage: KeyValueStorage,
     readonly businessId: string,
   ) {
     this.filePrefix = `${businessId}-`;
     this.phoneShelf = new Shelf(storage);
     this.shelf = new Shelf(storage, `${businessId}/`);
-    if (this.shelf.readOr('format', FORMAT_VERSION) > FORMAT_VERSION) {
+    if (this.shelf.readOr('format', formatSchema, FORMAT_VERSION) > FORMAT_VERSION) {
       throw new Error('Your bakery was saved by a newer Crumbcoat. Update the app to open it.');
     }
     this.queue = new ChangeQueue(this.shelf);
@@ -48,23 +65,29 @@ export class LocalCopy {
 
   /** The queue is replayed over the tables, so a kill leaves the whole of an action or none. */
   load(): StoredBakery {
-    const { tables, isWhole } = this.savedTables.load();
-    const bookmark = this.shelf.readOr('bookmark', FIRST_BOOKMARK);
-    this.needsRewind = !isWhole;
+    const saved = this.savedTables.load();
+    const queued = this.queue.load(() => listRecords(saved.tables));
+    const tables = withChanges(saved.tables, groupChanges(this.queue.list()));
+    const marked = this.shelf.read('bookmark', bookmarkSchema) ?? FIRST_BOOKMARK;
+    const uploads = this.shelf.read('uploads', uploadsSchema) ?? [];
+    const preferences = this.shelf.readOr('preferences', savedPreferencesSchema, {});
+
+    // With no epoch, the next sync offers the server everything that this phone holds.
+    const bookmark = { ...(marked === UNREADABLE ? FIRST_BOOKMARK : marked) };
+    bookmark.owesPhotos ||= uploads === UNREADABLE;
+    this.needsRewind = !saved.isWhole || !queued.isWhole || marked === UNREADABLE;
     return {
-      tables: withChanges(tables, groupChanges(this.queue.list())),
-      bookmark: isWhole ? bookmark : { ...bookmark, cursor: 0, isRepairing: true },
-      preferences: { ...USUAL_PREFERENCES, ...this.shelf.readOr('preferences', {}) },
-      uploads: this.shelf.readOr('uploads', []),
+      tables,
+      bookmark: this.needsRewind ? rewound(bookmark, tables) : bookmark,
+      preferences: { ...USUAL_PREFERENCES, ...preferences },
+      uploads: uploads === UNREADABLE ? [] : uploads,
       unsent: this.queue.size,
     };
   }
 
   /** In this order, a kill between any two writes loses nothing. */
   save({ tables, bookmark, preferences, account }: Snapshot): void {
-    if (this.lastWritten.size === 0) {
-      this.phoneShelf.write(KEPT_KEY, [...this.othersKept(), this.businessId]);
-    }
+    if (this.lastWritten.size === 0) this.register();
     this.write(this.shelf, 'format', FORMAT_VERSION);
     if (this.needsRewind) {
       // Overwriting the damaged chunk removes the only sign that records are missing.
@@ -88,8 +111,9 @@ export class LocalCopy {
   }
 
   erase(): void {
-    const isAlone = this.othersKept().every(id => this.phoneShelf.read(`${id}/format`) === null);
-    if (isAlone) return this.storage.clear();
+    const isGone = (id: string): boolean =>
+      this.phoneShelf.read(`${id}/format`, formatSchema) === null;
+    if (this.othersKept()?.every(isGone)) return this.phoneShelf.clearWholeStorage();
 
     // The bookmark goes first: a cursor must never outlive the records that it covers.
     this.shelf.remove('bookmark');
@@ -98,8 +122,15 @@ export class LocalCopy {
     ['uploads', 'preferences', 'format'].forEach(key => this.shelf.remove(key));
   }
 
-  private othersKept(): string[] {
-    return this.phoneShelf.readOr<string[]>(KEPT_KEY, []).filter(id => id !== this.businessId);
+  private register(): void {
+    const others = this.othersKept();
+    if (others) this.phoneShelf.write(KEPT_KEY, [...others, this.businessId]);
+  }
+
+  /** Null if the list is unreadable. It then stays so, since anyone's unsent work may be here. */
+  private othersKept(): string[] | null {
+    const kept = this.phoneShelf.read(KEPT_KEY, keptSchema) ?? [];
+    return kept === UNREADABLE ? null : kept.filter(id => id !== this.businessId);
   }
 
   private write(shelf: Shelf, key: string, value: unknown): void {

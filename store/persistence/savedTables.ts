@@ -1,12 +1,23 @@
-import { TABLE_NAMES, type TableName } from '../../shared/records/tables';
+import { TABLE_NAMES, type AnyRecord, type TableName } from '../../shared/records/tables';
+import type { Change } from '../../shared/sync/changes';
+import { recordListSchema } from '../../shared/sync/replies';
 import { buildTables, EMPTY_TABLE, type Chunk, type Stored, type Tables } from '../tables/table';
 import type { Shelf } from './shelf';
 
 const chunkKey = (table: TableName, index: number): string => `${table}/${index}`;
 
+/** Deleted records too. */
+export const listRecords = (tables: Tables): Change[] =>
+  TABLE_NAMES.flatMap(table =>
+    tables[table].flatMap((chunk: Chunk<AnyRecord>) =>
+      Array.from(chunk.values(), record => ({ table, record })),
+    ),
+  );
+
 /** The tables as they stand on the disk, one value for each chunk. */
 export class SavedTables {
   private readonly onDisk = new Map<string, Chunk<Stored>>();
+  private lastSaved: Tables | null = null;
 
   constructor(private readonly shelf: Shelf) {}
 
@@ -16,7 +27,7 @@ export class SavedTables {
     const tables = buildTables(table =>
       EMPTY_TABLE.map((_, index) => {
         const key = chunkKey(table, index);
-        const records = this.shelf.read<Stored[]>(key) ?? [];
+        const records = this.shelf.read(key, recordListSchema) ?? [];
         const chunk = new Map<string, Stored>();
         if (Array.isArray(records)) {
           records.forEach(record => chunk.set(record.id, record));
@@ -31,7 +42,8 @@ export class SavedTables {
   }
 
   save(tables: Tables): void {
-    for (const table of TABLE_NAMES) {
+    const changed = TABLE_NAMES.filter(table => tables[table] !== this.lastSaved?.[table]);
+    for (const table of changed) {
       tables[table].forEach((chunk: Chunk<Stored>, index) => {
         const key = chunkKey(table, index);
         if (chunk === this.onDisk.get(key)) return;
@@ -39,6 +51,7 @@ export class SavedTables {
         this.onDisk.set(key, chunk);
       });
     }
+    this.lastSaved = tables;
   }
 
   erase(): void {

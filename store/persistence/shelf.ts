@@ -1,8 +1,17 @@
+import type { z } from 'zod';
 import type { KeyValueStorage } from '../../services/storage';
 
 export class DiskFullError extends Error {}
 
 export const UNREADABLE = Symbol('unreadable');
+
+function changeDisk(change: () => void): void {
+  try {
+    change();
+  } catch (cause) {
+    throw new DiskFullError('The phone could not save', { cause });
+  }
+}
 
 /** JSON values under one prefix of the phone's storage. */
 export class Shelf {
@@ -11,31 +20,31 @@ export class Shelf {
     private readonly prefix = '',
   ) {}
 
-  /** What was written is not validated again: that would take most of start-up. */
-  read<Value>(key: string): Value | null | typeof UNREADABLE {
+  read<Value>(key: string, shape: z.ZodType<Value>): Value | null | typeof UNREADABLE {
     const text = this.storage.get(this.prefix + key);
     try {
-      return text === null ? null : (JSON.parse(text) as Value);
+      return text === null ? null : shape.parse(JSON.parse(text));
     } catch {
       return UNREADABLE;
     }
   }
 
-  readOr<Value>(key: string, fallback: Value): Value {
-    const value = this.read<Value>(key);
+  readOr<Value>(key: string, shape: z.ZodType<Value>, fallback: Value): Value {
+    const value = this.read(key, shape);
     return value === null || value === UNREADABLE ? fallback : value;
   }
 
   write(key: string, value: unknown): void {
     const text = JSON.stringify(value);
-    try {
-      this.storage.set(this.prefix + key, text);
-    } catch (cause) {
-      throw new DiskFullError('The phone could not save', { cause });
-    }
+    changeDisk(() => this.storage.set(this.prefix + key, text));
   }
 
+  /** The phone's storage notes a removal by appending to its file, so a full disk refuses that too. */
   remove(key: string): void {
-    this.storage.remove(this.prefix + key);
+    changeDisk(() => this.storage.remove(this.prefix + key));
+  }
+
+  clearWholeStorage(): void {
+    changeDisk(() => this.storage.clear());
   }
 }

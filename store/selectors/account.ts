@@ -49,6 +49,7 @@ export function selectTrialDaysLeft(state: RootState): number {
 export function selectStage(state: RootState): Stage {
   if (!selectAccount(state)) return 'signedOut';
   const business = selectBusiness(state);
-  if (!state.sync.bookmark.syncedAt || business === NO_BUSINESS) return 'firstSync';
+  const { syncedAt, isRepairing } = state.sync.bookmark;
+  if (!(syncedAt || isRepairing) || business === NO_BUSINESS) return 'firstSync';
   return business.name === '' && !selectIsReadOnly(state) ? 'setup' : 'open';
 }

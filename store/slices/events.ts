@@ -17,6 +17,9 @@ export const changesReceived = createAction<Changes>('changesReceived');
 
 export const accountReceived = createAction<Account>('accountReceived');
 
-export const serverTimeHeard = createAction<{ serverTime: Instant; phoneTime: number }>(
-  'serverTimeHeard',
-);
+/** The server read its clock at some moment in the `waitedMs` before `phoneTime`. */
+export const serverTimeHeard = createAction<{
+  serverTime: Instant;
+  phoneTime: number;
+  waitedMs?: number;
+}>('serverTimeHeard');

@@ -25,6 +25,12 @@ interface SyncState {
   problem: SyncProblem | null;
 }
 
+interface PushAnswer {
+  pushed: Changes;
+  rejections: Rejection[];
+  unsent: number;
+}
+
 const initialState: SyncState = {
   bookmark: FIRST_BOOKMARK,
   unsent: 0,
@@ -57,8 +63,9 @@ export const syncSlice = createSlice({
     diskFilled(sync) {
       sync.problem = 'diskFull';
     },
-    pushAnswered(sync, { payload }: PayloadAction<{ rejections: Rejection[]; unsent: number }>) {
+    pushAnswered(sync, { payload }: PayloadAction<PushAnswer>) {
       sync.unsent = payload.unsent;
+      dropRejectionsOf(payload.pushed, sync.bookmark);
       sync.bookmark.rejections.push(...payload.rejections);
     },
     pagePulled(sync, { payload }: PayloadAction<PullReply>) {
@@ -71,9 +78,13 @@ export const syncSlice = createSlice({
     stampAccepted({ bookmark }, { payload }: PayloadAction<Instant>) {
       if (payload > bookmark.latestStamp) bookmark.latestStamp = payload;
     },
-    epochBegan({ bookmark }, { payload }: PayloadAction<string>) {
-      bookmark.epoch = payload;
+    epochBegan({ bookmark }, { payload }: PayloadAction<{ epoch: string; holdsRecords: boolean }>) {
+      bookmark.epoch = payload.epoch;
       bookmark.cursor = 0;
+      bookmark.owesPhotos ||= payload.holdsRecords;
+    },
+    owedPhotosQueued({ bookmark }) {
+      bookmark.owesPhotos = false;
     },
     uploadsChanged(sync, { payload }: PayloadAction<Upload[]>) {
       sync.uploads = payload;
@@ -94,7 +105,10 @@ export const syncSlice = createSlice({
       })
       .addCase(changesReceived, (sync, { payload }) => dropRejectionsOf(payload, sync.bookmark))
       .addCase(serverTimeHeard, ({ bookmark }, { payload }) => {
-        bookmark.clockOffsetMs = Date.parse(payload.serverTime) - payload.phoneTime;
+        // A slow answer says little about the time, so the offset moves only as far as it must.
+        const least = Date.parse(payload.serverTime) - payload.phoneTime;
+        const most = least + (payload.waitedMs ?? 0);
+        bookmark.clockOffsetMs = Math.max(least, Math.min(bookmark.clockOffsetMs, most));
       }),
 });
 
@@ -106,5 +120,6 @@ export const {
   pagePulled,
   stampAccepted,
   epochBegan,
+  owedPhotosQueued,
   uploadsChanged,
 } = syncSlice.actions;

@@ -5,10 +5,10 @@ import type { Change } from '../../shared/sync/changes';
 const MOST_CHARACTERS = LIMITS.pushBytes / 4;
 
 /** As many of the first changes as one push may hold. */
-export function firstBatch(changes: readonly Change[]): Change[] {
+export function firstBatch(changes: readonly Change[], mostRecords: number): Change[] {
   const batch: Change[] = [];
   let characters = 0;
-  for (const change of changes.slice(0, LIMITS.pushRecords)) {
+  for (const change of changes.slice(0, mostRecords)) {
     characters += JSON.stringify(change.record).length;
     if (characters > MOST_CHARACTERS && batch.length > 0) break;
     batch.push(change);

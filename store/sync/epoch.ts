@@ -1,8 +1,7 @@
 import { LIMITS } from '../../shared/limits';
-import { TABLE_NAMES, type AnyRecord } from '../../shared/records/tables';
 import { enqueue } from '../persistence/enqueue';
+import { listRecords } from '../persistence/savedTables';
 import { epochBegan } from '../slices/sync';
-import type { Chunk } from '../tables/table';
 import type { Link } from './link';
 
 /**
@@ -13,14 +12,11 @@ export function followEpoch({ dispatch, getState, copy }: Link, epoch: string): 
   const { tables, sync } = getState();
   if (sync.bookmark.epoch === epoch) return false;
 
-  const held = TABLE_NAMES.flatMap(table =>
-    tables[table].flatMap((chunk: Chunk<AnyRecord>) =>
-      Array.from(chunk.values(), record => ({ table, record })),
-    ),
-  ).filter(change => !copy.queue.holds(change));
+  const records = listRecords(tables);
+  const held = records.filter(change => !copy.queue.holds(change));
   for (let from = 0; from < held.length; from += LIMITS.pushRecords) {
     dispatch(enqueue(held.slice(from, from + LIMITS.pushRecords)));
   }
-  dispatch(epochBegan(epoch));
+  dispatch(epochBegan({ epoch, holdsRecords: records.length > 0 }));
   return sync.bookmark.epoch !== null;
 }

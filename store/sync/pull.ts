@@ -5,8 +5,9 @@ import { hear, takeRecords, type Link } from './link';
 export async function pullToEnd(link: Link): Promise<void> {
   for (;;) {
     const { cursor, epoch } = link.getState().sync.bookmark;
-    const request = link.services.api.sync.pull({ since: cursor, epoch: epoch ?? undefined });
-    const reply = await hear(link, request);
+    const reply = await hear(link, server =>
+      server.pull({ since: cursor, epoch: epoch ?? undefined }),
+    );
     if (followEpoch(link, reply.epoch)) continue;
 
     takeRecords(link, reply.changes);

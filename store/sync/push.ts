@@ -1,7 +1,13 @@
 import { RefusedError } from '../../services/api';
 import { LIMITS } from '../../shared/limits';
 import type { Instant } from '../../shared/records/fields';
-import { groupChanges, keyOf, listChanges, recordKey } from '../../shared/sync/changes';
+import {
+  groupChanges,
+  keyOf,
+  listChanges,
+  recordKey,
+  type Change,
+} from '../../shared/sync/changes';
 import { lowerTimes } from '../../shared/sync/clockAhead';
 import { shiftInstant } from '../../shared/time/days';
 import { enqueue } from '../persistence/enqueue';
@@ -11,39 +17,51 @@ import { pushAnswered } from '../slices/sync';
 import { firstBatch } from './batches';
 import { followEpoch } from './epoch';
 import { hear, noteStamps, takeRecords, type Link } from './link';
+import { pullToEnd } from './pull';
 
 /** Sends the queue. After the trial has ended it waits, untouched. */
 export async function pushQueue(link: Link): Promise<void> {
   let hasLowered = false;
+  let mostRecords: number = LIMITS.pushRecords;
   while (link.copy.queue.size > 0 && !selectIsReadOnly(link.getState())) {
+    const batch = firstBatch(link.copy.queue.list(), mostRecords);
     try {
-      await pushBatch(link);
+      await pushBatch(link, batch);
     } catch (error) {
       link.assertOpen();
       const refusal = error instanceof RefusedError ? error.reply : undefined;
-      if (refusal?.code === 'trial_expired') return;
-      if (refusal?.code !== 'clock_ahead' || !refusal.serverTime || hasLowered) throw error;
-      lowerQueuedTimes(link, refusal.serverTime);
-      hasLowered = true;
+      if (refusal?.code === 'trial_expired') return pullToEnd(link);
+      if (refusal?.code === 'too_large' && batch.length > 1) {
+        mostRecords = Math.ceil(batch.length / 2);
+      } else if (refusal?.code === 'clock_ahead' && refusal.serverTime && !hasLowered) {
+        lowerQueuedTimes(link, refusal.serverTime);
+        hasLowered = true;
+      } else {
+        throw error;
+      }
     }
   }
 }
 
-async function pushBatch(link: Link): Promise<void> {
-  const { dispatch, getState, services, copy } = link;
-  const batch = firstBatch(copy.queue.list());
+async function pushBatch(link: Link, batch: readonly Change[]): Promise<void> {
+  const { dispatch, getState, copy } = link;
+  const pushed = groupChanges(batch);
   const epoch = getState().sync.bookmark.epoch ?? undefined;
-  const reply = await hear(link, services.api.sync.push({ changes: groupChanges(batch), epoch }));
-
+  const reply = await hear(link, server => server.push({ changes: pushed, epoch }));
   copy.queue.markAnswered(batch);
-  takeRecords(link, reply.current);
-  noteStamps(link, batch);
 
   // Nothing is left to fix in a record that has since been edited, or replaced by the server's.
   const editedSince = batch.filter(change => copy.queue.holds(change));
   const replaced = new Set([...listChanges(reply.current), ...editedSince].map(keyOf));
   const rejections = reply.rejected.filter(({ table, id }) => !replaced.has(recordKey(table, id)));
-  dispatch(pushAnswered({ rejections, unsent: copy.queue.size }));
+  dispatch(pushAnswered({ pushed, rejections, unsent: copy.queue.size }));
+  takeRecords(link, reply.current);
+
+  const refused = new Set(reply.rejected.map(({ table, id }) => recordKey(table, id)));
+  noteStamps(
+    link,
+    batch.filter(change => !refused.has(keyOf(change))),
+  );
   followEpoch(link, reply.epoch);
 }
 

@@ -7,6 +7,7 @@ import {
   type TableName,
 } from '../../shared/records/tables';
 import { recordKey, type Change } from '../../shared/sync/changes';
+import { judge, LOCKED_REASON } from '../../shared/sync/judge';
 import { laterThan } from '../../shared/time/days';
 import type { RootState } from '../state';
 import { selectRecord } from '../tables/views';
@@ -69,7 +70,8 @@ export class Draft {
 
   private put<Name extends TableName>(table: Name, id: string, fields: object): RecordOf<Name> {
     const current = this.find(table, id);
-    const updatedAt = laterThan(selectRecord(this.state, table, id)?.updatedAt, this.now);
+    const saved = selectRecord(this.state, table, id);
+    const updatedAt = laterThan(saved?.updatedAt, this.now);
     const businessId = this.state.session.account?.businessId;
     const { data, error } = RECORD_SCHEMAS[table].safeParse({
       ...fields,
@@ -81,6 +83,8 @@ export class Draft {
 
     // Stamping a record that did not change could beat a real edit made on another phone.
     if (current && isEqual(data, { ...current, updatedAt })) return current;
+    // The server can only guard a sent document that has reached it.
+    if (judge(data, saved) === 'locked') throw new RuleError(`${LOCKED_REASON}.`);
     this.changed.set(recordKey(table, id), { table, record: data });
     return data as RecordOf<Name>;
   }

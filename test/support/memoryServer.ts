@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { RefusedError, type SyncApi } from '../../services/api';
+import type { Files } from '../../services/files';
 import { isReadOnly, subscriptionAt, TRIAL_DAYS } from '../../shared/account/access';
 import type { Account, ErrorCode, SubscriptionStatus } from '../../shared/contract';
 import { documentNumber, placeInSequence } from '../../shared/documents/numbering';
@@ -10,7 +10,9 @@ import { checkPush } from '../../shared/sync/checkPush';
 import { isClockAhead } from '../../shared/sync/clockAhead';
 import { judge, LOCKED_REASON } from '../../shared/sync/judge';
 import { DAY_MS, toInstant } from '../../shared/time/days';
+import type { Connection } from './phone';
 import { aBusiness } from './records';
+import { memoryFiles } from './standIns';
 
 const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
@@ -20,10 +22,11 @@ export class MemoryServer {
   plan: { subscriptionStatus: SubscriptionStatus; trialEndsAt: string };
   isDeleted = false;
   pageSize = 5_000;
+  photos = new Map<string, Uint8Array>();
   private rows = new Map<string, Change & { sequence: number }>();
   private numbers = new Map<string, { kind: string; number: string }>();
   private head = 0;
-  private epoch = randomUUID();
+  private epoch = '1';
   private devices = 0;
 
   constructor(
@@ -52,14 +55,16 @@ export class MemoryServer {
   /** Gives back the function that restores this backup. */
   backUp() {
     const [rows, numbers, head] = [new Map(this.rows), new Map(this.numbers), this.head];
+    const photos = new Map(this.photos);
     return () => {
+      this.photos = new Map(photos);
       [this.rows, this.numbers, this.head] = [new Map(rows), new Map(numbers), head];
-      this.epoch = randomUUID();
+      this.epoch = String(Number(this.epoch) + 1);
     };
   }
 
-  /** Signs one more device in. */
-  connect(): { sync: SyncApi; account: Account; serverTime: string } {
+  /** Signs one more device in. Its uploads are read from `files`. */
+  connect(files: Files = memoryFiles()): Connection {
     const letter = String.fromCharCode(65 + (this.devices++ % 26));
     const answering =
       <Request, Reply>(work: (request: Request) => Reply) =>
@@ -76,6 +81,14 @@ export class MemoryServer {
           ...this.envelope(letter),
         })),
         takeNumber: answering(request => ({ number: this.takeNumber(request) })),
+      },
+      media: {
+        upload: async (id, fileName) => {
+          this.refuseIfExpired();
+          if (!this.photos.has(id)) this.photos.set(id, await files.read(fileName));
+        },
+        isStored: async id => this.photos.has(id),
+        download: async id => this.photos.get(id) ?? this.refuse(404, 'not_found'),
       },
     };
   }

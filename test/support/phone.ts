@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { UnreachableError, type Api, type SyncApi } from '../../services/api';
+import { UnreachableError, type Api, type MediaApi, type SyncApi } from '../../services/api';
 import type { Account } from '../../shared/contract';
 import type { Changes } from '../../shared/records/tables';
 import { createStore, type AppStore } from '../../store/createStore';
@@ -29,6 +29,7 @@ export class TestClock {
 /** A signed-in device's view of a server, in memory or real. */
 export interface Connection {
   sync: SyncApi;
+  media: MediaApi;
   account: Account;
   serverTime: string;
 }
@@ -44,13 +45,14 @@ export class TestPhone {
   isOnline = true;
   /** How far this phone's clock is from the true time. */
   clockErrorMs = 0;
-  private connection?: Connection;
+  connection?: Connection;
 
   constructor(
     readonly clock = new TestClock(),
     readonly storage = new MemoryStorage(),
   ) {
     const server = () => (this.isOnline ? this.connection?.sync : undefined);
+    const media = () => (this.isOnline ? this.connection?.media : undefined);
     const api: Api = {
       sync: {
         push: request => server()?.push(request) ?? unreachable(),
@@ -64,7 +66,11 @@ export class TestPhone {
         deleteAccount: unreachable,
         signOut: async () => {},
       },
-      media: { upload: unreachable, download: unreachable },
+      media: {
+        upload: (id, fileName) => media()?.upload(id, fileName) ?? unreachable(),
+        isStored: async id => (await media()?.isStored(id)) ?? false,
+        download: id => media()?.download(id) ?? unreachable(),
+      },
       recipeReader: { read: unreachable },
     };
     this.services = {
@@ -125,6 +131,9 @@ export async function openTestBakery(records: Changes = {}, now = TEST_MORNING) 
   const { businesses: [business = aBusiness()] = [], ...others } = records;
   const server = new MemoryServer(clock.now, business);
   server.seed(others);
-  const addPhone = () => new TestPhone(clock).signIn(server.connect());
+  const addPhone = () => {
+    const phone = new TestPhone(clock);
+    return phone.signIn(server.connect(phone.files));
+  };
   return { phone: await addPhone(), addPhone, server, clock };
 }

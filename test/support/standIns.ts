@@ -4,7 +4,7 @@ import type { Notice, Notifications, ScheduledNotice } from '../../services/noti
 import type { KeyValueStorage, Tokens, TokenVault } from '../../services/storage';
 
 export class MemoryStorage implements KeyValueStorage {
-  /** Runs before every write. Throwing from it is a full disk, or a kill. */
+  /** Runs before every write or removal. Throwing from it is a full disk, or a kill. */
   beforeWrite = (key: string): unknown => key;
 
   constructor(readonly values = new Map<string, string>()) {}
@@ -19,6 +19,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   remove(key: string) {
+    this.beforeWrite(key);
     this.values.delete(key);
   }
 
