@@ -25,6 +25,8 @@ export const SCENES: Record<string, Scene> = {
   pantry: tapping('Pantry'),
   'shopping-list': tapping('Pantry', /^Shopping list/),
   recipes: tapping('Recipes'),
+  recipe: tapping('Recipes', /^Chocolate fudge/),
+  insights: tapping('Business', 'Insights', 'Year', 'Previous year'),
   business: tapping('Business'),
   timer: tapping('Business', 'Timer'),
   reminders: tapping('Business', 'Reminders'),

@@ -37,7 +37,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
 
   return (
     <View className={isNarrow ? '-mb-2 gap-1' : 'flex-row items-center'}>
-      <View className={isNarrow ? '' : 'flex-1'}>
+      <View className={isNarrow ? 'mx-2.5' : 'flex-1'}>
         <FilterPills
           fill={isNarrow}
           label="Period"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { TextButtonProps } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';

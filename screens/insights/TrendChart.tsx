@@ -15,7 +15,7 @@ const TICKS_HEIGHT = 19;
 const CORNER = 7;
 const BAR_SHARE_OF_SLOT = 0.78;
 
-const percent = (share: number): `${number}%` => `${share * 100}%`;
+const percent = (share: number): string => `${share * 100}%`;
 
 export function TrendChart({ bars }: { bars: readonly TrendBar[] }): ReactElement {
   const palette = usePalette();
@@ -27,6 +27,9 @@ export function TrendChart({ bars }: { bars: readonly TrendBar[] }): ReactElemen
   const chosen = tapped ?? (largest > 0 ? sizes.indexOf(largest) : -1);
   const chosenBar = bars[chosen];
   const slot = 1 / bars.length;
+  const leftOf = (index: number): string => percent((index + (1 - BAR_SHARE_OF_SLOT) / 2) * slot);
+  // A quarter's ticks each name the month that begins there, not one bar.
+  const ticksMarkStarts = bars.some(({ tick }) => tick === '');
 
   return (
     <View role="group" aria-label="Revenue trend">
@@ -45,7 +48,7 @@ export function TrendChart({ bars }: { bars: readonly TrendBar[] }): ReactElemen
             return (
               <Rect
                 key={index}
-                x={percent((index + (1 - BAR_SHARE_OF_SLOT) / 2) * slot)}
+                x={leftOf(index)}
                 y={TALLEST - height}
                 width={percent(slot * BAR_SHARE_OF_SLOT)}
                 height={height}
@@ -57,9 +60,9 @@ export function TrendChart({ bars }: { bars: readonly TrendBar[] }): ReactElemen
           {bars.map(({ start, tick }, index) => (
             <SvgText
               key={start}
-              x={percent((index + 0.5) * slot)}
+              x={ticksMarkStarts ? leftOf(index) : percent((index + 0.5) * slot)}
               y={TALLEST + TICKS_HEIGHT - 3}
-              textAnchor="middle"
+              textAnchor={ticksMarkStarts ? 'start' : 'middle'}
               fontFamily={FONTS.regular}
               fontSize={TYPE_SCALE.caption[0]}
               fill={palette.muted}

@@ -40,7 +40,7 @@ export function RecipesScreen(): ReactElement {
               tone="brand"
               icon={Sparkles}
               title="Import with AI"
-              message="Paste a recipe and see what it costs"
+              message="Paste a recipe to cost it"
               onPress={paste}
             />
             <SearchField label="Search recipe or ingredient" value={query} onChange={setQuery} />

@@ -30,6 +30,7 @@ const NAME_PATTERNS: Record<PeriodKind, string> = {
   year: 'yyyy',
 };
 const WEEK = 7;
+const WEEKS_IN_A_QUARTER = 13;
 
 const worded = (day: PlainDate, pattern: string): string => format(localDate(day), pattern);
 const dateIn = (day: PlainDate): number => Number(day.slice(8));
@@ -100,10 +101,11 @@ export function slicesOf(period: Period): Slice[] {
     });
   }
   const days = daysBetween(period.start, spanOf(period).end);
-  return Array.from({ length: Math.ceil(days / WEEK) }, (_, index) => {
+  const length = Math.min(Math.ceil(days / WEEK), WEEKS_IN_A_QUARTER);
+  return Array.from({ length }, (_, index) => {
     const week = {
       start: addDays(period.start, index * WEEK),
-      end: addDays(period.start, Math.min(days, (index + 1) * WEEK)),
+      end: addDays(period.start, index === length - 1 ? days : (index + 1) * WEEK),
     };
     const name = formatSpan(week);
     const month = worded(week.start, 'MMM');

@@ -1,4 +1,4 @@
-export interface MethodPart {
+interface MethodPart {
   text: string;
   /** Null for a heading, such as "For the icing". */
   step: number | null;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DateTile } from '../../../components/graphics/DateTile';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { ChipProps } from '../../../components/surfaces/Chip';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -26,13 +27,14 @@ function chipFor({ sale, profit, isComplete }: Earning, locale: string): ChipPro
 export function OrderProfitRow({ earning }: { earning: Earning }): ReactElement {
   const { order, at, revenue } = earning.sale;
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const money = useMinorMoney();
   const locale = useAppSelector(selectLocale);
   const customer = useAppSelector(state => nameOnOrder(selectCustomer(state, order.customerId)));
   const isLoss = earning.profit < 0;
   return (
     <ListRow
-      leading={<DateTile day={dayOf(at)} tone={isLoss ? 'danger' : 'neutral'} />}
+      leading={!isNarrow && <DateTile day={dayOf(at)} tone={isLoss ? 'danger' : 'neutral'} />}
       title={titleOf(order)}
       subtitle={`${customer} · ${money(revenue)}`}
       value={money(earning.profit)}

@@ -15,7 +15,7 @@ import { NearMatches } from './NearMatches';
 import type { LineDraft } from './useLineDraft';
 
 function describeMatch({ stocked, isNew }: PlannedLine, style: MoneyStyle): string {
-  if (isNew) return 'New. Tap to use one from your pantry';
+  if (isNew) return 'New to your pantry';
   if (!stocked) return 'Tap to choose from your pantry';
   return stocked.needsPrice ? 'No price yet' : formatPackPrice(asPantryItem(stocked), style);
 }
