@@ -90,7 +90,7 @@ export default defineConfig(
   globalIgnores(['**/dist', '.cache', '.data', 'ios', 'android', 'test-results']),
   js.configs.recommended,
   { languageOptions: { globals: globals.node } },
-  { files: ['server/src/*/assets/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['server/src/booking/assets/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],

@@ -17,9 +17,7 @@ export const LIMITS = {
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 120_000_000,
   /** A PNG or progressive JPEG is held at full size, where a camera's JPEG shrinks as it is read. */
-  wholePhotoPixels: 25_000_000,
-  /** The same, with 16-bit or unsubsampled colour, which takes twice the memory. */
-  deepPhotoPixels: 13_000_000,
+  wholePhotoPixels: 26_000_000,
   photoSidePixels: 20_000,
   recipeTextLength: 20_000,
   recipeLines: 100,

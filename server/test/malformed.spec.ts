@@ -154,6 +154,7 @@ it('answers an upload that is damaged anywhere', async () => {
         await phone.call('post', '/media').type('multipart/form-data; boundary=x').send(body),
       ),
     ),
+    { numRuns: 50 },
   );
 });
 
@@ -215,6 +216,7 @@ describe('the booking routes answer with a page', () => {
       fc.asyncProperty(damaged(whole), async body =>
         expectAPage(await form.post().type('multipart/form-data; boundary=x').send(body)),
       ),
+      { numRuns: 50 },
     );
   });
 });

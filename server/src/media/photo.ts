@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import sharp, { type Metadata } from 'sharp';
 import { LIMITS } from '../../../shared/limits';
 import { ApiError } from '../common/api-error';
+import { redraw } from './redraw';
 
-const LONGEST_SIDE = 1_600;
 const JPEG_SIGNATURE = Buffer.from('ffd8ff', 'hex');
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 
@@ -26,8 +26,10 @@ function refuseAsDamaged(): never {
 
 function mostPixelsFor({ format, isProgressive, depth, chromaSubsampling }: Metadata): number {
   if (format === 'jpeg' && !isProgressive) return LIMITS.photoPixels;
-  const isDeep = format === 'jpeg' ? chromaSubsampling !== '4:2:0' : depth !== 'uchar';
-  return isDeep ? LIMITS.deepPhotoPixels : LIMITS.wholePhotoPixels;
+  // Each of these doubles the memory that a pixel takes.
+  const costs =
+    format === 'jpeg' ? [chromaSubsampling !== '4:2:0'] : [depth !== 'uchar', isProgressive];
+  return LIMITS.wholePhotoPixels / 2 ** costs.filter(Boolean).length;
 }
 
 function refuseIfTooLarge(photo: Metadata): void {
@@ -41,18 +43,14 @@ function refuseIfTooLarge(photo: Metadata): void {
   }
 }
 
-async function redraw(upload: Buffer): Promise<Buffer> {
+async function prepare(upload: Buffer): Promise<Buffer> {
   // Checked first so that none of the decoders for other formats ever sees an upload.
   if (!startsWith(upload, JPEG_SIGNATURE) && !startsWith(upload, PNG_SIGNATURE)) {
     throw new ApiError('unsupported_image', PHOTO_ADVICE.format);
   }
-  const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  refuseIfTooLarge(await image.metadata().catch(refuseAsDamaged));
-  return image
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 85, force: false })
-    .toBuffer()
-    .catch(refuseAsDamaged);
+  const header = sharp(upload, { failOn: 'error', limitInputPixels: false }).metadata();
+  refuseIfTooLarge(await header.catch(refuseAsDamaged));
+  return (await redraw(upload)) ?? refuseAsDamaged();
 }
 
 /** Photos are decoded one at a time, so that a burst of them cannot use up the memory. */
@@ -64,7 +62,7 @@ let lastInLine: Promise<unknown> = Promise.resolve();
  */
 export function preparePhoto(upload: Buffer | string): Promise<Buffer> {
   const photo = lastInLine.then(async () =>
-    redraw(typeof upload === 'string' ? await readFile(upload) : upload),
+    prepare(typeof upload === 'string' ? await readFile(upload) : upload),
   );
   lastInLine = photo.catch(() => null);
   return photo;

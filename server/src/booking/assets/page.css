@@ -24,7 +24,7 @@ footer {
   --inset: max(20px, 50% - 300px);
 
   position: relative;
-  padding: 148px var(--inset) 16px;
+  padding: 158px var(--inset) 16px;
   background: var(--plum);
   color: white;
 }
@@ -57,7 +57,7 @@ footer {
 
 .cake {
   position: absolute;
-  top: 8px;
+  top: 10px;
   right: var(--inset);
   width: 136px;
   height: 136px;
@@ -65,13 +65,17 @@ footer {
 
 .logo {
   position: absolute;
-  top: 54px;
+  top: 62px;
   width: 76px;
   height: 76px;
   border-radius: 22px;
   background: white;
   box-shadow: 0 0 0 4px rgb(255 255 255 / 18%);
   object-fit: contain;
+}
+
+.mark {
+  background: none;
 }
 
 .initials {
@@ -204,7 +208,7 @@ legend::before,
     position: static;
     order: 1;
     width: 100%;
-    height: min(46vh, 440px);
+    height: min(50vh, 440px);
     margin-top: auto;
     padding-top: 16px;
   }

@@ -32,7 +32,7 @@ const ABOUT_YOU: Question[] = [
   {
     name: 'contact',
     label: 'Email or phone',
-    hint: 'Where to send your quote. Both is fine.',
+    hint: 'Either or both, for your quote.',
     isRequired: true,
     attributes: {
       autocomplete: 'email',
