@@ -30,4 +30,6 @@ export const SCENES: Record<string, Scene> = {
   business: tapping('Business'),
   timer: tapping('Business', 'Timer'),
   reminders: tapping('Business', 'Reminders'),
+  'booking-settings': tapping('Business', 'Booking form'),
+  settings: tapping('Business', 'Settings'),
 };

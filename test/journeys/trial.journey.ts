@@ -21,7 +21,10 @@ test('acceptance 12: after the trial, a new order opens the upgrade prompt and d
 
   await openTheOrder(phone);
   await expect(phone.role('heading', 'Lemon drizzle')).toBeVisible();
-  await expect(phone.text('£60.00').first()).toBeVisible();
+  await phone.tap(/^Price £60.00/);
+  await expect(phone.dialog.text('Cost to you')).toBeVisible();
+  await expect(phone.role('textbox')).toHaveCount(0);
+  await phone.dialog.tap('Close');
   await phone.tap('Back');
 
   await openSettings(phone, 'Payment details');

@@ -8,9 +8,10 @@ import { moneyForEditing } from '../../../shared/money/money';
 import { priceOnBasis } from '../../../shared/orders/pricing';
 import type { Order } from '../../../shared/records/order';
 import { updateOrder } from '../../../store/actions/orders';
-import { selectMoneyStyle } from '../../../store/selectors/account';
+import { selectIsReadOnly, selectMoneyStyle } from '../../../store/selectors/account';
 import { selectOrderLines, selectPricingBasis } from '../../../store/selectors/costs';
 import { ORDER_TASKS } from '../orderTasks';
+import { LockedPriceSheet } from './LockedPriceSheet';
 import { PriceSheet } from './PriceSheet';
 
 interface SavedPriceSheetProps {
@@ -22,6 +23,7 @@ interface SavedPriceSheetProps {
 /** Prices an order from its own screen, without going through the editor. */
 export function SavedPriceSheet({ order, onQuote, onClose }: SavedPriceSheetProps): ReactElement {
   const act = useAct();
+  const isReadOnly = useAppSelector(selectIsReadOnly);
   const style = useAppSelector(selectMoneyStyle);
   const lines = useAppSelector(state => selectOrderLines(state, order.id));
   const basis = useAppSelector(state => selectPricingBasis(state, order.id));
@@ -29,6 +31,10 @@ export function SavedPriceSheet({ order, onQuote, onClose }: SavedPriceSheetProp
   const [targetMarginPct, setTargetMarginPct] = useState(order.targetMarginPct);
   const { data: price = null, success } = typedPrice(style).safeParse(typed);
   const isQuoting = order.status === 'enquiry' || order.status === 'quoted';
+  const pricing = priceOnBasis({ ...order, price, targetMarginPct }, lines, basis);
+  const dirty =
+    typed !== moneyForEditing(order.price, style) || targetMarginPct !== order.targetMarginPct;
+  if (isReadOnly && !dirty) return <LockedPriceSheet pricing={pricing} onClose={onClose} />;
 
   function save(): boolean {
     if (
@@ -42,13 +48,11 @@ export function SavedPriceSheet({ order, onQuote, onClose }: SavedPriceSheetProp
 
   return (
     <PriceSheet
-      pricing={priceOnBasis({ ...order, price, targetMarginPct }, lines, basis)}
+      pricing={pricing}
       delivery={basis.delivery}
       price={{ value: typed, onChange: setTyped }}
       onMarginChange={setTargetMarginPct}
-      dirty={
-        typed !== moneyForEditing(order.price, style) || targetMarginPct !== order.targetMarginPct
-      }
+      dirty={dirty}
       onClose={onClose}
       footer={
         <ButtonRow>

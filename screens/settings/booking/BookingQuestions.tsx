@@ -13,11 +13,11 @@ import { updateBusiness } from '../../../store/actions/business';
 import { selectBusiness } from '../../../store/selectors/account';
 
 const QUESTIONS: Record<OptionalBookingField, { label: string; hint: string }> = {
-  cakeType: { label: 'Type of cake', hint: 'Birthday, wedding, cupcakes' },
+  cakeType: { label: 'Cake type', hint: 'Birthday, wedding, cupcakes' },
   servings: { label: 'Servings', hint: 'How many it should feed' },
   flavours: { label: 'Flavours', hint: 'Sponge, filling and icing' },
   designNotes: { label: 'Design notes', hint: 'Colours, theme and wording' },
-  allergies: { label: 'Allergies', hint: 'Flagged on the order' },
+  allergies: { label: 'Allergies or diets', hint: 'Flagged on the order' },
   photos: { label: 'Reference photos', hint: 'Up to three cakes that they like' },
 };
 
