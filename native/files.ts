@@ -30,13 +30,9 @@ async function removeIfPresent(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
-async function removeStartingWith(start: string): Promise<void> {
-  const folder = start.slice(0, start.lastIndexOf('/'));
-  if (!(await fs.exists(folder))) return;
-  for (const entry of await fs.ls(folder)) {
-    const path = `${folder}/${entry}`;
-    if (path.startsWith(start)) await fs.unlink(path);
-  }
+async function namesStartingWith(prefix: string): Promise<string[]> {
+  const names = (await fs.exists(OWN_FOLDER)) ? await fs.ls(OWN_FOLDER) : [];
+  return names.filter(name => name.startsWith(prefix));
 }
 
 /** Writes beside the file and renames, so that a kill or a full disk never leaves half of one. */
@@ -51,6 +47,7 @@ async function writeWhole(path: string, bytes: Uint8Array): Promise<void> {
 
 export const files: Files = {
   exists: name => inTurn(() => fs.exists(pathOf(name))),
+  list: prefix => inTurn(() => namesStartingWith(prefix)),
   read: name => inTurn(() => readBytes(pathOf(name))),
   write: (name, bytes) =>
     inTurn(async () => {
@@ -60,7 +57,7 @@ export const files: Files = {
   remove: name => inTurn(() => removeIfPresent(pathOf(name))),
   clear: prefix =>
     inTurn(async () => {
-      await removeStartingWith(pathOf(prefix));
+      for (const name of await namesStartingWith(prefix)) await fs.unlink(pathOf(name));
       await removeIfPresent(OUTBOX);
       await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     }),

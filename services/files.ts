@@ -12,6 +12,8 @@ export interface FileUpload {
 /** The app's own folder. Names are relative, because iOS moves the folder on every update. */
 export interface Files {
   exists(name: string): Promise<boolean>;
+  /** The names that start with `prefix`. */
+  list(prefix: string): Promise<string[]>;
   read(name: string): Promise<Uint8Array>;
   write(name: string, bytes: Uint8Array): Promise<void>;
   remove(name: string): Promise<void>;

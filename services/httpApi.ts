@@ -76,7 +76,7 @@ export function createHttpApi({ baseUrl, vault, files, ...options }: HttpApiOpti
   }
 
   const json = <Reply>(route: Route, request: Call, reply: z.ZodType<Reply>): Promise<Reply> =>
-    call(route, request, async response => reply.parse(await response.json()));
+    call(route, request, async response => reply.parse(JSON.parse(await response.text())));
 
   const command = (route: Route, request: Call): Promise<void> =>
     call(route, request, expectNoContent);

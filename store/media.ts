@@ -1,12 +1,11 @@
+import type { Files } from '../services/files';
 import { LIMITS } from '../shared/limits';
-import type { AnyRecord } from '../shared/records/tables';
+import { mediaUrl } from '../shared/records/fields';
 import type { LocalCopy } from './persistence/localCopy';
-import { listRecords } from './persistence/savedTables';
 import type { Upload } from './persistence/storedShapes';
 import { correctedTime } from './selectors/phone';
 import { uploadsChanged } from './slices/sync';
 import { openCopy, type Thunk } from './state';
-import type { Tables } from './tables/table';
 import { DISK_FULL, gate, type Refusal } from './writing/defineAction';
 
 const MEDIA_PATH = '/media/';
@@ -21,23 +20,16 @@ export const mediaUrlOf = (mediaId: string): string => MEDIA_PATH + mediaId;
 
 const mediaIdOf = (url: string): string => url.slice(MEDIA_PATH.length);
 
-function photoUrlsOf(record: AnyRecord): (string | null | undefined)[] {
-  if ('logoUrl' in record) return [record.logoUrl];
-  if ('referencePhotoUrls' in record) return record.referencePhotoUrls;
-  if (!('content' in record)) return [];
-  return [record.photoUrl, record.content?.business.logoUrl, record.content?.order.photoUrl];
-}
-
-/** Every photo that a record names. */
-export const photoIdsIn = (tables: Tables): Set<string> =>
-  new Set(
-    listRecords(tables)
-      .flatMap(({ record }) => photoUrlsOf(record))
-      .flatMap(url => (url ? mediaIdOf(url) : [])),
-  );
-
 export const mediaFileName = (copy: LocalCopy, mediaId: string): string =>
   `${copy.filePrefix}photo-${mediaId}`;
+
+/** Every photo that this phone took or downloaded. A half-written file has a longer name. */
+export async function heldPhotoIds(files: Files, copy: LocalCopy): Promise<string[]> {
+  const prefix = mediaFileName(copy, '');
+  return (await files.list(prefix))
+    .map(name => name.slice(prefix.length))
+    .filter(mediaId => mediaUrl.safeParse(mediaUrlOf(mediaId)).success);
+}
 
 /** The name under which to keep a file, so that it goes when its account is erased. */
 export const ownFileName =

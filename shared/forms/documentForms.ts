@@ -24,7 +24,7 @@ export const neededDetailsForm = (
   z
     .object({
       title: typedText(field.shortText.min(1, 'Say what the cake is')),
-      dueOn: z.string().min(1, 'Choose a date'),
+      dueOn: z.string().min(1, 'Choose a date').pipe(field.plainDate),
       dueTime: z.string(),
       price: typedCharge(style),
     })

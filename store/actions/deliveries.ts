@@ -13,6 +13,7 @@ import { defineAction } from '../writing/defineAction';
  */
 export const deliverOrder = defineAction(
   (draft, orderId: string, alreadyCounted: readonly string[] = []): PantryItem[] => {
+    draft.requireEveryRecord();
     const { state } = draft;
     const { extraCost } = moveOrder(draft, orderId, 'delivered');
     const { currency, hourlyRate } = selectBusiness(state);

@@ -64,6 +64,7 @@ export const withdrawCopy = defineAction((draft, copyId: string): void => {
 });
 
 export const markPaid = defineAction((draft, invoiceId: string, method: PaymentMethod): Payment => {
+  draft.requireEveryRecord();
   const invoice = draft.get('documents', invoiceId);
   const { orderId } = invoice;
   const payments = selectPaymentsByOrder(draft.state).of(orderId);

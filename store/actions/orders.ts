@@ -57,6 +57,7 @@ export const advanceOrder = defineAction(
 
 export const cancelOrder = defineAction(
   (draft, orderId: string, money: 'keep' | 'refund'): Order => {
+    if (money === 'refund') draft.requireEveryRecord();
     const payments = selectPaymentsByOrder(draft.state).of(orderId);
     const paid = totalPaid(payments);
     if (money === 'refund' && paid.gt(0)) {

@@ -47,7 +47,8 @@ export class LocalCopy {
   private readonly shelf: Shelf;
   private readonly savedTables: SavedTables;
   private readonly lastWritten = new Map<string, unknown>();
-  private needsRewind = false;
+  /** The bookmark that records what was found damaged, until it is on the disk. */
+  private damageNote: Bookmark | null = null;
 
   constructor(
     storage: KeyValueStorage,
@@ -73,12 +74,14 @@ export class LocalCopy {
     const preferences = this.shelf.readOr('preferences', savedPreferencesSchema, {});
 
     // With no epoch, the next sync offers the server everything that this phone holds.
-    const bookmark = { ...(marked === UNREADABLE ? FIRST_BOOKMARK : marked) };
-    bookmark.owesPhotos ||= uploads === UNREADABLE;
-    this.needsRewind = !saved.isWhole || !queued.isWhole || marked === UNREADABLE;
+    let bookmark = marked === UNREADABLE ? FIRST_BOOKMARK : marked;
+    if (!saved.isWhole || !queued.isWhole || marked === UNREADABLE) {
+      this.damageNote = bookmark = rewound(bookmark, tables);
+    }
+    if (uploads === UNREADABLE) this.damageNote = bookmark = { ...bookmark, owesPhotos: true };
     return {
       tables,
-      bookmark: this.needsRewind ? rewound(bookmark, tables) : bookmark,
+      bookmark,
       preferences: { ...USUAL_PREFERENCES, ...preferences },
       uploads: uploads === UNREADABLE ? [] : uploads,
       unsent: this.queue.size,
@@ -89,11 +92,7 @@ export class LocalCopy {
   save({ tables, bookmark, preferences, account }: Snapshot): void {
     if (this.lastWritten.size === 0) this.register();
     this.write(this.shelf, 'format', FORMAT_VERSION);
-    if (this.needsRewind) {
-      // Overwriting the damaged chunk removes the only sign that records are missing.
-      this.write(this.shelf, 'bookmark', { ...bookmark, cursor: 0, isRepairing: true });
-      this.needsRewind = false;
-    }
+    this.noteDamage();
     this.savedTables.save(tables);
     this.write(this.shelf, 'bookmark', bookmark);
     this.queue.dropAnswered();
@@ -102,6 +101,7 @@ export class LocalCopy {
   }
 
   saveUploads(uploads: readonly Upload[]): void {
+    this.noteDamage();
     this.shelf.write('uploads', uploads);
   }
 
@@ -120,6 +120,12 @@ export class LocalCopy {
     this.savedTables.erase();
     this.queue.erase();
     ['uploads', 'preferences', 'format'].forEach(key => this.shelf.remove(key));
+  }
+
+  /** Overwriting a damaged value removes the only other sign that something is missing. */
+  private noteDamage(): void {
+    if (this.damageNote) this.write(this.shelf, 'bookmark', this.damageNote);
+    this.damageNote = null;
   }
 
   private register(): void {

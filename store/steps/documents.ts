@@ -31,6 +31,7 @@ export function freezeCopy(
   copyId: string,
   leftOut: readonly DocumentImage[] = [],
 ): OrderDocument {
+  draft.requireEveryRecord();
   const original = openDraft(draft, draftId);
   const view = selectDocumentView(draft.state, draftId);
   if (view?.document !== original) {

@@ -1,6 +1,6 @@
 import { RefusedError } from '../../services/api';
 import type { ErrorCode } from '../../shared/contract';
-import { changeUploads, mediaFileName, photoIdsIn } from '../media';
+import { changeUploads, heldPhotoIds, mediaFileName } from '../media';
 import type { Upload } from '../persistence/storedShapes';
 import { selectIsReadOnly } from '../selectors/account';
 import { owedPhotosQueued } from '../slices/sync';
@@ -39,15 +39,11 @@ async function queueHeldPhotos({
   copy,
   assertOpen,
 }: Link): Promise<void> {
-  const held = new Map<string, Upload>();
-  for (const mediaId of photoIdsIn(getState().tables)) {
-    if (await services.files.exists(mediaFileName(copy, mediaId))) {
-      held.set(mediaId, { mediaId, refusal: null, mayBeStored: true });
-    }
-  }
+  const held = new Set(await heldPhotoIds(services.files, copy));
   assertOpen();
   getState().sync.uploads.forEach(({ mediaId }) => held.delete(mediaId));
-  dispatch(changeUploads(uploads => [...uploads, ...held.values()]));
+  const owed = Array.from(held, mediaId => ({ mediaId, refusal: null, mayBeStored: true }));
+  dispatch(changeUploads(uploads => [...uploads, ...owed]));
   dispatch(owedPhotosQueued());
 }
 

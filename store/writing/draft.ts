@@ -48,6 +48,13 @@ export class Draft {
     return record;
   }
 
+  /** For an action that freezes a sum, which would be wrong for good if a record were missing. */
+  requireEveryRecord(): void {
+    if (this.state.sync.bookmark.isRepairing) {
+      throw new RuleError('Part of your bakery is being fetched again. Try this once it syncs.');
+    }
+  }
+
   /** With the id of a record that exists, deleted or not, this replaces it. */
   create<Name extends TableName>(table: Name, fields: NewRecord<Name>): RecordOf<Name> {
     return this.put(table, fields.id ?? this.newId(), fields);

@@ -6,7 +6,7 @@ import { selectSharesNumber } from '../../store/selectors/documents';
 import { selectOrder } from '../../store/selectors/orders';
 import { selectStock } from '../../store/selectors/stock';
 import { selectUnsentCount } from '../../store/selectors/sync';
-import { selectRecord } from '../../store/tables/views';
+import { selectLive, selectRecord } from '../../store/tables/views';
 import { USED } from './bakery';
 import type { Device } from './device';
 import { saysTheSame } from './ledger';
@@ -18,8 +18,10 @@ function check(holds: unknown, promise: string, detail: string): asserts holds {
 }
 
 /** What must hold on a device at every moment. */
-export function checkDevice({ ledger }: World, { name, state }: Device) {
+export function checkDevice({ ledger }: World, device: Device) {
+  const { name, state } = device;
   if (!state.session.account || state.sync.bookmark.isRepairing) return;
+  checkNumbers(device);
   for (const [key, history] of ledger.histories) {
     const own = history.find(({ savedOn }) => savedOn === name);
     if (own) check(selectRecord(state, own.table, own.record.id), 'Nothing saved is lost', key);
@@ -42,7 +44,6 @@ export async function checkSettled(world: World) {
     checkConverged(device, onServer);
     checkDevice(world, device);
     checkStock(world, device, records);
-    checkNumbers(device, records);
   }
 }
 
@@ -106,8 +107,8 @@ function checkStock({ bakery }: World, { name, state }: Device, records: Changes
 }
 
 /** Of each order's sent documents of a kind, only the newest still asks anything of a customer. */
-function checkNumbers({ name, state }: Device, { documents }: Changes) {
-  const sent = live(documents)
+function checkNumbers({ name, state }: Device) {
+  const sent = selectLive(state, 'documents')
     .filter(({ status }) => status === 'sent')
     .sort((a, b) => (a.issuedAt + a.id < b.issuedAt + b.id ? -1 : 1));
   const newest = [...new Map(sent.map(one => [one.orderId + one.kind, one])).values()];

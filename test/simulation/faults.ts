@@ -1,7 +1,7 @@
 import { SignedOutError } from '../../services/api';
 import { DAY_MS, MINUTE_MS } from '../../shared/time/days';
 import { saveToDisk } from '../../store/persistence/saveToDisk';
-import type { Happening } from './world';
+import type { Happening, Happenings } from './world';
 
 const CLOCK_ERRORS_MS = [50_000, 10 * MINUTE_MS, 5 * 365 * DAY_MS];
 
@@ -68,12 +68,10 @@ export const FAULTS = {
     values.set(dice.pick([...values.keys()])!, '{"');
     device.restart();
   },
-} satisfies Record<string, Happening>;
-
-export type Fault = keyof typeof FAULTS;
+} satisfies Happenings;
 
 /** Together these can destroy both copies of a record, which nothing could survive. */
-export const FATAL_PAIR: Fault[] = [
+export const FATAL_PAIR: (keyof typeof FAULTS)[] = [
   'sees the server backed up or restored',
   'has a stored value damaged',
 ];

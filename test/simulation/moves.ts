@@ -16,35 +16,9 @@ import { adjustStock, removeStockEvent, tickOff } from '../../store/actions/stoc
 import { findOrMakeDraft, freezeForSharing } from '../../store/flows/documents';
 import { keepPhoto } from '../../store/media';
 import { selectLive } from '../../store/tables/views';
-import type { Action } from '../../store/writing/defineAction';
 import { A_PHOTO } from '../support/photo';
-import type { Device } from './device';
-import type { Happening, World } from './world';
-
-function pickLive<Table extends TableName>(
-  { dice }: World,
-  device: Device,
-  table: Table,
-  suits: (record: RecordOf<Table>) => boolean = () => true,
-) {
-  const records = selectLive(device.state, table).filter(suits);
-  return dice.pick(records.sort((a, b) => (a.id < b.id ? -1 : 1)));
-}
-
-/** Acts on one of the records that the device shows. Now and then the baker taps Undo. */
-const onA =
-  <Table extends TableName>(
-    table: Table,
-    action: (record: RecordOf<Table>, world: World) => Action<unknown>,
-    suits?: (record: RecordOf<Table>) => boolean,
-  ): Happening =>
-  async (world, device) => {
-    const record = pickLive(world, device, table, suits);
-    const saved = record && world.attempt(device, action(record, world));
-    if (!saved || !world.dice.oneIn(6)) return;
-    if (world.dice.oneIn(2)) await device.syncToEnd();
-    world.attempt(device, saved.undo);
-  };
+import { onA, pickLive } from './choosing';
+import type { Happenings, World } from './world';
 
 const amount = ({ dice }: World, most = 2_000) => String(dice.between(1, most));
 const words = (world: World) => `Note ${amount(world, 1e6)}`;
@@ -60,8 +34,7 @@ function moveOn({ id, status }: RecordOf<'orders'>) {
   return status === 'in_progress' ? orders.advanceOrder(id, 'ready') : orders.confirmOrder(id);
 }
 
-/** What the baker does. */
-export const MOVES: Record<string, Happening> = {
+const CUSTOMERS: Happenings = {
   'adds a customer': onA('businesses', (_, world) =>
     createCustomer({
       name: words(world),
@@ -76,7 +49,9 @@ export const MOVES: Record<string, Happening> = {
     editCustomer(id, { notes: words(world) }),
   ),
   'deletes a customer': onA('customers', ({ id }) => deleteCustomer(id)),
+};
 
+const ORDERS: Happenings = {
   'edits an order': onA('orders', ({ id }, world) =>
     orders.updateOrder(id, { price: amount(world) }),
   ),
@@ -92,7 +67,9 @@ export const MOVES: Record<string, Happening> = {
     const kept = await device.store.dispatch(keepPhoto(A_PHOTO));
     if (order && kept.ok) world.attempt(device, orders.addOrderPhotos(order.id, [kept.url]));
   },
+};
 
+const STOCK: Happenings = {
   'ticks off flour': onA('ingredients', (flour, world) => {
     const line = { key: flour.id, short: null, cost: null, demands: [], tick: null };
     return tickOff({ ...line, item: asPantryItem(flour), qty: dec(amount(world)) });
@@ -108,12 +85,17 @@ export const MOVES: Record<string, Happening> = {
       qty: amount(world, 5),
     }),
   ),
+};
 
+const PAYMENTS: Happenings = {
   'takes a payment': onA('orders', ({ id }, world) => savePayment(id, cash(world))),
   'corrects a payment': onA('payments', ({ id, orderId }, world) =>
     savePayment(orderId, cash(world), id),
   ),
   'deletes a payment': onA('payments', ({ id }) => deletePayment(id)),
+};
+
+const DOCUMENTS: Happenings = {
   'marks an invoice paid'(world, device) {
     const invoice = pickLive(world, device, 'documents', document => !isUnsent(document));
     if (invoice?.kind !== 'invoice') return;
@@ -124,7 +106,6 @@ export const MOVES: Record<string, Happening> = {
     const saved = world.attempt(device, markPaid(invoice.id, 'card'));
     if (saved) world.ledger.noteSettled(debt, saved.value.id);
   },
-
   async 'drafts a document'(world, device) {
     const order = pickLive(world, device, 'orders');
     if (!order) return;
@@ -148,3 +129,6 @@ export const MOVES: Record<string, Happening> = {
   ),
   'sends a document': onA('documents', ({ id }) => markSent(id), isUnsent),
 };
+
+/** What the baker does, by topic. */
+export const MOVES = [CUSTOMERS, ORDERS, STOCK, PAYMENTS, DOCUMENTS];

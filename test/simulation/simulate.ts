@@ -8,30 +8,31 @@ import { Dice } from './dice';
 import { FATAL_PAIR, FAULTS, syncPartly } from './faults';
 import { untilIdle } from './line';
 import { MOVES } from './moves';
-import { World, type Happening } from './world';
+import { World, type Happenings } from './world';
 
 const STEPS = 120;
 
 /** What the app does by itself. */
-const CHORES: Record<string, Happening> = {
+const CHORES: Happenings = {
   syncs: (_, device) => device.syncToEnd(),
   'syncs partly': syncPartly,
   'waits for the network': ({ dice }, { line }) => line.carry(dice.pick(line.calls)),
   'saves its tables': (_, device) => device.store.dispatch(saveToDisk()),
 };
 
-/** Leaving some faults out of each run lets the others go deeper. */
-function drawFaults(dice: Dice): Record<string, Happening> {
+/** Leaving some topics and faults out of each run lets the others collide more often. */
+function drawScript(dice: Dice): { moves: Happenings; faults: Happenings } {
+  const topics = [dice.pick(MOVES), ...MOVES.filter(() => dice.oneIn(3))];
   const spared = dice.pick(FATAL_PAIR);
-  return Object.fromEntries(
-    Object.entries(FAULTS).filter(([name]) => name !== spared && !dice.oneIn(3)),
-  );
+  const faults = Object.entries(FAULTS).filter(([name]) => name !== spared && !dice.oneIn(3));
+  return { moves: Object.assign({}, ...topics), faults: Object.fromEntries(faults) };
 }
 
-async function step(world: World, device: Device, faults: Record<string, Happening>) {
+async function step(world: World, script: ReturnType<typeof drawScript>) {
   const { dice, backend } = world;
-  const moves = selectStage(device.state) === 'open' ? MOVES : CHORES;
-  const kind = dice.pick([moves, moves, moves, CHORES, faults])!;
+  const device = dice.pick(world.devices)!;
+  const moves = selectStage(device.state) === 'open' ? script.moves : CHORES;
+  const kind = dice.pick([moves, moves, moves, CHORES, script.faults])!;
   const [name, happen] = dice.pick(Object.entries(kind)) ?? ['rests', () => {}];
 
   // No request stays on its way for hours.
@@ -74,11 +75,10 @@ export class BrokenPromise extends Error {
 export async function simulate(seed: number, backend: Backend, tamper?: (world: World) => void) {
   const dice = new Dice(seed);
   const world = await World.open(backend, dice);
-  const faults = drawFaults(dice);
+  const script = drawScript(dice);
   tamper?.(world);
   try {
-    for (let steps = 0; steps < STEPS; steps++)
-      await step(world, dice.pick(world.devices)!, faults);
+    for (let steps = 0; steps < STEPS; steps++) await step(world, script);
     await settle(world);
     await checkSettled(world);
   } catch (error) {

@@ -77,3 +77,4 @@ export class World {
 
 /** Something that happens to one device, or is done on it. */
 export type Happening = (world: World, device: Device) => unknown;
+export type Happenings = Record<string, Happening>;

@@ -27,7 +27,8 @@ export class MemoryServer {
   private numbers = new Map<string, { kind: string; number: string }>();
   private head = 0;
   private epoch = '1';
-  private devices = 0;
+  /** By letter: whether another device has synced since this one signed in. */
+  private hasCompany = new Map<string, boolean>();
 
   constructor(
     private readonly now: () => number,
@@ -65,7 +66,12 @@ export class MemoryServer {
 
   /** Signs one more device in. Its uploads are read from `files`. */
   connect(files: Files = memoryFiles()): Connection {
-    const letter = String.fromCharCode(65 + (this.devices++ % 26));
+    const letter = String.fromCharCode(65 + (this.hasCompany.size % 26));
+    this.hasCompany.set(letter, false);
+    const synced = () => {
+      this.hasCompany.forEach((_, other) => other !== letter && this.hasCompany.set(other, true));
+      return this.envelope(letter);
+    };
     const answering =
       <Request, Reply>(work: (request: Request) => Reply) =>
       async (request: Request) => {
@@ -75,10 +81,10 @@ export class MemoryServer {
     return {
       ...this.envelope(letter),
       sync: {
-        push: answering(({ changes }) => ({ ...this.push(changes), ...this.envelope(letter) })),
+        push: answering(({ changes }) => ({ ...this.push(changes), ...synced() })),
         pull: answering(({ since, epoch }) => ({
           ...this.pull(since, epoch),
-          ...this.envelope(letter),
+          ...synced(),
         })),
         takeNumber: answering(request => ({ number: this.takeNumber(request) })),
       },
@@ -150,7 +156,7 @@ export class MemoryServer {
       trialEndsAt: this.plan.trialEndsAt,
       subscriptionStatus: subscriptionAt(this.plan, serverTime),
       deviceLetter,
-      otherDeviceInUse: this.devices > 1,
+      otherDeviceInUse: this.hasCompany.get(deviceLetter)!,
     };
     return { account, serverTime, epoch: this.epoch };
   }

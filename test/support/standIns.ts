@@ -41,6 +41,7 @@ export function memoryFiles(): Files & { contents: Map<string, Uint8Array> } {
   return {
     contents,
     exists: async name => contents.has(name),
+    list: async prefix => [...contents.keys()].filter(name => name.startsWith(prefix)),
     read: async name => contents.get(name) ?? Promise.reject(new Error(`No file ${name}`)),
     write: async (name, bytes) => void contents.set(name, bytes),
     remove: async name => void contents.delete(name),

@@ -12,10 +12,14 @@ async function read(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return bytes;
 }
 
+const list = async (prefix: string): Promise<string[]> =>
+  (await keys<string>(folder)).filter(name => name.startsWith(prefix));
+
 export function createFiles(fonts: FontBytes): Files {
   const uris = new Map<string, string>();
   return {
     read,
+    list,
     exists: async name => (await get(name, folder)) !== undefined,
     async write(name, bytes) {
       await set(name, bytes, folder);
@@ -26,11 +30,7 @@ export function createFiles(fonts: FontBytes): Files {
       uris.delete(name);
     },
     async clear(prefix) {
-      const names = await keys<string>(folder);
-      await delMany(
-        names.filter(name => name.startsWith(prefix)),
-        folder,
-      );
+      await delMany(await list(prefix), folder);
       uris.clear();
     },
     async uriOf(name) {

@@ -1,0 +1,86 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { EntityManager } from 'typeorm';
+import type { Files } from '../../services/files';
+import { createHttpApi } from '../../services/httpApi';
+import type { Backend } from '../../test/support/backend';
+import { TestClock } from '../../test/support/phone';
+import { memoryFiles, memoryVault } from '../../test/support/standIns';
+import { runCommand } from '../src/operator/commands';
+import { type TestServer, useServer } from './harness';
+import { newEmail } from './phone';
+
+const ALL_BUT_DATE = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+] as const;
+
+async function backUp(server: TestServer) {
+  const manager = server.app.get(EntityManager);
+  const tables = await server.tables();
+  const lists = tables.map(
+    table => `(SELECT json_agg(stored)::text FROM ${table} stored) AS ${table}`,
+  );
+  const [rows] = await manager.query(`SELECT ${lists.join()}`);
+
+  return async () => {
+    await manager.transaction(async transaction => {
+      await transaction.query(tables.map(table => `DELETE FROM ${table}`).join(';'));
+      for (const table of tables.filter(name => rows[name])) {
+        const saved = `json_populate_recordset(NULL::${table}, $1)`;
+        await transaction.query(`INSERT INTO ${table} SELECT * FROM ${saved}`, [rows[table]]);
+      }
+    });
+    await runCommand(manager, ['new-epoch']);
+  };
+}
+
+/** The real server and PostgreSQL, reached through the app's HTTP client, on the test's clock. */
+export function useRealBackend() {
+  const server = useServer();
+  const clock = new TestClock();
+  beforeEach(() => jest.useFakeTimers({ now: clock.time, doNotFake: [...ALL_BUT_DATE] }));
+  afterEach(() => jest.useRealTimers());
+
+  return (): Backend => {
+    const email = newEmail();
+    let businessId = '';
+    const signIn = async (files: Files) => {
+      const api = createHttpApi({ baseUrl: server.url, vault: memoryVault(), files });
+      await api.account.requestCode(email);
+      const reply = await api.account.verifyCode(email, server.mailbox.latestCode(email));
+      businessId = reply.account.businessId;
+      return { api, reply };
+    };
+    return {
+      clock,
+      pass: milliseconds => jest.setSystemTime((clock.time += milliseconds)),
+      async connect(files) {
+        const { api, reply } = await signIn(files);
+        return { ...reply, sync: api.sync, media: api.media };
+      },
+      endTrial: () =>
+        server.sql(
+          `UPDATE accounts SET subscription_status = 'trial', trial_ends_at = $2 WHERE email = $1`,
+          [email, new Date().toISOString()],
+        ),
+      subscribe: () => runCommand(server.app.get(EntityManager), ['set-status', email, 'active']),
+      deleteAccount: async () => (await signIn(memoryFiles())).api.account.deleteAccount(),
+      async backUp() {
+        const restore = await backUp(server);
+        // The worst case: the media folder was never backed up.
+        const losePhotos = () =>
+          rm(join(server.mediaDir, businessId), { recursive: true, force: true });
+        return () => Promise.all([restore(), losePhotos()]);
+      },
+    };
+  };
+}

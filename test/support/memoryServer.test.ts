@@ -1,0 +1,4 @@
+import { memoryBackend } from './backend';
+import { describeSyncContract } from './syncContract';
+
+describeSyncContract(memoryBackend);
