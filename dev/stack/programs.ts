@@ -44,8 +44,9 @@ export class Programs {
   private readonly children: ChildProcess[] = [];
   private stopped = false;
 
-  async start({ name, args, env, readyUrl }: Program): Promise<void> {
-    if (this.stopped) return;
+  /** Gives its process id. */
+  async start({ name, args, env, readyUrl }: Program): Promise<number | undefined> {
+    if (this.stopped) return undefined;
     const child = spawn(process.execPath, ['--import', END_WITH_PARENT, ...args], {
       env: { ...process.env, ...env },
       stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
@@ -57,6 +58,7 @@ export class Programs {
       if (hasEnded(child) || Date.now() > deadline) throw new StartError(`${name} did not start.`);
       await pause(100);
     }
+    return child.pid;
   }
 
   async stop(): Promise<void> {

@@ -17,6 +17,7 @@ interface StackOptions extends Pick<Backend, 'databaseUrl' | 'dataFolder'> {
 
 export interface Stack extends Backend {
   appUrl: string;
+  serverPid: number | undefined;
   stop: () => Promise<void>;
 }
 
@@ -44,7 +45,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const programs = new Programs();
   const controls = await startControlServer(backend);
 
-  const startMailbox = (): Promise<void> =>
+  const startMailbox = (): Promise<unknown> =>
     programs.start({
       name: 'The mailbox',
       args: [
@@ -59,9 +60,9 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       readyUrl: `${backend.inboxUrl}/healthz`,
     });
 
-  async function startServer(): Promise<void> {
+  async function startServer(): Promise<number | undefined> {
     await buildServer();
-    await programs.start({
+    return programs.start({
       name: 'The server',
       args: [SERVER_ENTRY],
       env: {
@@ -100,10 +101,10 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   }
 
   try {
-    await Promise.all([startMailbox(), startServer(), startApp()]);
+    const [serverPid] = await Promise.all([startServer(), startMailbox(), startApp()]);
+    return { ...backend, appUrl: urlOf(ports.app), serverPid, stop };
   } catch (error) {
     await stop();
     throw error;
   }
-  return { ...backend, appUrl: urlOf(ports.app), stop };
 }

@@ -10,7 +10,7 @@ import { startStack, type Stack } from './startStack';
 const QUIET_PORTS = [20_000, 32_000] as const;
 
 /** A stack on free ports with a database of its own, which stopping it drops. */
-export async function startThrowawayStack(): Promise<Stack> {
+export async function startThrowawayStack(firstPort = randomInt(...QUIET_PORTS)): Promise<Stack> {
   const name = `crumbcoat_journeys_${randomBytes(4).toString('hex')}`;
   const databaseUrl = await createDatabase(name);
   const dataFolder = join(tmpdir(), name);
@@ -21,7 +21,7 @@ export async function startThrowawayStack(): Promise<Stack> {
   }
 
   try {
-    const ports = await choosePorts(randomInt(...QUIET_PORTS));
+    const ports = await choosePorts(firstPort);
     const stack = await startStack({ app: 'built', ports, databaseUrl, dataFolder });
     return { ...stack, stop: () => stack.stop().then(cleanUp) };
   } catch (error) {

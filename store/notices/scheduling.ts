@@ -14,7 +14,7 @@ import { checkPermission } from './permission';
 const AFTER_CHANGE_MS = 250;
 const RETRY_MS = 30_000;
 
-function nearestNotices(state: RootState, now: Instant): ScheduledNotice[] {
+export function nearestNotices(state: RootState, now: Instant): ScheduledNotice[] {
   const notices: ScheduledNotice[] = [];
   if (selectStage(state) !== 'open') return notices;
   for (const { reminders } of selectReminderDays(state)) {
