@@ -31,5 +31,6 @@ export const SCENES: Record<string, Scene> = {
   timer: tapping('Business', 'Timer'),
   reminders: tapping('Business', 'Reminders'),
   'booking-settings': tapping('Business', 'Booking form'),
+  'booking-form': async (phone, baker) => void (await phone.page.goto(baker.account.bookingUrl)),
   settings: tapping('Business', 'Settings'),
 };

@@ -2,8 +2,10 @@ import request from 'supertest';
 import { DEV_RECEIPT } from '../../dev/billingReceipt';
 import { aCustomer } from '../../test/support/records';
 import { STANDARD_RATE_LIMITS } from '../src/rate-limit/rate-limits';
+import { BookingForm } from './bookings';
 import { holdAPush } from './held-push';
 import { signIn } from './phone';
+import { aJpeg } from './samples';
 import { buildRelease, runToEnd, ServerProcess } from './server-process';
 import { Surroundings } from './surroundings';
 
@@ -41,6 +43,17 @@ it('asks for HTTPS only and no caching, and answers no other site’s pages', as
   expect(headers['strict-transport-security']).toMatch(/^max-age=31536000/);
   expect(headers['cache-control']).toBe('no-store');
   expect(headers['access-control-allow-origin']).toBeUndefined();
+});
+
+it('ships the booking form, and takes a booking once when two instances get it', async () => {
+  const form = await BookingForm.open(direct);
+  await form.get().expect(200, /Send enquiry/);
+  await request(direct.url).get('/b/assets/form.js').expect(200);
+  const photos = { 'idea.jpg': await aJpeg() };
+  const first = form.send({}, photos);
+  form.phone.server = proxied;
+  await Promise.all([first.expect(303), form.send({}, photos).expect(303)]);
+  expect(await form.orders()).toMatchObject([{ referencePhotoUrls: [expect.any(String)] }]);
 });
 
 it('takes no receipt, and leaves an account’s status to the operator', async () => {

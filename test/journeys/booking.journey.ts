@@ -66,6 +66,7 @@ test('acceptance 10: the booking form makes an enquiry and emails the baker', as
 
   const phone = await baker.openPhone();
   await phone.tap('Orders');
+  await phone.tap('Enquiry');
   await phone.tap(/Baby shower cake/);
   await expect(phone.text('Booking form')).toBeVisible();
   await expect(phone.text('Allergies: No nuts')).toBeVisible();
@@ -131,6 +132,7 @@ test('markup, line breaks and long words in a booking stay text in the app', asy
 
   const phone = await baker.openPhone({ viewport: { width: 320, height: 640 } });
   await phone.tap('Orders');
+  await phone.tap('Enquiry');
   await phone.tap(/<mark>cake/);
   await expect(phone.text('Private notes')).toBeVisible();
   const shown = await phone.page.locator('body').innerText();

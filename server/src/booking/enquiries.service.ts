@@ -6,7 +6,7 @@ import { findByContact } from '../../../shared/customers/contact';
 import { derivedId } from '../../../shared/derivedId';
 import type { Business } from '../../../shared/records/business';
 import type { Instant } from '../../../shared/records/fields';
-import { DAY_MS, shiftInstant } from '../../../shared/time/days';
+import { DAY_MS, shiftInstant, toInstant } from '../../../shared/time/days';
 import { lockAccount } from '../account/lock-account';
 import { OutboxService } from '../mail/outbox.service';
 import { MediaStore } from '../media/media-store';
@@ -65,7 +65,7 @@ export class EnquiriesService {
     const visitor = normalizeIp(visitorAddress, VISITOR_PREFIX_BITS);
     await this.manager.transaction(async manager => {
       await lockAccount(manager, business.id);
-      const now = new Date().toISOString();
+      const now = toInstant(Date.now());
       if (await isRepeat(manager, business.id, booking, now)) return;
 
       // Counted in the transaction, so that only a booking that is saved uses either allowance.

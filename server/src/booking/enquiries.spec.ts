@@ -136,6 +136,19 @@ describe('a booking', () => {
     expect(await form.phone.pullAll()).toMatchObject({ customers: [{}], orders: [{}, {}, {}] });
   });
 
+  it('counts as a repeat across midnight, but not a day later', async () => {
+    const form = await BookingForm.open(server);
+    const midnight = Date.parse(toInstant(Date.now()).slice(0, 10));
+    const times = [-1, 1, 23.5].map(hours => midnight + hours * HOUR_MS);
+    for (const time of times) {
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(time);
+      await form.send();
+      clock.mockRestore();
+    }
+    const taken = (await form.orders()).map(order => Date.parse(order.createdAt));
+    expect(taken).toEqual([times[0], times[2]]);
+  });
+
   it('that cannot be saved whole leaves no record, and comes back to be sent again', async () => {
     const form = await BookingForm.open(server);
     await server.sql('ALTER TABLE mail_outbox ADD CONSTRAINT broken CHECK (false) NOT VALID');

@@ -53,7 +53,7 @@ export async function readMultipart(request: IncomingMessage, folder: string): P
     await pipeline(request, parser);
   } catch (error) {
     await Promise.allSettled(spooled);
-    const isDiskFault = error instanceof Object && 'syscall' in error;
+    const isDiskFault = error instanceof Error && 'syscall' in error;
     throw isDiskFault ? error : new ApiError('invalid_request', 'The form did not arrive whole.');
   }
   // A browser sends an untouched file input as an empty file with no name.
