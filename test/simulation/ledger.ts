@@ -6,8 +6,8 @@ import { keyOf, type Change } from '../../shared/sync/changes';
 
 export interface Version extends Change {
   savedOn: string;
-  /** Someone saw this version and changed it, so it must never come back. */
-  isReplaced: boolean;
+  /** The devices that saw this version and changed it. It must never come back. */
+  replacedOn: string[];
 }
 
 const CLOCK_READINGS = [
@@ -42,8 +42,8 @@ export class Ledger {
 
   noteSaved(savedOn: string, change: Change, replaced?: AnyRecord) {
     const history = this.histories.get(keyOf(change)) ?? [];
-    if (replaced) markReplaced(history, replaced);
-    this.histories.set(keyOf(change), [...history, { ...change, savedOn, isReplaced: false }]);
+    if (replaced) versionsLike(replaced, history).forEach(old => old.replacedOn.push(savedOn));
+    this.histories.set(keyOf(change), [...history, { ...change, savedOn, replacedOn: [] }]);
     if ('number' in change.record && change.record.status === 'sent') {
       this.sentDocuments.push({ savedOn, document: change.record });
     }
@@ -55,9 +55,7 @@ export class Ledger {
 }
 
 /** A version whose stamp was lowered is known by its content, if no other has the same. */
-function markReplaced(history: Version[], replaced: AnyRecord) {
-  const alike = history.filter(({ record }) => saysTheSame(record, replaced));
-  alike
-    .filter(({ record }) => alike.length === 1 || record.updatedAt === replaced.updatedAt)
-    .forEach(version => (version.isReplaced = true));
+function versionsLike(shown: AnyRecord, history: Version[]) {
+  const alike = history.filter(({ record }) => saysTheSame(record, shown));
+  return alike.filter(({ record }) => alike.length === 1 || record.updatedAt === shown.updatedAt);
 }

@@ -1,6 +1,6 @@
 import { dec } from '../../shared/numbers/decimal';
 import { asPantryItem } from '../../shared/pantry/items';
-import type { RecordOf, TableName } from '../../shared/records/tables';
+import type { RecordOf } from '../../shared/records/tables';
 import { createCustomer, deleteCustomer, editCustomer } from '../../store/actions/customers';
 import {
   changeDraft,

@@ -3,7 +3,6 @@ import { saveToDisk } from '../../store/persistence/saveToDisk';
 import { selectStage } from '../../store/selectors/account';
 import type { Backend } from '../support/backend';
 import { checkDevice, checkSettled } from './checks';
-import type { Device } from './device';
 import { Dice } from './dice';
 import { FATAL_PAIR, FAULTS, syncPartly } from './faults';
 import { untilIdle } from './line';
