@@ -5,33 +5,37 @@ import { Notice } from '../../../components/feedback/Notice';
 import { StatTile } from '../../../components/surfaces/StatTile';
 import { Text } from '../../../components/text/Text';
 import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useBusinessForm } from '../../../hooks/useBusinessForm';
+import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBusinessForm';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
-import { PRICING_FORM } from '../../../shared/forms/businessForms';
+import { PRICING_FORM, type PricingField } from '../../../shared/forms/businessForms';
 import { currencyOf } from '../../../shared/money/currency';
 import { formatMoney } from '../../../shared/money/money';
 import { selectBusiness, selectIsReadOnly } from '../../../store/selectors/account';
 import { selectLocale } from '../../../store/selectors/phone';
+import { PriceExample } from '../../setup/PriceExample';
 import { PricingFields } from '../../setup/PricingFields';
 import { percentText } from '../summaries';
 import { BusinessPage } from './BusinessPage';
 
 const SOME_AMOUNT = 50;
 
-function SavedPricing(): ReactElement {
+function SavedPricing({ control }: BusinessFieldsProps<PricingField>): ReactElement {
   const money = useMoney();
   const locale = useAppSelector(selectLocale);
   const { hourlyRate, defaultMarginPct } = useAppSelector(selectBusiness);
   return (
-    <View className="flex-row gap-2">
-      <StatTile size="figure" label="Hourly rate" value={money(hourlyRate)} />
-      <StatTile
-        size="figure"
-        label="Default margin"
-        value={percentText(defaultMarginPct, locale)}
-      />
-    </View>
+    <>
+      <View className="flex-row gap-2">
+        <StatTile size="figure" label="Hourly rate" value={money(hourlyRate)} />
+        <StatTile
+          size="figure"
+          label="Default margin"
+          value={percentText(defaultMarginPct, locale)}
+        />
+      </View>
+      <PriceExample control={control} />
+    </>
   );
 }
 
@@ -58,7 +62,7 @@ export function PricingScreen(): ReactElement {
     <BusinessPage
       title="Pricing"
       form={form}
-      preview={isReadOnly && <SavedPricing />}
+      preview={isReadOnly && !form.formState.isDirty && <SavedPricing control={form.control} />}
       confirmSave={changesCurrency ? confirmCurrency : undefined}
     >
       <PricingFields

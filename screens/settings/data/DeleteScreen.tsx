@@ -12,8 +12,8 @@ import type { ScreenProps } from '../../../navigation/params';
 import { describeFailure } from '../../../services/describeFailure';
 import { selectSubscription } from '../../../store/selectors/account';
 import { Headline } from '../Headline';
+import { BakeryContents } from './BakeryContents';
 import { useDeleteAccount } from './useDeleteAccount';
-import { WhatGoes } from './WhatGoes';
 
 export function DeleteScreen({ navigation }: ScreenProps<'DeleteData'>): ReactElement {
   const isOnline = useAppSelector(state => state.phone.isOnline);
@@ -63,7 +63,7 @@ export function DeleteScreen({ navigation }: ScreenProps<'DeleteData'>): ReactEl
         message="You may need your records for tax."
         onPress={() => navigation.navigate('ExportData')}
       />
-      <WhatGoes />
+      <BakeryContents caption="What is deleted" />
       {isSubscribed && (
         <Notice
           tone="warning"

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../../navigation/params';
 import { selectSyncStanding, selectUnsentCount } from '../../../store/selectors/sync';
 import { selectLastSynced } from '../../../store/selectors/syncDetail';
 import { syncNow } from '../../../store/sync/syncNow';
+import { BakeryContents } from '../data/BakeryContents';
 import { Headline } from '../Headline';
 import { RefusedChanges } from './RefusedChanges';
 import { STANDINGS } from './standings';
@@ -60,6 +61,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): Rea
           value={unsent > 0 ? pluralize('change', unsent, true) : 'Nothing'}
         />
       </View>
+      {standing === 'synced' && <BakeryContents caption="Safe in your account" />}
       <RefusedChanges />
       <WaitingChanges />
     </InnerScreen>

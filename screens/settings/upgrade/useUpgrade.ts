@@ -61,9 +61,10 @@ export function useUpgrade(billing: Billing): Upgrade {
   }
 
   const setback = findSetback();
+  const holdsReceipt = Boolean(store.data) && setback !== 'invalidReceipt';
   return {
     setback,
-    isPaid: Boolean(store.data) || (storeStatus === 'active' && setback !== 'nothingToRestore'),
+    isPaid: holdsReceipt || (storeStatus === 'active' && setback !== 'nothingToRestore'),
     pending: store.isPending || server.isPending ? (store.variables ?? null) : null,
     start: way => store.mutate(way),
     finish: () =>

@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import type { Phone } from './Phone';
 import { codeSentTo } from './stack';
 

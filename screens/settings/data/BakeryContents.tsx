@@ -9,7 +9,7 @@ import { Card } from '../../../components/surfaces/Card';
 import { Text } from '../../../components/text/Text';
 import { useCount } from './useCount';
 
-export function WhatGoes(): ReactElement {
+export function BakeryContents({ caption }: { caption: string }): ReactElement {
   const lines = [
     { icon: Cake, text: `${useCount('orders')}, with all quotes, invoices, payments and photos` },
     { icon: Users, text: useCount('customers') },
@@ -18,7 +18,7 @@ export function WhatGoes(): ReactElement {
   ];
   return (
     <Card className="gap-2.5">
-      <Text variant="overline">What is deleted</Text>
+      <Text variant="overline">{caption}</Text>
       {lines.map(({ icon, text }) => (
         <View key={text} className="flex-row gap-3">
           <Icon icon={icon} colour="muted" />
