@@ -7,10 +7,10 @@ import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import { marginChange, moneyChange } from '../../shared/insights/change';
 import { formatCompared, isUnderWay, type Period } from '../../shared/insights/periods';
+import type { Report } from '../../shared/insights/report';
 import type { Decimal } from '../../shared/numbers/decimal';
 import { formatPercent } from '../../shared/numbers/formatNumber';
 import { selectMoneyStyle } from '../../store/selectors/account';
-import type { Report } from '../../store/selectors/insights';
 import { selectToday } from '../../store/selectors/phone';
 import { changeChip } from './changeChip';
 

@@ -1,13 +1,13 @@
+import { totalCost } from '../insights/earnings';
 import { currencyOf } from '../money/currency';
+import type { CostPart } from '../orders/figures';
 import { canOwe } from '../orders/owing';
 import type { Instant } from '../records/fields';
 import type { Order } from '../records/order';
 import type { Books } from './books';
 
-type Cost = 'ingredients' | 'supplies' | 'extra' | 'labour' | 'cost';
-
 export interface OrderFigures {
-  money: Record<Cost | 'paid', number> & Record<'balance' | 'profit', number | null>;
+  money: Record<CostPart | 'cost' | 'paid', number> & Record<'balance' | 'profit', number | null>;
   minutes: number;
   costsComplete: boolean;
   deliveredAt: Instant | null;
@@ -19,8 +19,7 @@ export const inMajorUnits = (units: number, currency: string): number =>
 
 /** As in Insights, a cancelled order cost nothing, and any money kept on it is its profit. */
 export function orderFigures(order: Order, books: Books): OrderFigures {
-  const { sale, ingredients, supplies, extra, labour, profit, minutes, isComplete } =
-    books.earning(order);
+  const { sale, costs, profit } = books.earning(order);
   const paid = books.paid(order.id);
   const major = (units: number): number => inMajorUnits(units, books.currency);
   const isPriced = order.price !== null;
@@ -28,15 +27,15 @@ export function orderFigures(order: Order, books: Books): OrderFigures {
     money: {
       paid: major(paid),
       balance: isPriced && canOwe(order.status) ? major(sale.revenue - paid) : null,
-      ingredients: major(ingredients),
-      supplies: major(supplies),
-      extra: major(extra),
-      labour: major(labour),
-      cost: major(ingredients + supplies + extra + labour),
+      ingredients: major(costs.ingredients),
+      supplies: major(costs.supplies),
+      extra: major(costs.extra),
+      labour: major(costs.labour),
+      cost: major(totalCost(costs)),
       profit: isPriced || order.status === 'cancelled' ? major(profit) : null,
     },
-    minutes,
-    costsComplete: isComplete,
+    minutes: costs.minutes,
+    costsComplete: costs.isComplete,
     deliveredAt: sale.delivery?.deliveredAt ?? null,
   };
 }

@@ -6,7 +6,7 @@ import { priceFigures } from '../orders/figures';
 import { costMaterials, freezeMaterials, type PriceBook } from '../orders/materials';
 import { priceOnBasis } from '../orders/pricing';
 import { costRecipe } from '../recipes/cost';
-import { earningsAt } from './earnings';
+import { earningOf } from './earnings';
 import { profitByRecipe } from './rankings';
 import { expectedSale } from './sales';
 
@@ -39,41 +39,50 @@ const anyOrder = fc.record({
   isFrozen: fc.boolean(),
 });
 
-test('an order’s profit is the one on its own screen, and its recipes’ shares add up to it', () => {
+test('an order’s figures are those on its own screen, and its recipes’ shares add up to its profit', () => {
   fc.assert(
     fc.property(
       anyOrder,
       ({ currency, recipes, hourlyRate, trackedMinutes, isFrozen, ...given }) => {
         const order = anOrder({ ...given, status: 'delivered' });
         const supply = aSupply(given);
-        const costs = recipes.map(pack => costRecipe([aRecipeLine()], 1, () => anIngredient(pack)));
-        const book: PriceBook = { recipeCost: id => costs[Number(id)], supply: () => supply };
+        const batches = recipes.map(pack =>
+          costRecipe([aRecipeLine()], 1, () => anIngredient(pack)),
+        );
+        const book: PriceBook = { recipeCost: id => batches[Number(id)], supply: () => supply };
         const lines = {
           recipes: recipes.map(({ scale }, index) => ({ recipeId: String(index), scale })),
           supplies: [{ supplyId: supply.id, qty: 3 }],
         };
         const frozen = freezeMaterials(costMaterials(lines, order.extraCost, book), 'GBP');
         const delivery = isFrozen ? { ...aDelivery({ hourlyRate: '12.5' }), ...frozen } : undefined;
-        const business = { hourlyRate, defaultMarginPct: '30' };
+        const business = { currency, hourlyRate, defaultMarginPct: '30' };
         const pricing = priceOnBasis(order, lines, { book, business, delivery, trackedMinutes });
 
-        const earning = earningsAt({
-          currency,
-          hourlyRate,
-          book,
-          linesOf: () => lines,
-          trackedMinutes: new Map([[order.id, trackedMinutes]]),
-        })({ ...expectedSale(order, currency), delivery });
+        const earning = earningOf(
+          { ...expectedSale(order, currency), delivery },
+          {
+            currency,
+            hourlyRate,
+            book,
+            linesOf: () => lines,
+            minutesTrackedOn: () => trackedMinutes,
+          },
+        );
 
-        const { ingredients, supplies, extra, labour, profit, sale } = earning;
-        expect(minorUnitsOf(currency).toAmount(profit).toFixed()).toBe(
-          priceFigures(pricing, currency).profit?.toFixed(),
+        const { costs, profit, sale } = earning;
+        const { ingredients, supplies, extra, labour } = costs;
+        const { toAmount } = minorUnitsOf(currency);
+        const onScreen = priceFigures(pricing, currency);
+        expect(toAmount(profit).toFixed()).toBe(onScreen.profit?.toFixed());
+        expect(onScreen.parts.map(({ part }) => toAmount(costs[part]).toFixed())).toEqual(
+          onScreen.parts.map(part => part.amount.toFixed()),
         );
-        expect(earning.isComplete).toBe(pricing.gaps.length === 0);
+        expect(costs.isComplete).toBe(pricing.gaps.length === 0);
         expect(ingredients + supplies + extra + labour + profit).toBe(sale.revenue);
-        expect(profitByRecipe([earning]).reduce((sum, share) => sum + share.profit, 0)).toBe(
-          profit,
-        );
+        expect(
+          profitByRecipe([earning], currency).reduce((sum, share) => sum + share.profit, 0),
+        ).toBe(profit);
       },
     ),
     { numRuns: 300 },

@@ -1,6 +1,7 @@
+import { minorUnitsOf } from '../money/minorUnits';
 import type { Earning } from './earnings';
 
-/** Where the profit goes that no recipe can claim. */
+/** The rows for profit that belongs to no recipe. */
 type Unclaimed = 'noRecipe' | 'cancelled';
 export type OrderList = 'orders' | 'incomplete' | Unclaimed;
 
@@ -22,9 +23,9 @@ export const UNCLAIMED_NAMES: Record<Unclaimed, string> = {
 
 export const isUnclaimed = (key: string): key is Unclaimed => key in UNCLAIMED_NAMES;
 
-function unclaimedAs({ sale, byRecipe }: Earning): Unclaimed | null {
+function unclaimedAs({ sale, costs }: Earning): Unclaimed | null {
   if (sale.order.status === 'cancelled') return 'cancelled';
-  return byRecipe.length === 0 ? 'noRecipe' : null;
+  return costs.recipeCosts.length === 0 ? 'noRecipe' : null;
 }
 
 const bestFirst = (a: Ranked, b: Ranked): number => b.profit - a.profit;
@@ -35,7 +36,7 @@ export const profitByOrder = (earnings: readonly Earning[]): Earning[] =>
 export function ordersOn(list: OrderList, earnings: readonly Earning[]): readonly Earning[] {
   if (list === 'orders') return earnings;
   return earnings.filter(earning =>
-    list === 'incomplete' ? !earning.isComplete : unclaimedAs(earning) === list,
+    list === 'incomplete' ? !earning.costs.isComplete : unclaimedAs(earning) === list,
   );
 }
 
@@ -49,7 +50,8 @@ export function bestAndWorst<Row extends Ranked>(ranked: readonly Row[], count: 
  * Each order's profit is shared among its recipes in proportion to their cost, or equally if none
  * cost anything. Rounding the running share makes the parts add up to the whole.
  */
-export function profitByRecipe(earnings: readonly Earning[]): RecipeProfit[] {
+export function profitByRecipe(earnings: readonly Earning[], currency: string): RecipeProfit[] {
+  const { count } = minorUnitsOf(currency);
   const profits = new Map<string, RecipeProfit>();
   function add(key: string, profit: number, isComplete: boolean): void {
     let total = profits.get(key);
@@ -59,16 +61,17 @@ export function profitByRecipe(earnings: readonly Earning[]): RecipeProfit[] {
   }
 
   earnings.forEach(earning => {
-    const { byRecipe, profit, isComplete } = earning;
+    const { profit } = earning;
+    const { recipeCosts, isComplete } = earning.costs;
     const unclaimed = unclaimedAs(earning);
     if (unclaimed) return add(unclaimed, profit, isComplete);
 
-    const wholeCost = byRecipe.reduce((total, { cost }) => total + Number(cost), 0);
+    const wholeCost = recipeCosts.reduce((total, { cost }) => total + count(cost), 0);
     let weight = 0;
     let shared = 0;
-    byRecipe.forEach(({ recipeId, cost }) => {
-      weight += wholeCost > 0 ? Number(cost) : 1;
-      const share = Math.round((profit * weight) / (wholeCost || byRecipe.length)) - shared;
+    recipeCosts.forEach(({ recipeId, cost }) => {
+      weight += wholeCost > 0 ? count(cost) : 1;
+      const share = Math.round((profit * weight) / (wholeCost || recipeCosts.length)) - shared;
       shared += share;
       add(recipeId, share, isComplete);
     });

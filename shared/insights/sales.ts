@@ -1,6 +1,7 @@
 import { minorUnitsOf } from '../money/minorUnits';
-import type { Instant } from '../records/fields';
+import type { Instant, PlainDate } from '../records/fields';
 import type { Delivery, Order } from '../records/order';
+import { dayOf, startOfDay } from '../time/days';
 
 /** An order that brought money in. */
 export interface Sale {
@@ -65,4 +66,18 @@ export function topCustomers(sales: readonly Sale[]): readonly CustomerValue[] {
     value.orderCount += 1;
   });
   return [...values.values()].sort((a, b) => b.revenue - a.revenue);
+}
+
+/** The days between which there is anything to see, today included. */
+export function tradingDays(
+  sales: readonly Sale[],
+  today: PlainDate,
+): { first: PlainDate; last: PlainDate } {
+  let first = startOfDay(today);
+  let last = first;
+  sales.forEach(({ at }) => {
+    if (at < first) first = at;
+    if (at > last) last = at;
+  });
+  return { first: dayOf(first), last: dayOf(last) };
 }

@@ -1,6 +1,6 @@
 import { minorUnitsOf } from '../money/minorUnits';
 import type { Decimal } from '../numbers/decimal';
-import type { PriceFigures } from '../orders/figures';
+import { COST_PARTS, type PriceFigures } from '../orders/figures';
 import { marginOf } from '../orders/pricing';
 import { startOfDay } from '../time/days';
 import type { Earning } from './earnings';
@@ -36,15 +36,15 @@ export function summarise(earnings: readonly Earning[], currency: string): Summa
   const costs = { ingredients: 0, supplies: 0, extra: 0, labour: 0 };
   const totals = { revenue: 0, profit: 0, minutes: 0, orderCount: 0, incompleteCount: 0 };
   earnings.forEach(earning => {
-    costs.ingredients += earning.ingredients;
-    costs.supplies += earning.supplies;
-    costs.extra += earning.extra;
-    costs.labour += earning.labour;
+    costs.ingredients += earning.costs.ingredients;
+    costs.supplies += earning.costs.supplies;
+    costs.extra += earning.costs.extra;
+    costs.labour += earning.costs.labour;
     totals.revenue += earning.sale.revenue;
     totals.profit += earning.profit;
-    totals.minutes += earning.minutes;
+    totals.minutes += earning.costs.minutes;
     if (earning.sale.order.status !== 'cancelled') totals.orderCount += 1;
-    if (!earning.isComplete) totals.incompleteCount += 1;
+    if (!earning.costs.isComplete) totals.incompleteCount += 1;
   });
 
   const revenue = units.toAmount(totals.revenue);
@@ -53,7 +53,7 @@ export function summarise(earnings: readonly Earning[], currency: string): Summa
   return {
     ...totals,
     revenue,
-    parts: (['ingredients', 'supplies', 'extra', 'labour'] as const).map(part => ({
+    parts: COST_PARTS.map(part => ({
       part,
       amount: units.toAmount(costs[part]),
     })),

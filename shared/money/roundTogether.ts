@@ -1,5 +1,5 @@
 import { dec, sum, type Decimal, type Numeric } from '../numbers/decimal';
-import { currencyOf } from './currency';
+import { minorUnitsOf } from './minorUnits';
 import { roundMoney } from './money';
 
 /**
@@ -16,12 +16,13 @@ export function roundTogether<Line extends { amount: Numeric }>(
   });
   const total = roundMoney(sum(lines.map(line => line.amount)), currency);
   const missing = total.minus(sum(parts.map(part => part.amount)));
-  const sign = missing.isNegative() ? -1 : 1;
-  const penny = dec(10).pow(-currencyOf(currency).minorDigits).times(sign);
-
-  const furthestFirst = [...parts].sort((a, b) => sign * b.lost.comparedTo(a.lost));
-  for (const part of furthestFirst.slice(0, missing.div(penny).toNumber())) {
-    part.amount = part.amount.plus(penny);
+  if (!missing.isZero()) {
+    const sign = missing.isNegative() ? -1 : 1;
+    const penny = minorUnitsOf(currency).toAmount(sign);
+    const furthestFirst = [...parts].sort((a, b) => sign * b.lost.comparedTo(a.lost));
+    for (const part of furthestFirst.slice(0, missing.div(penny).toNumber())) {
+      part.amount = part.amount.plus(penny);
+    }
   }
   return parts.map(({ line, amount }) => ({ ...line, amount }));
 }

@@ -1,4 +1,4 @@
-import { toMoneyText } from '../money/money';
+import { roundMoney, toMoneyText } from '../money/money';
 import { dec, sum, ZERO, type Decimal, type Numeric } from '../numbers/decimal';
 import type { Delivery, OrderRecipe, OrderSupply } from '../records/order';
 import type { ItemKind, Supply } from '../records/pantry';
@@ -72,21 +72,25 @@ function gapsIn({ recipes, supplies }: OrderLines, book: PriceBook): CostGap[] {
   return hasEverySupply ? gaps : [...gaps, { kind: 'lineNotSynced' }];
 }
 
+export const roundedRecipeCosts = (
+  { byRecipe }: Materials,
+  currency: string,
+): Delivery['recipeCosts'] =>
+  byRecipe.map(({ recipeId, cost }) => ({ recipeId, cost: toMoneyText(cost, currency) }));
+
 export const freezeMaterials = (materials: Materials, currency: string): FrozenCosts => ({
   ingredientCost: toMoneyText(materials.ingredients, currency),
   supplyCost: toMoneyText(materials.supplies, currency),
   extraCost: toMoneyText(materials.extra, currency),
-  recipeCosts: materials.byRecipe.map(({ recipeId, cost }) => ({
-    recipeId,
-    cost: toMoneyText(cost, currency),
-  })),
+  recipeCosts: roundedRecipeCosts(materials, currency),
   costIncomplete: materials.gaps.length > 0,
 });
 
-export const frozenMaterials = (frozen: FrozenCosts): Materials => ({
-  ingredients: dec(frozen.ingredientCost),
-  supplies: dec(frozen.supplyCost),
-  extra: dec(frozen.extraCost),
+/** Always whole minor units, also after a change to a currency that has fewer decimals. */
+export const frozenMaterials = (frozen: FrozenCosts, currency: string): Materials => ({
+  ingredients: roundMoney(frozen.ingredientCost, currency),
+  supplies: roundMoney(frozen.supplyCost, currency),
+  extra: roundMoney(frozen.extraCost, currency),
   byRecipe: frozen.recipeCosts,
   gaps: frozen.costIncomplete ? [{ kind: 'frozenIncomplete' }] : [],
 });

@@ -36,7 +36,14 @@ export interface Pricing {
   gaps: CostGap[];
 }
 
-type Hours = Pick<PricingTerms, 'trackedMinutes' | 'estHours'>;
+export type Hours = Pick<PricingTerms, 'trackedMinutes' | 'estHours'>;
+
+interface Labour {
+  minutes: Decimal;
+  cost: Decimal;
+  /** There are hours to pay for but no hourly rate, so the cost is incomplete. */
+  lacksRate: boolean;
+}
 
 /** The time tracked, or the estimate while nothing is. */
 export const labourMinutesOf = ({ trackedMinutes, estHours }: Hours): Decimal =>
@@ -44,6 +51,12 @@ export const labourMinutesOf = ({ trackedMinutes, estHours }: Hours): Decimal =>
 
 export const labourCost = (minutes: Decimal, hourlyRate: Numeric): Decimal =>
   minutes.times(hourlyRate).div(60);
+
+export function costLabour(hours: Hours, hourlyRate: Numeric): Labour {
+  const minutes = labourMinutesOf(hours);
+  const cost = labourCost(minutes, hourlyRate);
+  return { minutes, cost, lacksRate: cost.isZero() && !minutes.isZero() };
+}
 
 export const marginOf = (profit: Decimal, price: Numeric): Decimal | null =>
   dec(price).isZero() ? null : profit.times(100).div(price);
@@ -54,26 +67,24 @@ export const priceAtMargin = (cost: Decimal, marginPct: Numeric): Decimal =>
 export function priceOrder(materials: Materials, terms: PricingTerms): Pricing {
   const { hourlyRate, targetMarginPct, price } = terms;
   const materialCost = materials.ingredients.plus(materials.supplies).plus(materials.extra);
-  const labourMinutes = labourMinutesOf(terms);
-  const estimatedMinutes = labourMinutesOf({ ...terms, trackedMinutes: 0 });
-  const labour = labourCost(labourMinutes, hourlyRate);
-  const cost = materialCost.plus(labour);
+  const labour = costLabour(terms, hourlyRate);
+  const estimate = costLabour({ ...terms, trackedMinutes: 0 }, hourlyRate);
+  const cost = materialCost.plus(labour.cost);
   const profit = price === null ? null : dec(price).minus(cost);
-  const lacksRate = labourMinutes.gt(0) && dec(hourlyRate).isZero();
 
   return {
     materials,
     terms,
-    labourMinutes,
-    labour,
+    labourMinutes: labour.minutes,
+    labour: labour.cost,
     cost,
     suggestedPrice: priceAtMargin(cost, targetMarginPct),
-    suggestedOnEstimate: labourMinutes.lt(estimatedMinutes)
-      ? priceAtMargin(materialCost.plus(labourCost(estimatedMinutes, hourlyRate)), targetMarginPct)
+    suggestedOnEstimate: labour.minutes.lt(estimate.minutes)
+      ? priceAtMargin(materialCost.plus(estimate.cost), targetMarginPct)
       : null,
     profit,
     marginPct: profit && marginOf(profit, price ?? 0),
-    gaps: lacksRate ? [...materials.gaps, { kind: 'noHourlyRate' }] : materials.gaps,
+    gaps: labour.lacksRate ? [...materials.gaps, { kind: 'noHourlyRate' }] : materials.gaps,
   };
 }
 
@@ -82,21 +93,25 @@ export type PricedFields = Pick<Order, 'extraCost' | 'estHours' | 'targetMarginP
 /** What an order's price depends on besides the order itself. */
 export interface PricingBasis {
   book: PriceBook;
-  business: Pick<Business, 'hourlyRate' | 'defaultMarginPct'>;
+  business: Pick<Business, 'currency' | 'hourlyRate' | 'defaultMarginPct'>;
   delivery: Delivery | undefined;
   trackedMinutes: number;
 }
 
 /** At today's prices until it is delivered, and at the frozen ones after. */
-export const priceOnBasis = (
+export function priceOnBasis(
   order: PricedFields,
   lines: OrderLines,
   { book, business, delivery, trackedMinutes }: PricingBasis,
-): Pricing =>
-  priceOrder(delivery ? frozenMaterials(delivery) : costMaterials(lines, order.extraCost, book), {
+): Pricing {
+  const materials = delivery
+    ? frozenMaterials(delivery, business.currency)
+    : costMaterials(lines, order.extraCost, book);
+  return priceOrder(materials, {
     trackedMinutes,
     estHours: order.estHours,
     hourlyRate: delivery?.hourlyRate ?? business.hourlyRate,
     targetMarginPct: order.targetMarginPct ?? business.defaultMarginPct,
     price: order.price,
   });
+}

@@ -1,7 +1,5 @@
-import { labourMinutesOf, type PricingTerms } from '../orders/pricing';
+import { labourMinutesOf, type Hours } from '../orders/pricing';
 import { formatMinutes } from './wording';
-
-type Hours = Pick<PricingTerms, 'trackedMinutes' | 'estHours'>;
 
 export const estimatedMinutes = ({ estHours }: Hours): number =>
   labourMinutesOf({ estHours, trackedMinutes: 0 }).round().toNumber();

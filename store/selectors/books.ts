@@ -1,4 +1,5 @@
 import type { Books } from '../../shared/export/books';
+import { earningOf } from '../../shared/insights/earnings';
 import { expectedSale, type Sale } from '../../shared/insights/sales';
 import type { Order } from '../../shared/records/order';
 import type { RootState } from '../state';
@@ -6,7 +7,7 @@ import { selectLive, selectRecord } from '../tables/views';
 import { selectCurrency } from './account';
 import { selectCustomer, selectCustomerOrders } from './customers';
 import { selectPaidByOrder } from './debts';
-import { selectEarningRule } from './insights';
+import { selectCostSources } from './insights';
 import { selectOrders } from './orders';
 import { selectCustomers } from './relations';
 import { selectSales, selectTopCustomers } from './revenue';
@@ -15,7 +16,7 @@ import { selectSales, selectTopCustomers } from './revenue';
 export function selectBooks(state: RootState): Books {
   const currency = selectCurrency(state);
   const orders = selectOrders(state);
-  const earningOf = selectEarningRule(state);
+  const costSources = selectCostSources(state);
   const paid = selectPaidByOrder(state);
   const liveOrders = new Map(orders.map(order => [order.id, order]));
   const sales = new Map(selectSales(state).map(sale => [sale.order.id, sale]));
@@ -35,7 +36,7 @@ export function selectBooks(state: RootState): Books {
     customers: selectCustomers(state),
     order: id => liveOrders.get(id) ?? selectRecord(state, 'orders', id),
     customer: id => selectCustomer(state, id),
-    earning: order => earningOf(saleOf(order)),
+    earning: order => earningOf(saleOf(order), costSources),
     paid: id => paid.get(id) ?? 0,
     orderCount: id => selectCustomerOrders(state, id).length,
     lifetimeValue: id => values.get(id) ?? 0,

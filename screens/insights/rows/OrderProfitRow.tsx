@@ -15,10 +15,10 @@ import { selectCustomer } from '../../../store/selectors/customers';
 import { selectLocale } from '../../../store/selectors/phone';
 import { useMinorMoney } from '../useMinorMoney';
 
-function chipFor({ sale, profit, isComplete }: Earning, locale: string): ChipProps | null {
+function chipFor({ sale, profit, costs }: Earning, locale: string): ChipProps | null {
   if (sale.order.status === 'cancelled') return { label: 'Cancelled, kept' };
   if (sale.order.price === null) return { label: 'No price', tone: 'danger' };
-  if (!isComplete) return { label: 'Cost incomplete', tone: 'warning' };
+  if (!costs.isComplete) return { label: 'Cost incomplete', tone: 'warning' };
   if (profit < 0) return { label: 'Loss', tone: 'danger' };
   const margin = marginOf(dec(profit), sale.revenue);
   return margin && { label: `${formatPercent(margin, locale)} margin`, tone: 'success' };
