@@ -14,9 +14,9 @@ import { SESSION_TYPES, type TimeSession } from '../../shared/records/time';
 import { readDuration } from '../../shared/time/readDuration';
 import { needsConfirming, SESSION_NAMES } from '../../shared/time/sessions';
 import { formatMinutes } from '../../shared/time/wording';
+import type { Task } from '../../shared/time/work';
 import { deleteTimeEntry, saveTimeEntry } from '../../store/actions/timer';
 import { selectLocale, selectToday } from '../../store/selectors/phone';
-import type { Task } from '../../store/selectors/timer';
 import { FormOrder } from './OrderField';
 
 const TYPES = SESSION_TYPES.map(value => ({ value, label: SESSION_NAMES[value].verb }));

@@ -10,8 +10,8 @@ import { dec } from '../../shared/numbers/decimal';
 import { labourCost } from '../../shared/orders/pricing';
 import { trackedMinutes } from '../../shared/time/sessions';
 import { formatDay, formatMinutes } from '../../shared/time/wording';
+import type { WorkDay } from '../../shared/time/work';
 import { selectBusiness } from '../../store/selectors/account';
-import type { WorkDay } from '../../store/selectors/timer';
 
 const BAR_HEIGHT = { least: 4, most: 44 };
 

@@ -45,6 +45,15 @@ export function nextOccurrence(date: PlainDate, from: PlainDate): PlainDate {
 export const formatYearlyDate = (date: PlainDate): string =>
   formatDay(date, 'short', hasYear(date) ? undefined : date);
 
+/** The date as stored or, so that `UNKNOWN_YEAR` never leaves the app, "14 Mar" or "--03-14". */
+export function exportYearlyDate(
+  date: PlainDate | null,
+  withoutYear: 'words' | 'vCard',
+): string | null {
+  if (!date || hasYear(date)) return date;
+  return withoutYear === 'words' ? formatYearlyDate(date) : `--${date.slice(5)}`;
+}
+
 /** The dates that the customer has, the next to come round first. */
 export const occasionsOf = (customer: Pick<Customer, OccasionKind>, today: PlainDate): Occasion[] =>
   OCCASION_KINDS.flatMap(kind => {
@@ -83,3 +92,6 @@ export function comingOccasions(
 /** The one that is next, or that passed so lately that a belated greeting is likelier. */
 export const occasionToGreet = (customer: Customer, today: PlainDate): OccasionKind =>
   occasionsOf(customer, addDays(today, -BELATED_DAYS))[0]?.kind ?? 'birthday';
+
+export const occasionOn = (customer: Customer, day: PlainDate): OccasionKind | undefined =>
+  occasionsOf(customer, day).find(({ next }) => next === day)?.kind;

@@ -1,4 +1,4 @@
-import type { DocumentKind } from '../records/document';
+import type { DocumentKind, OrderDocument } from '../records/document';
 
 const PREFIXES: Record<DocumentKind, string> = { quote: 'Q', invoice: 'INV' };
 const NUMBER = /^[A-Z]+-(\d{1,9})(?:-[A-Z]+)?$/;
@@ -11,3 +11,8 @@ export function documentNumber(kind: DocumentKind, place: number, deviceLetter?:
 
 /** 42 for "INV-0042-B", and 0 for a number that is not in the sequence. */
 export const placeInSequence = (number: string): number => Number(NUMBER.exec(number)?.[1] ?? 0);
+
+export const lastPlaceUsed = (documents: readonly OrderDocument[], kind: DocumentKind): number =>
+  documents
+    .filter(document => document.kind === kind)
+    .reduce((last, { number }) => Math.max(last, placeInSequence(number)), 0);

@@ -39,3 +39,11 @@ export function orderFigures(order: Order, books: Books): OrderFigures {
     deliveredAt: sale.delivery?.deliveredAt ?? null,
   };
 }
+
+/** An order for the full copy, where amounts are text as in every record. */
+export function withFigures(order: Order, books: Books): object {
+  const { money, ...facts } = orderFigures(order, books);
+  const amounts: Record<string, string | null> = {};
+  for (const [name, amount] of Object.entries(money)) amounts[name] = amount?.toString() ?? null;
+  return { ...order, figures: { ...amounts, ...facts } };
+}

@@ -1,17 +1,13 @@
-import { formatYearlyDate, hasYear } from '../customers/occasions';
+import { exportYearlyDate } from '../customers/occasions';
 import { FULFILMENT_NAMES } from '../orders/details';
 import { METHOD_NAMES } from '../orders/payments';
 import { STATUS_NAMES } from '../orders/status';
-import type { PlainDate } from '../records/fields';
 import { compareText } from '../text';
 import { dayOf } from '../time/days';
 import { formatTime } from '../time/wording';
 import type { Books } from './books';
 import { toCsv } from './csv';
 import { inMajorUnits, orderFigures } from './orderFigures';
-
-const yearly = (date: PlainDate | null): string | null =>
-  date && !hasYear(date) ? formatYearlyDate(date) : date;
 
 function ordersCsv(books: Books, locale: string): string {
   const rows = books.orders.map(order => ({ order, ...orderFigures(order, books) }));
@@ -70,8 +66,8 @@ const customersCsv = (books: Books, locale: string): string =>
     Name: ({ name }) => name,
     Phone: ({ phone }) => phone,
     Email: ({ email }) => email,
-    Birthday: ({ birthday }) => yearly(birthday),
-    Anniversary: ({ anniversary }) => yearly(anniversary),
+    Birthday: ({ birthday }) => exportYearlyDate(birthday, 'words'),
+    Anniversary: ({ anniversary }) => exportYearlyDate(anniversary, 'words'),
     Orders: ({ id }) => books.orderCount(id),
     'Lifetime value': ({ id }) => inMajorUnits(books.lifetimeValue(id), books.currency),
     Currency: () => books.currency,

@@ -1,4 +1,4 @@
-import type { OccasionKind } from '../customers/occasions';
+import { OCCASION_KINDS, type OccasionKind } from '../customers/occasions';
 import { derivedId } from '../derivedId';
 import { isActive } from '../orders/status';
 import type { Customer } from '../records/customer';
@@ -6,7 +6,6 @@ import type { Order } from '../records/order';
 import type { ReminderKind } from '../records/time';
 
 export const ORDER_REMINDER_KINDS = ['prep', 'bake', 'collection'] as const;
-export const GREETING_KINDS = ['birthday', 'anniversary'] as const;
 
 export type OrderReminderKind = (typeof ORDER_REMINDER_KINDS)[number];
 
@@ -42,7 +41,7 @@ export function orderCues({ id, status, dueAt, deletedAt }: Order): Cue[] {
 }
 
 export const customerCues = (customer: Customer): Cue[] =>
-  GREETING_KINDS.flatMap(kind => {
+  OCCASION_KINDS.flatMap(kind => {
     const setFor = customer[kind];
     return setFor && !customer.deletedAt ? { kind, subjectId: customer.id, setFor } : [];
   });

@@ -1,12 +1,16 @@
 import pluralize from 'pluralize';
-import { milestoneOf, nextOccurrence, OCCASION_NAMES } from '../customers/occasions';
-import type { OccasionKind } from '../customers/occasions';
+import {
+  milestoneOf,
+  nextOccurrence,
+  OCCASION_NAMES,
+  type OccasionKind,
+} from '../customers/occasions';
 import { FULFILMENT_NAMES, titleOf } from '../orders/details';
 import type { Customer } from '../records/customer';
 import type { PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
-import { dayOf, daysBetween } from '../time/days';
-import { formatDay, formatMoment, formatNearDay, formatTime } from '../time/wording';
+import { dayOf } from '../time/days';
+import { formatDay, formatDayInSentence, formatMoment, formatTime } from '../time/wording';
 import type { OrderReminderKind } from './cues';
 import type { PlannedReminder } from './plan';
 
@@ -36,12 +40,6 @@ function briefly(text: string): string {
   return letters.slice(0, MOST_LETTERS).join('') + (letters.length > MOST_LETTERS ? '…' : '');
 }
 
-/** "today", "tomorrow", "on Tuesday" or "on Sat 16 Jan". */
-function when(day: PlainDate, from: PlainDate): string {
-  const name = formatNearDay(day, from);
-  return Math.abs(daysBetween(from, day)) <= 1 ? name.toLowerCase() : `on ${name}`;
-}
-
 const servingsOf = ({ servings }: Order): string =>
   servings ? pluralize('serving', servings, true) : '';
 
@@ -54,7 +52,7 @@ export function wordOrderReminder(
   const handover = FULFILMENT_NAMES[order.fulfilment];
   const task = { prep: 'Prep', bake: 'Bake', collection: handover }[kind];
   const subject = titleOf(order);
-  const due = `${handover} ${when(dayOf(dueAt), day)} at ${formatTime(dueAt)}`;
+  const due = `${handover} ${formatDayInSentence(dayOf(dueAt), day, 'on ')} at ${formatTime(dueAt)}`;
   const allergies = order.allergies && `Allergies: ${briefly(order.allergies)}`;
   const address = order.fulfilment === 'delivery' && briefly(order.deliveryAddress);
   const [title, body] =
@@ -76,7 +74,10 @@ export function wordGreeting(
     task: OCCASION_NAMES[kind],
     subject: name,
     detail: joined(formatDay(next, 'weekday', next), milestoneOf({ kind, date, next })),
-    notice: { title: `${name}’s ${kind} is ${when(next, day)}`, body: message || advice },
+    notice: {
+      title: `${name}’s ${kind} is ${formatDayInSentence(next, day, 'on ')}`,
+      body: message || advice,
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import type { Instant } from '../records/fields';
 import type { SessionType, TimeSession } from '../records/time';
+import { rememberPerObject } from '../remember';
 import { MINUTE_MS } from './days';
 
 export const LONG_SESSION_MINUTES = 16 * 60;
@@ -58,6 +59,12 @@ export function readSession(session: TimeSession, all: readonly TimeSession[]): 
     if (follows(other, session) && (!next || follows(next, other))) next = other;
   }
   return next ? endedAt(session, next.startedAt) : session;
+}
+
+/** `readSession` for many sessions. Each unfinished one is searched for once. */
+export function sessionReader(all: readonly TimeSession[]): (session: TimeSession) => TimeSession {
+  const readUnfinished = rememberPerObject((session: TimeSession) => readSession(session, all));
+  return session => (session.endedAt ? session : readUnfinished(session));
 }
 
 export const needsConfirming = ({

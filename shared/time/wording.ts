@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Instant, PlainDate } from '../records/fields';
-import { dayOf, daysBetween, localDate, twoDigits } from './days';
+import { dayOf, daysBetween, localDate, MINUTE_MS, twoDigits } from './days';
 import { MONTH_NAMES } from './months';
 
 const DAY_STYLES = {
@@ -11,6 +11,9 @@ const DAY_STYLES = {
   /** Saturday 16 January */
   long: 'EEEE d MMMM',
 } as const;
+
+/** Today and the six days after it go by name: "Tomorrow", "Tuesday". */
+export const DAYS_KNOWN_BY_NAME = 7;
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -38,8 +41,21 @@ export const formatMoment = (instant: Instant, today?: PlainDate): string =>
 /** "Today", "Tomorrow", "Tuesday" within the coming week, and otherwise "Sat 16 Jan". */
 export function formatNearDay(day: PlainDate, today: PlainDate): string {
   const ahead = daysBetween(today, day);
-  if (ahead > 1 && ahead < 7) return format(localDate(day), 'EEEE');
+  if (ahead > 1 && ahead < DAYS_KNOWN_BY_NAME) return format(localDate(day), 'EEEE');
   return NEAR_DAYS[ahead] ?? formatDay(day, 'weekday', today);
+}
+
+/** For the middle of a sentence: "tomorrow" or, after the `prefix` "on ", "on Tuesday". */
+export function formatDayInSentence(day: PlainDate, today: PlainDate, prefix = ''): string {
+  return NEAR_DAYS[daysBetween(today, day)]?.toLowerCase() ?? prefix + formatNearDay(day, today);
+}
+
+/** "Just now", "12 min ago" or "Yesterday, 18:05". */
+export function formatTimeAgo(moment: Instant, now: Instant, today: PlainDate): string {
+  const minutes = Math.floor((Date.parse(now) - Date.parse(moment)) / MINUTE_MS);
+  if (minutes < 1) return 'Just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  return `${formatNearDay(dayOf(moment), today)}, ${formatTime(moment)}`;
 }
 
 /** "45 min", "6 h" or "1 h 30 min". */

@@ -5,6 +5,7 @@ import { endedAt, resumedAt } from '../../shared/time/sessions';
 import { selectRunningSession } from '../selectors/timer';
 import { liveOrder } from '../steps/orderStatus';
 import { finishSession, stillRunning } from '../steps/timer';
+import { selectAll } from '../tables/views';
 import { defineAction } from '../writing/defineAction';
 
 /** Stops the timer that is running, if any. */
@@ -15,10 +16,8 @@ export const startTimer = defineAction((draft, orderId: string, type: SessionTyp
   if (running) finishSession(draft, running);
 
   // A clock that ran fast leaves sessions in the future, and the new one would read as ending there.
-  for (const chunk of draft.state.tables.timeSessions) {
-    chunk.forEach(({ id, startedAt }) => {
-      if (startedAt >= draft.now) draft.update('timeSessions', id, { byHand: true });
-    });
+  for (const { id, startedAt } of selectAll(draft.state, 'timeSessions')) {
+    if (startedAt >= draft.now) draft.update('timeSessions', id, { byHand: true });
   }
   return draft.create('timeSessions', { orderId, type, startedAt: draft.now });
 });

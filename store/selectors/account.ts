@@ -6,7 +6,7 @@ import { businessSchema, type Business } from '../../shared/records/business';
 import { toInstant } from '../../shared/time/days';
 import type { RootState } from '../state';
 import { selectRecord } from '../tables/views';
-import { correctedTime, selectLocale } from './phone';
+import { selectLocale, selectNow } from './phone';
 
 export type Stage = 'signedOut' | 'firstSync' | 'setup' | 'open';
 
@@ -30,7 +30,7 @@ export const selectMoneyStyle = createSelector(
 
 export function selectSubscription(state: RootState): SubscriptionStatus {
   const account = selectAccount(state);
-  return account ? subscriptionAt(account, correctedTime(state, state.phone.time)) : 'expired';
+  return account ? subscriptionAt(account, selectNow(state)) : 'expired';
 }
 
 export const selectIsReadOnly = (state: RootState): boolean =>
@@ -42,7 +42,7 @@ export const selectTakesBookings = (state: RootState): boolean =>
 
 export function selectTrialDaysLeft(state: RootState): number {
   const account = selectAccount(state);
-  return account ? trialDaysLeft(account, correctedTime(state, state.phone.time)) : 0;
+  return account ? trialDaysLeft(account, selectNow(state)) : 0;
 }
 
 /** Set-up waits for the first sync, so that an existing business is never sent through it again. */

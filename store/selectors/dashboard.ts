@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { OrderView } from '../../shared/orders/filters';
-import type { Order } from '../../shared/records/order';
+import { upNext } from '../../shared/orders/upNext';
 import type { TableName } from '../../shared/records/tables';
 import type { RootState } from '../state';
 import { selectLive } from '../tables/views';
@@ -18,19 +18,12 @@ export const FIGURES = {
   toCollect: { filter: 'active', narrowTo: 'owing' },
 } as const satisfies Record<string, OrderView>;
 
-const UP_NEXT = 3;
-
 export const selectCount = (state: RootState, view: OrderView): number =>
   selectOrdersIn(state, view).length;
 
-/** The soonest active orders. A pile of overdue ones never hides the next that is still on time. */
 export const selectUpNext = createSelector(
   [selectActiveOrders, (state: RootState) => selectCount(state, FIGURES.overdue)],
-  (active, overdueCount): Order[] => {
-    const onTime = active.slice(overdueCount, overdueCount + UP_NEXT);
-    const room = onTime.length > 0 ? UP_NEXT - 1 : UP_NEXT;
-    return [...active.slice(0, Math.min(overdueCount, room)), ...onTime].slice(0, UP_NEXT);
-  },
+  upNext,
 );
 
 export const selectHasAny = (state: RootState, table: TableName): boolean =>

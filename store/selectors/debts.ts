@@ -3,8 +3,8 @@ import { canOwe, paidByOrder, type Debts } from '../../shared/orders/owing';
 import { statusOf } from '../../shared/orders/status';
 import { remember } from '../../shared/remember';
 import type { RootState } from '../state';
+import { following } from '../tables/following';
 import { perOrder } from '../tables/perOrder';
-import { following } from '../tables/views';
 import { selectCurrency } from './account';
 import { selectDeliveriesByOrder } from './relations';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { DraftSources } from '../../shared/documents/content';
-import { placeInSequence } from '../../shared/documents/numbering';
+import { lastPlaceUsed } from '../../shared/documents/numbering';
 import {
   holdsItsNumber,
   isSent,
@@ -10,11 +10,9 @@ import {
 } from '../../shared/documents/paperwork';
 import { viewOf, type DocumentView } from '../../shared/documents/view';
 import type { DocumentKind, DocumentTemplate, OrderDocument } from '../../shared/records/document';
-import { rememberPerObject } from '../../shared/remember';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
-import type { Chunk } from '../tables/table';
-import { groupedBy, selectRecord, sortedBy } from '../tables/views';
+import { groupedBy, selectAll, selectRecord, sortedBy } from '../tables/views';
 import { selectBusiness } from './account';
 import { selectOrder } from './orders';
 import { selectLocale, selectToday } from './phone';
@@ -26,17 +24,9 @@ export const selectNewestDocuments = sortedBy('documents', (a, b) =>
   compareText(b.issuedAt, a.issuedAt),
 );
 
-const lastPlacesIn = rememberPerObject((chunk: Chunk<OrderDocument>) => {
-  const last: Record<DocumentKind, number> = { quote: 0, invoice: 0 };
-  chunk.forEach(({ kind, number }) => {
-    last[kind] = Math.max(last[kind], placeInSequence(number));
-  });
-  return last;
-});
-
 /** Discarded drafts count too, since a number is never given out twice. */
 export const selectLastPlace = (state: RootState, kind: DocumentKind): number =>
-  Math.max(...state.tables.documents.map(chunk => lastPlacesIn(chunk)[kind]));
+  lastPlaceUsed(selectAll(state, 'documents'), kind);
 
 export const selectLastTemplate = (state: RootState): DocumentTemplate | undefined =>
   selectNewestDocuments(state).find(({ kind }) => kind === 'invoice')?.template;

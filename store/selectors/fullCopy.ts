@@ -1,15 +1,13 @@
-import { hasYear } from '../../shared/customers/occasions';
+import { exportYearlyDate } from '../../shared/customers/occasions';
 import { standingOf } from '../../shared/documents/standing';
 import type { Books } from '../../shared/export/books';
-import { orderFigures } from '../../shared/export/orderFigures';
+import { withFigures } from '../../shared/export/orderFigures';
 import { toDecimalText } from '../../shared/numbers/decimal';
 import type { OrderDocument } from '../../shared/records/document';
-import type { PlainDate } from '../../shared/records/fields';
-import type { Order } from '../../shared/records/order';
 import type { RecordOf, TableName } from '../../shared/records/tables';
 import { subjectOf } from '../../shared/reminders/cues';
 import type { RootState } from '../state';
-import { selectLive } from '../tables/views';
+import { selectAll, selectLive } from '../tables/views';
 import { selectBooks } from './books';
 import { selectDocumentView, selectPaperwork } from './documents';
 import { selectDelivery } from './orders';
@@ -18,17 +16,6 @@ import { selectPaymentsByOrder } from './relations';
 import { selectReminderDays } from './reminders';
 import { selectStock } from './stock';
 import { selectSessionReader } from './timer';
-
-/** "--03-14", as in a vCard, when the year is not known. */
-const yearly = (date: PlainDate | null): string | null =>
-  date && !hasYear(date) ? `-${date.slice(4)}` : date;
-
-function withFigures(order: Order, books: Books): object {
-  const { money, ...facts } = orderFigures(order, books);
-  const amounts: Record<string, string | null> = {};
-  for (const [name, amount] of Object.entries(money)) amounts[name] = amount?.toString() ?? null;
-  return { ...order, figures: { ...amounts, ...facts } };
-}
 
 function withStanding(state: RootState, document: OrderDocument, books: Books): object[] {
   const { id, orderId, content } = document;
@@ -50,7 +37,7 @@ export function selectFullCopy(state: RootState): Record<TableName, readonly obj
     selectLive(state, table);
   /** Live records still name a deleted customer, item, recipe or order. */
   const deleted = <Name extends TableName>(table: Name): RecordOf<Name>[] =>
-    state.tables[table].flatMap(chunk => [...chunk.values()].filter(({ deletedAt }) => deletedAt));
+    selectAll(state, table).filter(({ deletedAt }) => deletedAt);
   const all = <Name extends TableName>(table: Name): RecordOf<Name>[] => [
     ...live(table),
     ...deleted(table),
@@ -61,8 +48,8 @@ export function selectFullCopy(state: RootState): Record<TableName, readonly obj
     businesses: live('businesses'),
     customers: all('customers').map(customer => ({
       ...customer,
-      birthday: yearly(customer.birthday),
-      anniversary: yearly(customer.anniversary),
+      birthday: exportYearlyDate(customer.birthday, 'vCard'),
+      anniversary: exportYearlyDate(customer.anniversary, 'vCard'),
     })),
     ingredients: all('ingredients').map(item => ({ ...item, stockQty: stockOf(item.id) })),
     supplies: all('supplies').map(item => ({ ...item, stockQty: Number(stockOf(item.id)) })),

@@ -10,9 +10,9 @@ import {
 import type { Delivery } from '../../shared/records/order';
 import type { Ingredient, Supply } from '../../shared/records/pantry';
 import type { RootState } from '../state';
+import { followingTables } from '../tables/following';
 import {
   differenceOf,
-  EMPTY_TABLES,
   findIn,
   type Stored,
   type Table,
@@ -24,6 +24,12 @@ import { selectDeliveriesByOrder } from './relations';
 
 interface Sources {
   tables: Tables;
+  deliveries: Groups<Delivery>;
+}
+
+/** The ledgers, and the deliveries from which they were worked out. */
+interface Posted {
+  ledgers: Ledgers;
   deliveries: Groups<Delivery>;
 }
 
@@ -75,22 +81,18 @@ function changedEvents(before: Sources, after: Sources): Difference {
   }));
 }
 
-/** Like `following`, but over the five tables that move stock. */
-function followLedgers(): (state: RootState) => Ledgers {
-  let seen: Sources = { tables: EMPTY_TABLES, deliveries: { of: () => [] } };
-  let ledgers: Ledgers = new Map();
-  return state => {
-    if (state.tables !== seen.tables) {
-      const now = { tables: state.tables, deliveries: selectDeliveriesByOrder(state) };
-      const { gone, arrived } = changedEvents(seen, now);
-      ledgers = withEvents(ledgers, gone, arrived);
-      seen = now;
-    }
-    return ledgers;
-  };
-}
+const NOTHING_POSTED: Posted = { ledgers: new Map(), deliveries: { of: () => [] } };
 
-export const selectLedgers = followLedgers();
+const selectPosted = followingTables(NOTHING_POSTED, (posted, before, after) => {
+  const deliveries = selectDeliveriesByOrder({ tables: after });
+  const { gone, arrived } = changedEvents(
+    { tables: before, deliveries: posted.deliveries },
+    { tables: after, deliveries },
+  );
+  return { ledgers: withEvents(posted.ledgers, gone, arrived), deliveries };
+});
+
+export const selectLedgers = (state: RootState): Ledgers => selectPosted(state).ledgers;
 
 export const selectLedger = (state: RootState, itemId: string): Ledger =>
   ledgerOf(selectLedgers(state), itemId);

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Customer } from '../../shared/records/customer';
 import type { Order } from '../../shared/records/order';
 import { foldAll, searchWords } from '../../shared/text';
 import type { RootState } from '../state';
+import { selectAll } from '../tables/views';
 import { selectOrders } from './orders';
 
 const selectTitles = createSelector([selectOrders], orders =>
@@ -11,9 +11,8 @@ const selectTitles = createSelector([selectOrders], orders =>
 
 /** Deleted customers too, since their orders stay. */
 const selectCustomerSearch = createSelector(
-  [(state: RootState) => state.tables.customers],
-  table => {
-    const customers = ([] as Customer[]).concat(...table.map(chunk => Array.from(chunk.values())));
+  [(state: RootState) => selectAll(state, 'customers')],
+  customers => {
     const names = foldAll(customers.map(({ name }) => name));
     return (word: string) =>
       new Set(customers.filter((_, index) => names[index]?.includes(word)).map(({ id }) => id));

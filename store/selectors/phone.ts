@@ -17,3 +17,6 @@ export const selectMinute = ({ phone }: RootState): Instant =>
 /** A reading of the phone's clock, put right by what the server last said. */
 export const correctedTime = (state: RootState, phoneTime: number): Instant =>
   toInstant(phoneTime + state.sync.bookmark.clockOffsetMs);
+
+/** The corrected time at the phone's last look at its clock, which is at most a minute ago. */
+export const selectNow = (state: RootState): Instant => correctedTime(state, state.phone.time);

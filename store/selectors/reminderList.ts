@@ -4,7 +4,7 @@ import { remember } from '../../shared/remember';
 import { isGreeting } from '../../shared/reminders/cues';
 import type { PlannedReminder } from '../../shared/reminders/plan';
 import { daysBetween } from '../../shared/time/days';
-import { formatDay, formatNearDay } from '../../shared/time/wording';
+import { DAYS_KNOWN_BY_NAME, formatDay, formatNearDay } from '../../shared/time/wording';
 import type { RootState } from '../state';
 import { selectToday } from './phone';
 import { selectReminderDays } from './reminders';
@@ -16,8 +16,6 @@ interface ReminderGroup {
   aside: string | undefined;
   items: readonly PlannedReminder[];
 }
-
-const DAYS_KNOWN_BY_NAME = 7;
 
 /** A year of birthdays has 365 captions, which is too many to word again on every save. */
 const selectCaptions = createSelector(

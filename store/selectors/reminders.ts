@@ -1,13 +1,16 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { occasionsOf, type OccasionKind } from '../../shared/customers/occasions';
+import { occasionOn, type OccasionKind } from '../../shared/customers/occasions';
 import type { Customer } from '../../shared/records/customer';
 import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
 import type { Reminder } from '../../shared/records/time';
 import { customerCues, isGreeting, orderCues, type CueKey } from '../../shared/reminders/cues';
 import { planReminder, type PlannedReminder } from '../../shared/reminders/plan';
-import { wordGreeting, wordOrderReminder } from '../../shared/reminders/wording';
-import type { ReminderWords } from '../../shared/reminders/wording';
+import {
+  wordGreeting,
+  wordOrderReminder,
+  type ReminderWords,
+} from '../../shared/reminders/wording';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
 import { groupedBy, selectLive, type Groups } from '../tables/views';
@@ -108,8 +111,7 @@ export function selectReminder(
 
 export function selectGreetingDue(state: RootState, customerId: string): OccasionKind | undefined {
   const customer = selectCustomer(state, customerId);
-  const today = selectToday(state);
-  return customer && occasionsOf(customer, today).find(({ next }) => next === today)?.kind;
+  return customer && occasionOn(customer, selectToday(state));
 }
 
 const greetingWords = weakMapMemoize(wordGreeting);

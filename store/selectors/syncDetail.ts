@@ -7,27 +7,20 @@ import {
   tableNamed,
   type Subject,
 } from '../../shared/sync/subjects';
-import { dayOf, MINUTE_MS } from '../../shared/time/days';
-import { formatNearDay, formatTime } from '../../shared/time/wording';
+import { formatTimeAgo } from '../../shared/time/wording';
 import type { RootState } from '../state';
 import { selectLive, selectRecord } from '../tables/views';
 import { selectBusiness } from './account';
-import { correctedTime, selectToday } from './phone';
+import { selectNow, selectToday } from './phone';
 
 export interface NamedSubject extends Subject {
   name: string;
   isLive: boolean;
 }
 
-/** "Just now", "12 min ago" or "Yesterday, 18:05". */
 export function selectLastSynced(state: RootState): string {
   const { syncedAt } = state.sync.bookmark;
-  if (!syncedAt) return 'Not yet';
-  const now = correctedTime(state, state.phone.time);
-  const minutes = Math.floor((Date.parse(now) - Date.parse(syncedAt)) / MINUTE_MS);
-  if (minutes < 1) return 'Just now';
-  if (minutes < 60) return `${minutes} min ago`;
-  return `${formatNearDay(dayOf(syncedAt), selectToday(state))}, ${formatTime(syncedAt)}`;
+  return syncedAt ? formatTimeAgo(syncedAt, selectNow(state), selectToday(state)) : 'Not yet';
 }
 
 export function selectSubject(state: RootState, change: Change): NamedSubject | undefined {

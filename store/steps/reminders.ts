@@ -1,9 +1,9 @@
+import { OCCASION_KINDS } from '../../shared/customers/occasions';
 import type { Customer } from '../../shared/records/customer';
 import type { Order } from '../../shared/records/order';
 import type { ReminderKind } from '../../shared/records/time';
 import {
   customerCues,
-  GREETING_KINDS,
   ORDER_REMINDER_KINDS,
   orderCues,
   reminderIdOf,
@@ -36,4 +36,4 @@ export const writeOrderReminders = (draft: Draft, order: Order): void =>
 
 /** Makes, moves or removes the greetings of a customer as just saved. */
 export const writeCustomerReminders = (draft: Draft, customer: Customer): void =>
-  writeReminders(draft, customer.id, GREETING_KINDS, customerCues(customer));
+  writeReminders(draft, customer.id, OCCASION_KINDS, customerCues(customer));

@@ -1,6 +1,6 @@
 import type { Order } from '../../shared/records/order';
+import { followingTables, type View } from './following';
 import { differenceOf, EMPTY_TABLES, findIn, type Tables } from './table';
-import type { View } from './views';
 
 type ChildTable = 'deliveries' | 'payments';
 
@@ -17,22 +17,16 @@ export function perOrder<Value>(
   children: readonly ChildTable[],
   selectRule: View<(order: Order) => Value | null>,
 ): View<ReadonlyMap<string, Value>> {
-  let seen = EMPTY_TABLES;
-  let values = new Map<string, Value>();
-
-  return state => {
-    const { tables } = state;
-    if (tables === seen) return values;
-    const { gone, arrived } = differenceOf(seen.orders, tables.orders);
+  return followingTables<ReadonlyMap<string, Value>>(new Map(), (known, before, after) => {
+    const { gone, arrived } = differenceOf(before.orders, after.orders);
     const touched =
-      seen === EMPTY_TABLES
+      before === EMPTY_TABLES
         ? arrived
-        : arrived.concat(...children.map(name => ordersWithChanged(name, seen, tables)));
-    seen = tables;
-    if (gone.length + touched.length === 0) return values;
+        : arrived.concat(...children.map(name => ordersWithChanged(name, before, after)));
+    if (gone.length + touched.length === 0) return known;
 
-    const valueOf = selectRule(state);
-    values = new Map(values);
+    const valueOf = selectRule({ tables: after });
+    const values = new Map(known);
     gone.forEach(({ id }) => values.delete(id));
     touched.forEach(order => {
       const value = order.deletedAt ? null : valueOf(order);
@@ -40,5 +34,5 @@ export function perOrder<Value>(
       else values.set(order.id, value);
     });
     return values;
-  };
+  });
 }

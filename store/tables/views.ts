@@ -1,22 +1,8 @@
 import type { RecordOf, TableName } from '../../shared/records/tables';
 import { rememberPerObject } from '../../shared/remember';
 import { compareText } from '../../shared/text';
-import {
-  differenceOf,
-  EMPTY_TABLE,
-  findIn,
-  type Chunk,
-  type Stored,
-  type Table,
-  type TableDifference,
-  type Tables,
-} from './table';
-
-interface WithTables {
-  tables: Tables;
-}
-
-export type View<Result> = (state: WithTables) => Result;
+import { following, type View, type WithTables } from './following';
+import { findIn, type Chunk, type Stored, type Table } from './table';
 
 export interface Groups<Row> {
   /** The same array for as long as nothing in it changes. */
@@ -37,39 +23,30 @@ export const selectRecord = <Name extends TableName>(
   id: string,
 ): RecordOf<Name> | undefined => findIn(state.tables[table], id);
 
-const liveInChunk = rememberPerObject((chunk: Chunk<Stored>) =>
+/** Lists each chunk once, so that after a save only the chunk that changed is read again. */
+function listing(
+  listChunk: (chunk: Chunk<Stored>) => Stored[],
+): (table: Table<Stored>) => Stored[] {
+  const remembered = rememberPerObject(listChunk);
+  return rememberPerObject(table => ([] as Stored[]).concat(...table.map(remembered)));
+}
+
+const allInTable = listing(chunk => Array.from(chunk.values()));
+const liveInTable = listing(chunk =>
   Array.from(chunk.values()).filter(record => !record.deletedAt),
 );
-const liveInTable = rememberPerObject((table: Table<Stored>) =>
-  ([] as Stored[]).concat(...table.map(liveInChunk)),
-);
+
+/** Every record, the deleted ones too, in no order. */
+export const selectAll = <Name extends TableName>(
+  state: WithTables,
+  table: Name,
+): readonly RecordOf<Name>[] => allInTable(state.tables[table]) as RecordOf<Name>[];
 
 /** The records that are not deleted, in no order. */
 export const selectLive = <Name extends TableName>(
   state: WithTables,
   table: Name,
 ): readonly RecordOf<Name>[] => liveInTable(state.tables[table]) as RecordOf<Name>[];
-
-/**
- * A selector over a whole table that, after its first run, works only on the records that changed.
- * `advance` gets deleted records too, and must not alter the result that it is given.
- */
-export function following<Name extends TableName, Result>(
-  name: Name,
-  empty: Result,
-  advance: (result: Result, difference: TableDifference<RecordOf<Name>>) => Result,
-): View<Result> {
-  let seen: Table<RecordOf<Name>> = EMPTY_TABLE;
-  let result = empty;
-  return ({ tables }) => {
-    const table = tables[name];
-    if (table !== seen) {
-      result = advance(result, differenceOf(seen, table));
-      seen = table;
-    }
-    return result;
-  };
-}
 
 export const thenById =
   <Row extends Stored>(compare?: Compare<Row>): Compare<Row> =>
