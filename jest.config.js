@@ -10,6 +10,7 @@ module.exports = {
       setupFiles: ['./test/support/seedProperties.ts'],
       transform: compileWith('test/tsconfig.json'),
     },
+    '<rootDir>/test/native',
     '<rootDir>/server',
   ],
 };

@@ -11,6 +11,12 @@ const config = {
   ...defaults,
   // The address is compiled into index.js, so a cached copy would keep the previous one.
   cacheVersion: `${defaults.cacheVersion} ${serverUrl}`,
+  server: {
+    ...defaults.server,
+    // Expo's loader of split bundles works only under `expo start`, so import() would reject.
+    rewriteRequestUrl: url =>
+      defaults.server.rewriteRequestUrl(url).replace('lazy=true', 'lazy=false'),
+  },
   transformer: {
     ...defaults.transformer,
     // Xcode and Gradle both bundle through here, so a wrong address stops either release build.

@@ -1,9 +1,13 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform, Settings } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Device } from '../services/device';
+import { inChosenRegion } from './locale';
 
-const regionalSettings = (): Intl.ResolvedDateTimeFormatOptions =>
-  new Intl.DateTimeFormat().resolvedOptions();
+function regionalSettings(): { locale: string; timeZone: string } {
+  const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  if (Platform.OS !== 'ios') return { locale, timeZone };
+  return { locale: inChosenRegion(locale, Settings.get('AppleLocale')), timeZone };
+}
 
 export function createDevice(): Device {
   function onForeground(listener: () => void): () => void {

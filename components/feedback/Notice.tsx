@@ -13,6 +13,7 @@ import { TextButton } from '../buttons/TextButton';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 import { TONES, type Tone } from '../tones';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   danger: CircleAlert,
@@ -35,6 +36,8 @@ export function Notice({
   action,
   onPress,
 }: NoticeProps): ReactElement {
+  const isAlert = tone === 'danger' && !onPress;
+  useAnnouncement(isAlert ? title : null);
   const { fill, colour } = TONES[tone];
   const className = clsx(
     'min-h-target flex-row gap-3 rounded-notice px-3.5 py-3',
@@ -64,7 +67,7 @@ export function Notice({
       <Icon icon={ChevronRight} size={18} colour={colour} />
     </Tappable>
   ) : (
-    <View role={tone === 'danger' ? 'alert' : undefined} className={className}>
+    <View role={isAlert ? 'alert' : undefined} className={className}>
       {content}
     </View>
   );

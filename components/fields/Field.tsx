@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 
@@ -24,8 +25,9 @@ export function fieldBox(state: { invalid: boolean; focused: boolean }): string 
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View role="alert" className="flex-row gap-1.5">
       <Icon icon={CircleAlert} size={16} colour="danger" />
       <Text variant="label" colour="danger" className="shrink">
         {message}

@@ -1,9 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { Keyboard, Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FONTS, TYPE_SCALE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
-import { SheetPlaceContext } from '../overlays/sheetContexts';
+import { SheetPlaceContext, SLIDE_MS } from '../overlays/sheetContexts';
 import { MAX_TEXT_GROWTH } from '../text/Text';
 
 export interface Focusable {
@@ -23,21 +31,39 @@ export interface InputProps extends Omit<TextInputProps, 'className'> {
 }
 
 /** A text input with no box. Inside a sheet it is the kind that lifts the sheet over the keyboard. */
-export function Input({ variant = 'body', style, ref, ...props }: InputProps): ReactElement {
+export function Input({
+  variant = 'body',
+  autoFocus,
+  style,
+  ref,
+  ...props
+}: InputProps): ReactElement {
   const palette = usePalette();
-  const Control = useContext(SheetPlaceContext) ? BottomSheetTextInput : TextInput;
+  const isInSheet = useContext(SheetPlaceContext) !== null;
+  const Control = isInSheet ? BottomSheetTextInput : TextInput;
   const control = useRef<Focusable | null | undefined>(null);
   useImperativeHandle(ref, () => ({ focus: () => control.current?.focus() }), []);
+
+  // A sheet rises only for a keyboard that it sees arrive, so the last one must go first.
+  const [waitsToFocus] = useState(() => autoFocus && isInSheet && Keyboard.isVisible());
+  useEffect(() => {
+    if (!waitsToFocus) return undefined;
+    const timer = setTimeout(() => control.current?.focus(), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [waitsToFocus]);
 
   return (
     <Control
       ref={(node: Focusable | null | undefined) => {
         control.current = node;
       }}
+      autoFocus={autoFocus && !waitsToFocus}
       maxFontSizeMultiplier={MAX_TEXT_GROWTH}
       placeholderTextColor={palette.muted}
       cursorColor={palette.brand}
-      selectionColor={palette.brandMid}
+      selectionHandleColor={palette.brand}
+      // Android paints this solid behind the text. iOS fades it, and colours the cursor with it.
+      selectionColor={Platform.OS === 'android' ? palette.brandSoft : palette.brand}
       style={[STYLES.bare, STYLES[variant], { color: palette.ink }, style]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ClearanceContext } from './clearance';
 import { Column } from './Column';
@@ -22,13 +22,16 @@ export function PageBody({
 }: PageBodyProps): ReactElement {
   const clearance = useContext(ClearanceContext);
   const refreshControl = usePullToRefresh(onRefresh);
-  const { scrollProps, contentRef } = useKeepInputInView();
+  const scroller = useRef<ScrollView>(null);
+  const { scrollProps, contentRef } = useKeepInputInView(y => scroller.current?.scrollTo({ y }));
   return (
     <>
       {pinned ? <Column className="gap-3 pb-2 pt-1">{pinned}</Column> : null}
       {scroll ? (
         <ScrollView
+          ref={scroller}
           {...scrollProps}
+          scrollEventThrottle={16}
           tabIndex={0}
           contentContainerClassName="grow"
           keyboardShouldPersistTaps="handled"

@@ -23,6 +23,7 @@ interface Tab {
 }
 
 function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement {
+  const narrow = useIsNarrow();
   const colour = selected ? 'onBrand' : 'muted';
   return (
     <Tappable
@@ -33,8 +34,10 @@ function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={clsx(
-        'flex-1 items-center justify-center gap-px rounded-full',
-        selected ? 'min-w-16 bg-brand' : 'bg-card',
+        'items-center justify-center gap-px rounded-full',
+        selected ? 'bg-brand' : 'bg-card',
+        // Not a minimum width: a phone would add the tab's share on top of it.
+        selected && narrow ? 'flex-[1.12]' : 'flex-1',
       )}
     >
       <View>

@@ -1,46 +1,47 @@
-import { useEffect, useRef, type RefObject } from 'react';
-import {
-  Keyboard,
-  TextInput,
-  type ScrollView,
-  type ScrollViewProps,
-  type View,
-} from 'react-native';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { Keyboard, TextInput, type ScrollViewProps, type View } from 'react-native';
 
 /** Enough to show the hint or error under a field. */
 const ROOM_BELOW = 32;
 
 interface Wiring {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll'>;
+  /** For a view that holds the inputs and starts where the scrolling content does. */
   contentRef: RefObject<View | null>;
 }
 
-/** Scrolls to a focused input that the keyboard has covered. iOS does not for a multiline one. */
-export function useKeepInputInView(): Wiring {
-  const scrollRef = useRef<ScrollView>(null);
+/** Scrolls to the focused input when the keyboard takes its room, which iOS does not. */
+export function useKeepInputInView(scrollTo: (offset: number) => void): Wiring {
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
+  function reveal(): void {
+    if (!Keyboard.isVisible() || !contentRef.current) return;
+    // Only an input inside the content can be measured against it.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const offset = Math.min(top, top + height + ROOM_BELOW - viewport.current.height);
+        if (offset > viewport.current.top) scrollTo(offset);
+      },
+    );
+  }
+
+  const onKeyboardShown = useEffectEvent(reveal);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (!input || !contentRef.current) return;
-      // Only an input inside the content can be measured against it.
-      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = Math.min(top, top + height + ROOM_BELOW - viewport.current.height);
-        if (y > viewport.current.top) scrollRef.current?.scrollTo({ y });
-      });
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () => onKeyboardShown());
     return () => subscription.remove();
   }, []);
 
   return {
     contentRef,
     scrollProps: {
-      ref: scrollRef,
-      scrollEventThrottle: 16,
-      onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
-      onScroll: ({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y),
+      // A sheet, and any screen on Android, shrinks only after the keyboard has shown.
+      onLayout({ nativeEvent }) {
+        viewport.current.height = nativeEvent.layout.height;
+        reveal();
+      },
+      onScroll: ({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y),
     },
   };
 }

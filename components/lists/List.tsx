@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import clsx from 'clsx';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useContext, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ClearanceContext } from '../layout/clearance';
 import { Column } from '../layout/Column';
+import { useKeepInputInView } from '../layout/useKeepInputInView';
 import { usePullToRefresh, type Refresh } from '../layout/usePullToRefresh';
 import { GroupCaption } from './GroupCaption';
-import { listEntries, type ListGroup } from './listEntries';
+import { listEntries, type ListEntry, type ListGroup } from './listEntries';
 
 type ListProps<Item> = {
   keyOf: (item: Item) => string;
@@ -40,32 +41,42 @@ export function List<Item>({
   const refreshControl = usePullToRefresh(onRefresh);
   const entries = useMemo(() => listEntries(groups ?? [{ items }]), [groups, items]);
   const divider = spaced ? 'pt-2.5' : 'border-t border-hairline';
+  const list = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const { scrollProps, contentRef } = useKeepInputInView(offset =>
+    list.current?.scrollToOffset({ offset, animated: true }),
+  );
 
   return (
-    <FlashList
-      data={entries}
-      getItemType={entry => entry.type}
-      keyExtractor={entry => (entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`)}
-      renderItem={({ item: entry }) => (
-        <Column>
-          {entry.type === 'row' ? (
-            <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
-          ) : (
-            <GroupCaption
-              title={entry.title}
-              aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
-            />
-          )}
-        </Column>
-      )}
-      ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
-      ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}
-      ListEmptyComponent={<Column>{empty}</Column>}
-      contentContainerStyle={{ paddingBottom: clearance }}
-      maintainVisibleContentPosition={STAY_PUT}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-    />
+    <View ref={contentRef} onLayout={scrollProps.onLayout} className="flex-1">
+      <FlashList
+        ref={list}
+        onScroll={scrollProps.onScroll}
+        data={entries}
+        getItemType={entry => entry.type}
+        keyExtractor={entry =>
+          entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`
+        }
+        renderItem={({ item: entry }) => (
+          <Column>
+            {entry.type === 'row' ? (
+              <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
+            ) : (
+              <GroupCaption
+                title={entry.title}
+                aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
+              />
+            )}
+          </Column>
+        )}
+        ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
+        ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}
+        ListEmptyComponent={<Column>{empty}</Column>}
+        contentContainerStyle={{ paddingBottom: clearance }}
+        maintainVisibleContentPosition={STAY_PUT}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      />
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ConfirmContext, type Choose, type Question } from '../../contexts/ConfirmContext';
 import { Dialog } from './Dialog';
 
@@ -9,7 +9,7 @@ interface Waiting {
   answer: (choice: number | null) => void;
 }
 
-/** Asks one question at a time, because iOS cannot present two dialogs at once. */
+/** Asks one question at a time, over the whole app. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [[current], setQueue] = useState<Waiting[]>([]);
   const asked = useRef(0);
@@ -30,7 +30,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={choose}>
-      {children}
+      <View aria-hidden={current !== undefined} collapsable={false} className="flex-1">
+        {children}
+      </View>
       {current && (
         <Dialog key={current.id} question={current.question} onAnswered={current.answer} />
       )}

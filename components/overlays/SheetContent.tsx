@@ -1,10 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '../buttons/IconButton';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useBottomMargin } from '../layout/clearance';
 import { Column } from '../layout/Column';
+import { useKeepInputInView } from '../layout/useKeepInputInView';
 import { Text } from '../text/Text';
 import type { SheetProps } from './sheetContexts';
 
@@ -26,6 +28,9 @@ export function SheetContent({
 }: SheetContentProps): ReactElement {
   const bottomMargin = useBottomMargin();
   const heights = useRef<Partial<Record<Part, number>>>({});
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const { scrollProps, contentRef } = useKeepInputInView(y => scroller.current?.scrollTo({ y }));
+  useAnnouncement(title);
 
   const measure = (part: Part) => (event: LayoutChangeEvent) => {
     heights.current[part] = event.nativeEvent.layout.height;
@@ -38,6 +43,8 @@ export function SheetContent({
       role="dialog"
       aria-modal
       aria-label={title}
+      // Flattened away, it would not get VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       className="flex-1"
     >
@@ -53,8 +60,13 @@ export function SheetContent({
       {full ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-          <Column onLayout={measure('body')} className="gap-3 py-1">
+        <BottomSheetScrollView
+          ref={scroller}
+          {...scrollProps}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Column ref={contentRef} onLayout={measure('body')} className="gap-3 py-1">
             {children}
           </Column>
         </BottomSheetScrollView>

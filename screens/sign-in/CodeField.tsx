@@ -38,7 +38,6 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactElem
         </View>
         <Input
           autoFocus
-          caretHidden
           aria-label={LABEL}
           autoComplete="one-time-code"
           inputMode="numeric"

@@ -61,6 +61,7 @@ export function DocumentPreview({ view }: { view: DocumentView }): ReactElement 
           className="max-h-[55%] grow-0"
           contentContainerClassName="gap-2"
           alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
         >
           <PreviewSummary view={shown} />
           <PreviewNotices view={shown} pdf={pdf} />

@@ -29,7 +29,6 @@ export function PreviewSummary({ view }: { view: DocumentView }): ReactElement {
 
   return (
     <>
-      {' '}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="strong" numberOfLines={1}>
