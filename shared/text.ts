@@ -1,3 +1,5 @@
+import pluralize from 'pluralize';
+
 const PLAIN_ASCII = /^[ -~]*$/;
 const ACCENTS = /[\u0300-\u036F]/g;
 // Unicode does not take these apart into a letter and an accent.
@@ -65,3 +67,9 @@ export function listOf(names: readonly string[], most = names.length): string {
     names.length > most ? [...names.slice(0, most), `${names.length - most} more`] : names;
   return shown.length < 2 ? shown.join('') : `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}`;
 }
+
+/** From `{ quote: 1, invoice: 0, payment: 2 }`, "1 quote" and "2 payments". */
+export const countsInWords = (counts: Record<string, number>): string[] =>
+  Object.entries(counts).flatMap(([noun, count]) =>
+    count > 0 ? pluralize(noun, count, true) : [],
+  );

@@ -3,10 +3,9 @@ import { LIMITS } from '../shared/limits';
 import { mediaUrl } from '../shared/records/fields';
 import type { LocalCopy } from './persistence/localCopy';
 import type { Upload } from './persistence/storedShapes';
-import { correctedTime } from './selectors/phone';
 import { uploadsChanged } from './slices/sync';
 import { openCopy, type Thunk } from './state';
-import { DISK_FULL, gate, type Refusal } from './writing/defineAction';
+import { checkWritable, DISK_FULL, type Refusal } from './writing/defineAction';
 
 const MEDIA_PATH = '/media/';
 
@@ -49,9 +48,9 @@ export const changeUploads =
 /** Keeps a photo on the phone and queues its upload. A record can hold the address at once. */
 export const keepPhoto =
   (bytes: Uint8Array): Thunk<Promise<{ ok: true; url: string } | Refusal>> =>
-  async (dispatch, getState, workspace) => {
-    const { files, ids, clock } = workspace.services;
-    const refusal = gate(getState(), correctedTime(getState(), clock.now()));
+  async (dispatch, _getState, workspace) => {
+    const { files, ids } = workspace.services;
+    const refusal = dispatch(checkWritable());
     if (refusal) return refusal;
     if (bytes.length > LIMITS.photoBytes) return TOO_LARGE;
 

@@ -23,27 +23,27 @@ export const digitsOf = (typed: string): string => typed.replace(/\D+/g, parseDi
 export const looksLikePhone = (typed: string): boolean =>
   !typed.includes('@') && digitsOf(typed).length >= FEWEST_DIGITS;
 
-function readSoFar(typed: string, country: Country): PhoneNumber | undefined {
+function parsePartOfNumber(typed: string, country: Country): PhoneNumber | undefined {
   const home = country && isSupportedCountry(country) ? country : undefined;
   return parsePhoneNumberFromString(typed.replace(/\s/g, ' '), home);
 }
 
-function readPhone(typed: string, country: Country): PhoneNumber | undefined {
-  const number = readSoFar(typed, country);
+function parseWholeNumber(typed: string, country: Country): PhoneNumber | undefined {
+  const number = parsePartOfNumber(typed, country);
   return number?.isPossible() ? number : undefined;
 }
 
 /** With its country code where that can be told, and otherwise just the digits. */
 const toDial = (typed: string, country: Country): string =>
-  readPhone(typed, country)?.number ?? digitsOf(typed);
+  parseWholeNumber(typed, country)?.number ?? digitsOf(typed);
 
 /** "+44 7700 900123", or null if it is not a whole number in any known country. */
 export const internationalNumber = (typed: string, country: Country): string | null =>
-  readPhone(typed, country)?.formatInternational() ?? null;
+  parseWholeNumber(typed, country)?.formatInternational() ?? null;
 
 /** "447700900123". WhatsApp finds nobody without the country code. */
 export const whatsAppNumber = (typed: IfKnown, country: Country): string | null =>
-  readPhone(typed ?? '', country)?.number.slice(1) ?? null;
+  parseWholeNumber(typed ?? '', country)?.number.slice(1) ?? null;
 
 export const callLink = (typed: string, country: Country): string =>
   `tel:${toDial(typed, country)}`;
@@ -70,7 +70,7 @@ const spacedAnyhow = (digits: string): string => [...digits].join('\\D*');
 /** Finds part of a number, with or without its country code. Null if the query is not a number. */
 export function phoneSearch(query: string, country: Country): RegExp | null {
   if (!ONLY_A_NUMBER.test(query)) return null;
-  const digits = readSoFar(query, country)?.nationalNumber ?? digitsOf(query);
+  const digits = parsePartOfNumber(query, country)?.nationalNumber ?? digitsOf(query);
   return new RegExp(spacedAnyhow(digits.replace(/^0+/, '')));
 }
 

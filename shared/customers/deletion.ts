@@ -1,8 +1,8 @@
-import pluralize from 'pluralize';
+import { countDocuments } from '../documents/names';
 import { isOpen } from '../orders/status';
 import type { OrderDocument } from '../records/document';
 import type { Order } from '../records/order';
-import { listOf } from '../text';
+import { countsInWords, listOf } from '../text';
 
 interface CustomerUses {
   orders: readonly Order[];
@@ -13,14 +13,12 @@ interface CustomerUses {
 
 /** What uses a customer, and what deleting them does to it. */
 export function describeDeletion({ orders, documents, owed }: CustomerUses): string {
-  const quotes = documents.filter(({ kind }) => kind === 'quote').length;
   const open = orders.filter(({ status }) => isOpen(status)).length;
+  const stillOpen = open > 0 ? ` (${open} still open)` : '';
   const uses = [
-    orders.length > 0 &&
-      pluralize('order', orders.length, true) + (open > 0 ? ` (${open} still open)` : ''),
-    quotes > 0 && pluralize('quote', quotes, true),
-    documents.length > quotes && pluralize('invoice', documents.length - quotes, true),
-  ].filter(use => use !== false);
+    ...countsInWords({ order: orders.length }).map(count => count + stillOpen),
+    ...countDocuments(documents),
+  ];
 
   return [
     uses.length > 0 && `They have ${listOf(uses)}, which will stay on record.`,

@@ -1,4 +1,5 @@
 import type { DocumentContent, DocumentKind } from '../records/document';
+import { countsInWords } from '../text';
 
 type Numbered = Pick<DocumentContent, 'kind' | 'number'>;
 
@@ -12,3 +13,9 @@ export const documentTitle = (content: DocumentContent): string =>
   `${documentName(content)} from ${content.business.name}`;
 
 export const pdfFileName = ({ number }: Numbered): string => `${number}.pdf`;
+
+/** "1 quote" and "2 invoices". */
+export function countDocuments(documents: readonly Numbered[]): string[] {
+  const quote = documents.filter(({ kind }) => kind === 'quote').length;
+  return countsInWords({ quote, invoice: documents.length - quote });
+}

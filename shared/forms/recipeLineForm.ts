@@ -22,7 +22,7 @@ export interface LineReading {
 }
 
 /** "⅔" for cups, where the stored 0.66666667 would look like a fault. */
-function amountForEditing({ qty, unit }: LineEntry, locale: string): string {
+function qtyForEditing({ qty, unit }: LineEntry, locale: string): string {
   if (dec(qty).isZero()) return '';
   const [fraction = ''] = /^\d*[¼-¾⅐-⅞]/.exec(formatAmount(qty, unit, locale)) ?? [];
   const reading = readNumber(fraction, locale);
@@ -32,7 +32,7 @@ function amountForEditing({ qty, unit }: LineEntry, locale: string): string {
 
 export const lineValues = (entry: LineEntry, locale: string): LineValues => ({
   name: entry.name,
-  qty: amountForEditing(entry, locale),
+  qty: qtyForEditing(entry, locale),
   unit: entry.unit,
   gramsPerCup: numberForEditing(entry.gramsPerCup, locale),
 });

@@ -1,7 +1,7 @@
 import { remember } from '../remember';
 
 /** How a locale writes numbers. */
-export interface Notation {
+interface Notation {
   decimalMark: '.' | ',';
   groupMark: string;
   /** 12,34,567 rather than 1,234,567. */

@@ -2,7 +2,7 @@ import { isCurrencySign } from '../money/currency';
 import { dec, type Decimal } from './decimal';
 import { notationOf } from './notation';
 
-export interface NumberReading {
+interface NumberReading {
   value: Decimal;
   /** Only the locale settled it, as with "1,500", so the field should show how it was read. */
   ambiguous: boolean;

@@ -11,7 +11,7 @@ export interface OrderView {
   narrowTo?: Narrowing;
 }
 
-interface Standing {
+interface OrderFacts {
   urgencyOf(order: Order): Urgency | null;
   isOwing(order: Order): boolean;
 }
@@ -20,23 +20,23 @@ interface Standing {
 export const isEnquiry = ({ status }: Order): boolean =>
   status === 'enquiry' || status === 'quoted';
 
-const HOLDS: Record<OrderFilter | Narrowing, (order: Order, standing: Standing) => boolean> = {
+const HOLDS: Record<OrderFilter | Narrowing, (order: Order, facts: OrderFacts) => boolean> = {
   all: () => true,
   enquiry: isEnquiry,
   active: ({ status }) => isActive(status),
-  overdue: (order, standing) => standing.urgencyOf(order) === 'overdue',
+  overdue: (order, facts) => facts.urgencyOf(order) === 'overdue',
   complete: ({ status }) => status === 'delivered',
-  today: (order, standing) => standing.urgencyOf(order) === 'today',
-  tomorrow: (order, standing) => standing.urgencyOf(order) === 'tomorrow',
+  today: (order, facts) => facts.urgencyOf(order) === 'today',
+  tomorrow: (order, facts) => facts.urgencyOf(order) === 'tomorrow',
   new: ({ status }) => status === 'enquiry',
-  owing: (order, standing) => standing.isOwing(order),
+  owing: (order, facts) => facts.isOwing(order),
 };
 
 export function ordersIn(
   orders: readonly Order[],
   { filter, narrowTo }: OrderView,
-  standing: Standing,
+  facts: OrderFacts,
 ): Order[] {
-  const filtered = orders.filter(order => HOLDS[filter](order, standing));
-  return narrowTo ? filtered.filter(order => HOLDS[narrowTo](order, standing)) : filtered;
+  const filtered = orders.filter(order => HOLDS[filter](order, facts));
+  return narrowTo ? filtered.filter(order => HOLDS[narrowTo](order, facts)) : filtered;
 }

@@ -10,7 +10,7 @@ import {
   type PriceBook,
 } from './materials';
 
-export interface PricingTerms {
+interface PricingTerms {
   trackedMinutes: number;
   estHours: Numeric;
   hourlyRate: Numeric;

@@ -19,7 +19,7 @@ const SIZES: Record<Unit, { base: BaseUnit; size: Decimal }> = {
   each: { base: 'each', size: dec(1) },
 };
 
-export type Measured = Pick<Ingredient, 'unit' | 'gramsPerCup'>;
+type Measured = Pick<Ingredient, 'unit' | 'gramsPerCup'>;
 
 /** A cup weight settles `needsCupWeight`. Nothing turns pieces into grams or millilitres. */
 export type UnitMismatch = 'needsCupWeight' | 'piecesAndMeasures';

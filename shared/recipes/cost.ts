@@ -3,12 +3,12 @@ import { inUnitOf } from '../pantry/units';
 import type { Ingredient } from '../records/pantry';
 import type { RecipeLine } from '../records/recipe';
 
-export type LineAmount = Pick<RecipeLine, 'ingredientId' | 'qty' | 'unit'>;
+type LineAmount = Pick<RecipeLine, 'ingredientId' | 'qty' | 'unit'>;
 
 /** Why a line's cost is missing. `notSynced` is an ingredient that has not reached this phone. */
 export type LineGap = 'needsPrice' | 'unitMismatch' | 'notSynced';
 
-export interface CostedLine<Line extends LineAmount = RecipeLine> {
+interface CostedLine<Line extends LineAmount = RecipeLine> {
   line: Line;
   ingredient: Ingredient | undefined;
   /** In the ingredient's own unit; null when it cannot be converted. */

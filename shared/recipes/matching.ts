@@ -2,7 +2,7 @@ import type { CommonIngredient } from '../pantry/commonIngredients';
 import { meaningsOf } from '../pantry/commonItems';
 import { readItemName, type ItemName } from '../pantry/itemNames';
 
-export interface PantryMatch<Item> {
+interface PantryMatch<Item> {
   /** Null when nothing fits, and also when several fit equally. */
   match: Item | null;
   /** With no match: those that fit equally, or else the nearest few, for the baker to pick from. */

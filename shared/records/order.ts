@@ -22,7 +22,6 @@ export type Fulfilment = z.output<typeof fulfilment>;
 
 /** A named part of the price, such as delivery or a topper. It is not added on top. */
 export const orderExtraSchema = z.object({ name: field.name, amount: field.decimal });
-export type OrderExtra = z.output<typeof orderExtraSchema>;
 
 export const orderSchema = z.object({
   ...field.owned,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from './fields';
 
 /** The units in which an ingredient is stocked and priced. */
-export const BASE_UNITS = ['g', 'ml', 'each'] as const;
+const BASE_UNITS = ['g', 'ml', 'each'] as const;
 export type BaseUnit = (typeof BASE_UNITS)[number];
 
 export const UNITS = [...BASE_UNITS, 'kg', 'l', 'oz', 'lb', 'tsp', 'tbsp', 'floz', 'cup'] as const;
@@ -13,6 +13,8 @@ export type SupplyCategory = (typeof SUPPLY_CATEGORIES)[number];
 
 const itemKind = z.enum(['ingredient', 'supply']);
 export type ItemKind = z.output<typeof itemKind>;
+
+export const ITEM_TABLES = { ingredient: 'ingredients', supply: 'supplies' } as const;
 
 /** An amount of one pantry item, in that item's base unit. */
 export const itemAmountSchema = z.object({ itemId: field.id, itemKind, qty: field.decimal });

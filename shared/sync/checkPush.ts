@@ -5,7 +5,7 @@ import { RECORD_SCHEMAS, TABLE_NAMES, type Changes } from '../records/tables';
 import { groupChanges, keyOf, type Change } from './changes';
 import { judge } from './judge';
 
-export interface CheckedPush {
+interface CheckedPush {
   /** With defaults filled in, and one version of each record. */
   accepted: Changes;
   rejected: Rejection[];
@@ -54,6 +54,6 @@ function checkRecord(
 }
 
 /** The first thing wrong with a record: "packSize: Enter more than zero". */
-export function describeFault({ issues: [issue] }: z.ZodError): string {
+function describeFault({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }

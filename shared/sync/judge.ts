@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
+import { isSent } from '../documents/paperwork';
 import type { OrderDocument } from '../records/document';
 import type { AnyRecord } from '../records/tables';
 
 /** `locked` is refused with LOCKED_REASON. Unless it `wins`, the stored version is sent back. */
-export type Verdict = 'wins' | 'loses' | 'locked';
+type Verdict = 'wins' | 'loses' | 'locked';
 
 export const LOCKED_REASON = 'A sent document can’t be changed, deleted or made a draft again';
 
@@ -19,7 +20,7 @@ const FROZEN_WHEN_SENT = [
 ] as const;
 
 const isSentDocument = (record: AnyRecord): record is OrderDocument =>
-  'number' in record && record.status !== 'draft';
+  'number' in record && isSent(record);
 
 /**
  * The last write wins, with one exception: a customer holds a sent document, so sending beats any

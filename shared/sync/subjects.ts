@@ -1,4 +1,5 @@
 import type { Rejection } from '../contract';
+import { ITEM_TABLES } from '../records/pantry';
 import { TABLE_NAMES, type TableName } from '../records/tables';
 import type { Change } from './changes';
 
@@ -51,7 +52,7 @@ export function subjectOfChange({ table, record }: Change): Subject | undefined 
     return { table: 'customers', id: record.customerId };
   if ('recipeId' in record) return { table: 'recipes', id: record.recipeId };
   if (!('itemId' in record)) return undefined;
-  return { table: record.itemKind === 'supply' ? 'supplies' : 'ingredients', id: record.itemId };
+  return { table: ITEM_TABLES[record.itemKind], id: record.itemId };
 }
 
 /** "Ingredient, pack size: Enter more than zero". */

@@ -1,7 +1,7 @@
 import { readNumber } from '../numbers/readNumber';
 import { LONG_SESSION_MINUTES } from './sessions';
 
-export type DurationReading = { minutes: number } | { problem: string };
+type DurationReading = { minutes: number } | { problem: string };
 
 const LONGEST_TEXT = 60;
 const ON_A_CLOCK = /^(\d*) ?: ?([0-5]\d)(?::([0-5]\d))? ?(?:h|hrs?|hours?)?$/;

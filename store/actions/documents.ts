@@ -8,7 +8,7 @@ import type { Payment, PaymentMethod } from '../../shared/records/order';
 import { selectLastTemplate, selectPaperwork } from '../selectors/documents';
 import { selectToday } from '../selectors/phone';
 import { selectPaymentsByOrder } from '../selectors/relations';
-import { freezeCopy, openDraft, recordAsSent, removeDrafts } from '../steps/documents';
+import { freezeCopy, requireOpenDraft, recordAsSent, removeDrafts } from '../steps/documents';
 import { liveOrder } from '../steps/orderStatus';
 import { defineAction } from '../writing/defineAction';
 import { RuleError } from '../writing/draft';
@@ -37,11 +37,11 @@ export const createDraft = defineAction(
 
 export const changeDraft = defineAction(
   (draft, documentId: string, choices: Partial<DraftChoices>): OrderDocument =>
-    draft.update('documents', openDraft(draft, documentId).id, choices),
+    draft.update('documents', requireOpenDraft(draft, documentId).id, choices),
 );
 
 export const discardDraft = defineAction((draft, documentId: string): void =>
-  removeDrafts(draft, openDraft(draft, documentId)),
+  removeDrafts(draft, requireOpenDraft(draft, documentId)),
 );
 
 export const freezeDraft = defineAction(freezeCopy);

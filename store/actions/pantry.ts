@@ -2,23 +2,19 @@ import type { IngredientFields, SupplyFields } from '../../shared/forms/pantryFo
 import type { CommonIngredient } from '../../shared/pantry/commonIngredients';
 import { unpricedIngredient } from '../../shared/pantry/itemRules';
 import type { PantryItem } from '../../shared/pantry/items';
-import type { Ingredient, Supply } from '../../shared/records/pantry';
+import { ITEM_TABLES, type Ingredient, type Supply } from '../../shared/records/pantry';
 import { selectNameRefusal, selectUnitRefusal } from '../selectors/pantry';
 import { createIngredient, recordAdjustment } from '../steps/pantry';
 import { defineAction } from '../writing/defineAction';
-import { RuleError } from '../writing/draft';
-
-function refuse(refusal: string | null): void {
-  if (refusal) throw new RuleError(refusal);
-}
+import { refuseIf } from '../writing/draft';
 
 export const addIngredient = defineAction((draft, fields: IngredientFields): Ingredient => {
-  refuse(selectNameRefusal(draft.state, fields.name));
+  refuseIf(selectNameRefusal(draft.state, fields.name));
   return createIngredient(draft, fields);
 });
 
 export const addSupply = defineAction((draft, fields: SupplyFields): Supply => {
-  refuse(selectNameRefusal(draft.state, fields.name));
+  refuseIf(selectNameRefusal(draft.state, fields.name));
   return draft.create('supplies', { ...fields, createdAt: draft.now });
 });
 
@@ -35,8 +31,8 @@ export const editIngredient = defineAction(
   (draft, itemId: string, { stockQty, ...fields }: Partial<IngredientFields>): Ingredient => {
     const before = draft.get('ingredients', itemId);
     const after = draft.update('ingredients', itemId, fields);
-    refuse(selectNameRefusal(draft.state, after.name, itemId));
-    refuse(selectUnitRefusal(draft.state, after.unit, itemId));
+    refuseIf(selectNameRefusal(draft.state, after.name, itemId));
+    refuseIf(selectUnitRefusal(draft.state, after.unit, itemId));
 
     if (after.unit !== before.unit) {
       // Without a count here, undoing an old delivery would bring grams back as pieces.
@@ -53,7 +49,7 @@ export const editIngredient = defineAction(
 export const editSupply = defineAction(
   (draft, itemId: string, { stockQty, ...fields }: Partial<SupplyFields>): Supply => {
     const supply = draft.update('supplies', itemId, fields);
-    refuse(selectNameRefusal(draft.state, supply.name, itemId));
+    refuseIf(selectNameRefusal(draft.state, supply.name, itemId));
     if (stockQty !== undefined) {
       recordAdjustment(draft, { itemId, reason: 'count', qty: String(stockQty) });
     }
@@ -62,10 +58,10 @@ export const editSupply = defineAction(
 );
 
 export const deletePantryItem = defineAction((draft, { id, kind }: PantryItem): void =>
-  draft.remove(kind === 'supply' ? 'supplies' : 'ingredients', id),
+  draft.remove(ITEM_TABLES[kind], id),
 );
 
 export const restorePantryItem = defineAction((draft, { id, kind, name }: PantryItem): void => {
-  refuse(selectNameRefusal(draft.state, name));
-  draft.update(kind === 'supply' ? 'supplies' : 'ingredients', id, { deletedAt: null });
+  refuseIf(selectNameRefusal(draft.state, name));
+  draft.update(ITEM_TABLES[kind], id, { deletedAt: null });
 });

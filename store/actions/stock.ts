@@ -1,7 +1,7 @@
 import type { StockTake } from '../../shared/forms/stockForms';
 import { toDecimalText, type Numeric } from '../../shared/numbers/decimal';
 import type { ShoppingLine } from '../../shared/pantry/shopping';
-import { nextEventTime, recordAdjustment, referTo } from '../steps/pantry';
+import { nextEventTime, recordAdjustment, itemReference } from '../steps/pantry';
 import { defineAction } from '../writing/defineAction';
 
 export const adjustStock = defineAction(recordAdjustment);
@@ -19,7 +19,7 @@ export const tickOff = defineAction(
       return;
     }
     draft.create('shoppingTicks', {
-      ...referTo(draft, item.id),
+      ...itemReference(draft, item.id),
       qty,
       shortQty: short && toDecimalText(short),
       tickedAt: nextEventTime(draft, item.id),

@@ -4,7 +4,7 @@ import { timesOfEntry, type TimeEntry } from '../../shared/time/entries';
 import { endedAt, resumedAt } from '../../shared/time/sessions';
 import { selectRunningSession } from '../selectors/timer';
 import { liveOrder } from '../steps/orderStatus';
-import { finishSession, stillRunning } from '../steps/timer';
+import { finishSession, requireRunning } from '../steps/timer';
 import { selectAll } from '../tables/views';
 import { defineAction } from '../writing/defineAction';
 
@@ -23,18 +23,18 @@ export const startTimer = defineAction((draft, orderId: string, type: SessionTyp
 });
 
 export const pauseTimer = defineAction((draft, sessionId: string): void => {
-  const { pausedAt } = stillRunning(draft, sessionId);
+  const { pausedAt } = requireRunning(draft, sessionId);
   draft.update('timeSessions', sessionId, { pausedAt: pausedAt ?? draft.now });
 });
 
 export const resumeTimer = defineAction((draft, sessionId: string): void => {
-  draft.update('timeSessions', sessionId, resumedAt(stillRunning(draft, sessionId), draft.now));
+  draft.update('timeSessions', sessionId, resumedAt(requireRunning(draft, sessionId), draft.now));
 });
 
 /** Saves at least a minute. Over 16 hours counts only if `confirmed`. */
 export const stopTimer = defineAction(
   (draft, sessionId: string, confirmed: boolean = false): TimeSession => {
-    const ended = endedAt(resumedAt(stillRunning(draft, sessionId), draft.now), draft.now);
+    const ended = endedAt(resumedAt(requireRunning(draft, sessionId), draft.now), draft.now);
     const minutes = Math.max(1, ended.minutes);
     return draft.update('timeSessions', sessionId, { ...ended, minutes, confirmed });
   },

@@ -3,8 +3,9 @@ import { SPREADSHEETS } from '../../shared/export/spreadsheets';
 import { selectAccount, selectSubscription } from '../selectors/account';
 import { selectBooks } from '../selectors/books';
 import { selectFullCopy } from '../selectors/fullCopy';
-import { correctedTime, selectLocale, selectToday } from '../selectors/phone';
+import { selectLocale, selectToday } from '../selectors/phone';
 import type { Thunk } from '../state';
+import { readClock } from '../writing/defineAction';
 
 export type ExportKind = keyof typeof SPREADSHEETS | 'everything';
 
@@ -14,7 +15,7 @@ const FULL_COPY_FORMAT = 1;
 /** Made from this phone's copy alone, so it works offline and after the trial has ended. */
 export const makeExport =
   (kind: ExportKind): Thunk<SharedFile> =>
-  (_dispatch, getState, { services }) => {
+  (dispatch, getState) => {
     const state = getState();
     const file = (extension: string, mimeType: string, text: string): SharedFile => ({
       name: `crumbcoat-${kind}-${selectToday(state)}.${extension}`,
@@ -28,7 +29,7 @@ export const makeExport =
     const { email, bookingUrl, trialEndsAt } = selectAccount(state) ?? {};
     const everything = {
       format: FULL_COPY_FORMAT,
-      exportedAt: correctedTime(state, services.clock.now()),
+      exportedAt: dispatch(readClock()),
       account: { email, bookingUrl, trialEndsAt, subscriptionStatus: selectSubscription(state) },
       ...selectFullCopy(state),
     };

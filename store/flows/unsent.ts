@@ -3,12 +3,10 @@ import { RECORD_NAMES } from '../../shared/sync/subjects';
 import { forgetPhoto } from '../actions/photos';
 import { changeUploads, mediaUrlOf } from '../media';
 import { enqueue } from '../persistence/enqueue';
-import { DiskFullError } from '../persistence/shelf';
 import type { Upload } from '../persistence/storedShapes';
-import { correctedTime } from '../selectors/phone';
 import { selectRejectedChange, selectSubject, type NamedSubject } from '../selectors/syncDetail';
 import type { Thunk } from '../state';
-import { DISK_FULL, gate, type Refusal } from '../writing/defineAction';
+import { attemptWrite, type Refusal } from '../writing/defineAction';
 
 export type Refused = Rejection | Upload;
 
@@ -18,16 +16,6 @@ interface Waiting {
   subject: NamedSubject;
   /** What changed in it, such as "Order" and "Payment". */
   parts: string[];
-}
-
-function unlessDiskIsFull(write: () => void): Outcome {
-  try {
-    write();
-    return { ok: true };
-  } catch (error) {
-    if (error instanceof DiskFullError) return DISK_FULL;
-    throw error;
-  }
 }
 
 /** The queue as the baker thinks of it: one line for each order, customer or item, newest first. */
@@ -45,32 +33,24 @@ export const listWaiting =
   };
 
 /** Records keep their stamps, so that a later edit made on another phone still wins. */
-export const sendAgain =
-  (refused: readonly Refused[]): Thunk<Outcome> =>
-  (dispatch, getState, { services }) => {
-    const state = getState();
-    const refusal = gate(state, correctedTime(state, services.clock.now()));
-    if (refusal) return refusal;
-
+export const sendAgain = (refused: readonly Refused[]): Thunk<Outcome> =>
+  attemptWrite<Outcome>((dispatch, getState) => {
     const changes = refused.flatMap(item =>
-      'table' in item ? (selectRejectedChange(state, item) ?? []) : [],
+      'table' in item ? (selectRejectedChange(getState(), item) ?? []) : [],
     );
     const photos = refused.flatMap(item => ('mediaId' in item ? item.mediaId : []));
     const requeued = (upload: Upload): Upload =>
       photos.includes(upload.mediaId) ? { ...upload, refusal: null } : upload;
-    return unlessDiskIsFull(() => {
-      dispatch(enqueue(changes));
-      dispatch(changeUploads(uploads => uploads.map(requeued)));
-    });
-  };
+    dispatch(enqueue(changes));
+    dispatch(changeUploads(uploads => uploads.map(requeued)));
+    return { ok: true };
+  });
 
 /** Gives up on a photo that the server will not take. Its file stays, for PDFs sent with it. */
-export const dropPhoto =
-  (mediaId: string): Thunk<Outcome> =>
-  dispatch => {
+export const dropPhoto = (mediaId: string): Thunk<Outcome> =>
+  attemptWrite<Outcome>(dispatch => {
     const forgotten = dispatch(forgetPhoto(mediaUrlOf(mediaId)));
     if (!forgotten.ok) return forgotten;
-    return unlessDiskIsFull(() =>
-      dispatch(changeUploads(uploads => uploads.filter(upload => upload.mediaId !== mediaId))),
-    );
-  };
+    dispatch(changeUploads(uploads => uploads.filter(upload => upload.mediaId !== mediaId)));
+    return { ok: true };
+  });

@@ -1,15 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import pluralize from 'pluralize';
+import { countDocuments } from '../../shared/documents/names';
 import type { Decimal } from '../../shared/numbers/decimal';
 import { likelyPayments, type LikelyAmount } from '../../shared/orders/payments';
 import type { PantryItem } from '../../shared/pantry/items';
 import type { DecimalText } from '../../shared/records/fields';
 import type { Payment } from '../../shared/records/order';
+import { countsInWords } from '../../shared/text';
 import type { RootState } from '../state';
 import { selectBusiness, selectCurrency } from './account';
 import { selectOrderNeeds } from './costs';
+import { selectPaperwork } from './documents';
 import { selectOrder } from './orders';
-import { selectDocumentsByOrder, selectPaymentsByOrder, selectSessionsByOrder } from './relations';
+import { selectPaymentsByOrder, selectSessionsByOrder } from './relations';
 import { selectOutlooks } from './stock';
 
 export const selectOrderPayments = (state: RootState, orderId: string): readonly Payment[] =>
@@ -17,9 +19,7 @@ export const selectOrderPayments = (state: RootState, orderId: string): readonly
 
 /** The deposit is the one on the latest quote that was sent, or else the business's usual one. */
 const selectDepositPct = (state: RootState, orderId: string): DecimalText =>
-  selectDocumentsByOrder(state)
-    .of(orderId)
-    .findLast(({ kind, status }) => kind === 'quote' && status !== 'draft')?.content?.depositPct ??
+  selectPaperwork(state, orderId).sent.quote?.content?.depositPct ??
   selectBusiness(state).depositPct;
 
 export const selectLikelyPayments = createSelector(
@@ -47,15 +47,10 @@ export const selectOutgoingStock = createSelector(
 );
 
 /** What refers to the order, in words: "1 quote", "2 payments". */
-export function selectOrderUses(state: RootState, orderId: string): string[] {
-  const documents = selectDocumentsByOrder(state).of(orderId);
-  const counts = {
-    quote: documents.filter(({ kind }) => kind === 'quote').length,
-    invoice: documents.filter(({ kind }) => kind === 'invoice').length,
+export const selectOrderUses = (state: RootState, orderId: string): string[] => [
+  ...countDocuments(selectPaperwork(state, orderId).listed),
+  ...countsInWords({
     payment: selectOrderPayments(state, orderId).length,
     'time entry': selectSessionsByOrder(state).of(orderId).length,
-  };
-  return Object.entries(counts).flatMap(([noun, count]) =>
-    count > 0 ? pluralize(noun, count, true) : [],
-  );
-}
+  }),
+];

@@ -9,7 +9,7 @@ import { selectDocumentsByOrder } from '../selectors/relations';
 import { RuleError, type Draft } from '../writing/draft';
 import { moveOrder } from './orderStatus';
 
-export function openDraft(draft: Draft, documentId: string): OrderDocument {
+export function requireOpenDraft(draft: Draft, documentId: string): OrderDocument {
   const document = draft.get('documents', documentId);
   if (document.deletedAt || !isOpenDraft(document)) {
     throw new RuleError(`${documentName(document)} is no longer a draft. Make a new one instead.`);
@@ -32,7 +32,7 @@ export function freezeCopy(
   leftOut: readonly DocumentImage[] = [],
 ): OrderDocument {
   draft.requireEveryRecord();
-  const original = openDraft(draft, draftId);
+  const original = requireOpenDraft(draft, draftId);
   const view = selectDocumentView(draft.state, draftId);
   if (view?.document !== original) {
     throw new RuleError('This draft has just changed on another phone. Check it and try again.');

@@ -2,7 +2,7 @@ import { moveRefusal, statusBefore } from '../../shared/orders/moves';
 import { isOpen, statusOf } from '../../shared/orders/status';
 import type { Order, OrderStatus } from '../../shared/records/order';
 import { selectDeliveriesByOrder } from '../selectors/relations';
-import { Draft, RuleError } from '../writing/draft';
+import { Draft, refuseIf, RuleError } from '../writing/draft';
 import { writeOrderReminders } from './reminders';
 import { stopTimerOn } from './timer';
 
@@ -24,8 +24,7 @@ export function changeOrder(draft: Draft, orderId: string, fields: Partial<Order
 /** Refuses a move that `canMove` does not allow. */
 export function moveOrder(draft: Draft, orderId: string, status: OrderStatus): Order {
   const order = liveOrder(draft, orderId);
-  const refusal = moveRefusal(order, status);
-  if (refusal) throw new RuleError(refusal);
+  refuseIf(moveRefusal(order, status));
   if (!isOpen(status)) stopTimerOn(draft, orderId);
   return changeOrder(draft, orderId, {
     status,

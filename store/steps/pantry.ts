@@ -9,7 +9,7 @@ export const createIngredient = (draft: Draft, fields: NewRecord<'ingredients'>)
   draft.create('ingredients', { ...fields, createdAt: draft.now });
 
 /** How a stock event names its item. */
-export function referTo(draft: Draft, itemId: string): Omit<ItemAmount, 'qty'> {
+export function itemReference(draft: Draft, itemId: string): Omit<ItemAmount, 'qty'> {
   if (draft.find('supplies', itemId)) return { itemId, itemKind: 'supply' };
   return { itemId: draft.get('ingredients', itemId).id, itemKind: 'ingredient' };
 }
@@ -20,6 +20,6 @@ export const nextEventTime = (draft: Draft, itemId: string): Instant =>
 export const recordAdjustment = (draft: Draft, adjustment: Adjustment): StockAdjustment =>
   draft.create('stockAdjustments', {
     ...adjustment,
-    ...referTo(draft, adjustment.itemId),
+    ...itemReference(draft, adjustment.itemId),
     adjustedAt: nextEventTime(draft, adjustment.itemId),
   });

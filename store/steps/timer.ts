@@ -3,7 +3,7 @@ import { endedAt, isUnderAMinute } from '../../shared/time/sessions';
 import { selectRunningSession } from '../selectors/timer';
 import { RuleError, type Draft } from '../writing/draft';
 
-export function stillRunning(draft: Draft, sessionId: string): TimeSession {
+export function requireRunning(draft: Draft, sessionId: string): TimeSession {
   const running = selectRunningSession(draft.state);
   if (running?.id !== sessionId) throw new RuleError('That timer has already been stopped.');
   return running;

@@ -36,33 +36,42 @@ const READ_ONLY: Refusal = {
   message: 'Your trial has ended. Upgrade to make changes.',
 };
 
-/** The one gate that makes the app read-only once the trial has ended. */
-export const gate = ({ session: { account } }: RootState, now: Instant): Refusal | null =>
-  account && !isReadOnly(account, now) ? null : READ_ONLY;
+/** The time now, by the phone's clock as the server has corrected it. */
+export const readClock =
+  (): Thunk<Instant> =>
+  (_dispatch, getState, { services }) =>
+    correctedTime(getState(), services.clock.now());
+
+/** Every write asks here first, which is what makes the app read-only once the trial has ended. */
+export const checkWritable = (): Thunk<Refusal | null> => (dispatch, getState) => {
+  const { account } = getState().session;
+  return account && !isReadOnly(account, dispatch(readClock())) ? null : READ_ONLY;
+};
+
+/** Runs a write, and turns each way in which it can be stopped into a refusal for the baker. */
+export const attemptWrite =
+  <Result>(write: Thunk<Result>): Thunk<Result | Refusal> =>
+  dispatch => {
+    try {
+      return dispatch(checkWritable()) ?? dispatch(write);
+    } catch (error) {
+      if (error instanceof DiskFullError) return DISK_FULL;
+      if (error instanceof RuleError) return { ok: false, reason: 'rule', message: error.message };
+      throw error;
+    }
+  };
 
 /** Makes one of the baker's actions: all that it does to the draft is saved at once, or none of it. */
 export function defineAction<Args extends unknown[], Value>(
   work: (draft: Draft, ...args: Args) => Value,
 ): (...args: Args) => Action<Value> {
   return (...args) =>
-    (dispatch, getState, { services }) => {
-      const state = getState();
-      const now = correctedTime(state, services.clock.now());
-      const refusal = gate(state, now);
-      if (refusal) return refusal;
-
-      const draft = new Draft(state, now, () => services.ids.random());
-      try {
-        const value = work(draft, ...args);
-        dispatch(enqueue(draft.changes));
-        return { ok: true, value, undo: revert(draft.changes, state) };
-      } catch (error) {
-        if (error instanceof DiskFullError) return DISK_FULL;
-        if (error instanceof RuleError)
-          return { ok: false, reason: 'rule', message: error.message };
-        throw error;
-      }
-    };
+    attemptWrite<Saved<Value>>((dispatch, getState, { services }) => {
+      const draft = new Draft(getState(), dispatch(readClock()), () => services.ids.random());
+      const value = work(draft, ...args);
+      dispatch(enqueue(draft.changes));
+      return { ok: true, value, undo: revert(draft.changes, draft.state) };
+    });
 }
 
 const revert = defineAction((draft, changes: readonly Change[], before: RootState): void => {

@@ -15,6 +15,11 @@ import { selectRecord } from '../tables/views';
 /** Stops an action, which then changes nothing. The message is shown to the baker. */
 export class RuleError extends Error {}
 
+/** For the rules that answer with why something can't be done, or null. */
+export function refuseIf(refusal: string | null): void {
+  if (refusal) throw new RuleError(refusal);
+}
+
 export type NewRecord<Name extends TableName> = Omit<RecordInput<Name>, 'id' | 'updatedAt'> & {
   id?: string;
 };
