@@ -27,7 +27,11 @@ export class Line {
         pull: this.held(sync.pull),
         takeNumber: this.held(sync.takeNumber),
       },
-      media: { ...media, upload: this.held(media.upload) },
+      media: {
+        ...media,
+        upload: this.held(media.upload),
+        isStored: id => this.held(media.isStored)(id).catch(() => false),
+      },
     };
   }
 
