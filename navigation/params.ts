@@ -28,7 +28,14 @@ export type RootParams = {
 
   Order: { orderId: string; task?: OrderTask };
   OrderEditor:
-    { orderId?: string; copyOfId?: string; customerId?: string; dueOn?: PlainDate } | undefined;
+    | {
+        orderId?: string;
+        copyOfId?: string;
+        customerId?: string;
+        dueOn?: PlainDate;
+        picksRecipe?: boolean;
+      }
+    | undefined;
   Calendar: undefined;
 
   DocumentPreview: { documentId: string };
@@ -37,12 +44,12 @@ export type RootParams = {
   PantryItem: { itemId: string; itemKind: ItemKind };
   PantryItemEditor: { itemId?: string; itemKind: ItemKind };
   StarterPantry: undefined;
-  MissingPrices: undefined;
+  MissingPrices: { itemIds: string[] } | undefined;
   StockTake: undefined;
   ShoppingList: undefined;
 
   Recipe: { recipeId: string; scale?: DecimalText };
-  RecipeEditor: { recipeId?: string } | undefined;
+  RecipeEditor: { recipeId?: string; searchedFor?: string } | undefined;
   RecipeImport: undefined;
 
   Customers: undefined;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,12 +10,15 @@ import { Column } from './Column';
 import { Footer } from './Footer';
 import { Page } from './Page';
 import { PageBody, type PageBodyProps } from './PageBody';
+import { TapShield } from './TapShield';
 
 interface InnerScreenProps extends PageBodyProps {
   title: string;
   /** At the top right: a TextButton or IconButtons. */
   action?: ReactNode;
   footer?: ReactNode;
+  /** Changes whenever a tap on the footer gives its buttons a new meaning. */
+  footerStage?: string;
   /** Replaces going back; null leaves the button out. */
   onBack?: (() => void) | null;
 }
@@ -24,10 +27,12 @@ export function InnerScreen({
   title,
   action,
   footer,
+  footerStage,
   onBack,
   ...body
 }: InnerScreenProps): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   return (
     <Page clearance={footer ? SPACING.gutter : undefined}>
       <Column className="h-12 flex-row items-center justify-between">
@@ -60,7 +65,12 @@ export function InnerScreen({
         <View className="flex-row items-center">{action}</View>
       </Column>
       <PageBody {...body} />
-      {footer ? <Footer>{footer}</Footer> : null}
+      {footer ? (
+        <Footer>
+          {footer}
+          <TapShield key={`${isFocused} ${footerStage}`} />
+        </Footer>
+      ) : null}
     </Page>
   );
 }

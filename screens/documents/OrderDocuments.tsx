@@ -7,7 +7,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import { documentName } from '../../shared/documents/names';
 import type { Paperwork } from '../../shared/documents/paperwork';
-import { outOfDate } from '../../shared/documents/standing';
+import { misdated, outOfDate } from '../../shared/documents/standing';
 import { formatMoney } from '../../shared/money/money';
 import { DOCUMENT_KINDS, type DocumentKind } from '../../shared/records/document';
 import { selectCurrency } from '../../store/selectors/account';
@@ -38,6 +38,7 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
   if (!order || paperwork.listed.length === 0) return null;
 
   const held = outOfDate(paperwork, order, currency)?.content;
+  const moved = misdated(paperwork, order)?.content;
   const offer = (kind: DocumentKind): MenuAction => ({
     ...offerOf(kind, paperwork),
     icon: KINDS[kind].icon,
@@ -60,6 +61,14 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
           title="The price has changed"
           message={`${documentName(held)} says ${formatMoney(held.total, held)}, but this order ${order.price ? `is now ${money(order.price)}` : 'now has no price'}.`}
           action={offer(held.kind)}
+        />
+      )}
+      {moved && !held && (
+        <Notice
+          tone="warning"
+          title="The date has changed"
+          message={`${documentName(moved)} still says ${moved.order.when}.`}
+          action={offer(moved.kind)}
         />
       )}
       {isChoosing && (

@@ -36,11 +36,7 @@ export function CostGapNotice({ gaps }: { gaps: readonly CostGap[] }): ReactElem
   function fixFor(found: CostGap): (() => void) | undefined {
     switch (found.kind) {
       case 'needsPrice':
-        return () =>
-          navigation.navigate('PantryItemEditor', {
-            itemId: found.ingredientId,
-            itemKind: 'ingredient',
-          });
+        return () => navigation.navigate('MissingPrices', { itemIds: [...ingredientIds] });
       case 'unitMismatch':
         return () => navigation.navigate('RecipeEditor', { recipeId: found.recipeId });
       case 'noHourlyRate':

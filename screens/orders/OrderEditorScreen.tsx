@@ -56,7 +56,7 @@ export function OrderEditorScreen({
       <CakeFields control={control} orderId={orderId} asksForDate={copyOfId !== undefined} />
       {!basis.delivery && (
         <>
-          <RecipeLines control={control} />
+          <RecipeLines control={control} opensPicker={params.picksRecipe} />
           <SupplyLines control={control} />
         </>
       )}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { Card } from '../../components/surfaces/Card';
 import { useAppSelector } from '../../hooks/useStore';
-import { describeShortfall } from '../../shared/pantry/warnings';
+import { describeShortfall, describeWarnings } from '../../shared/pantry/warnings';
 import { listOf } from '../../shared/text';
 import { selectShortOutlooks } from '../../store/selectors/pantry';
 import { selectLocale, selectToday } from '../../store/selectors/phone';
@@ -21,10 +20,6 @@ export function LowStockCard(): ReactElement | null {
   const [soonest] = short;
   if (low.length === 0 && !soonest) return null;
 
-  const title =
-    low.length > 0
-      ? `${pluralize('item', low.length, true)} ${pluralize('is', low.length)} running low`
-      : `${pluralize('item', short.length, true)} will run short`;
   const lowNames = low.map(item => item.name);
 
   return (
@@ -32,7 +27,7 @@ export function LowStockCard(): ReactElement | null {
       <MenuRow
         icon={ShoppingBasket}
         tone="warning"
-        title={title}
+        title={describeWarnings(low.length, short.length)}
         subtitle={
           soonest
             ? `${soonest.item.name}: ${describeShortfall(soonest, today, locale)}`

@@ -28,6 +28,15 @@ const LOOKS: Record<ReminderKind, { icon: LucideIcon; tone: Tone }> = {
   anniversary: { icon: Heart, tone: 'brand' },
 };
 
+/** Under a row on the order's or customer's own screen, where their name would say nothing. */
+const ADVICE: Record<ReminderKind, string> = {
+  prep: 'Shop and make decorations',
+  bake: 'Bake, cool and fill',
+  collection: 'Box it up, ready to go',
+  birthday: 'Send a greeting',
+  anniversary: 'Send a greeting',
+};
+
 interface ReminderRowProps {
   reminder: PlannedReminder;
   /** The order or customer whose screen this is. The row then gives its day, and not their name. */
@@ -69,11 +78,9 @@ export const ReminderRow = memo(function ReminderRow({
           <Text variant="strong" colour={quietBecause ? 'muted' : 'ink'} numberOfLines={2}>
             {namesSubject ? subject : task}
           </Text>
-          {message || !hostId ? (
-            <Text variant="secondary" numberOfLines={2}>
-              {message || detail}
-            </Text>
-          ) : null}
+          <Text variant="secondary" numberOfLines={2}>
+            {message || (namesSubject ? detail : ADVICE[kind])}
+          </Text>
         </View>
       </Tappable>
       {(!hasPassed || isGreeting(kind)) && (

@@ -38,8 +38,12 @@ function deadline(
   draft: OrderDocument,
   { business, order, today }: DraftSources,
 ): PlainDate | null {
-  if (draft.kind === 'quote') return addDays(today, draft.validDays ?? business.quoteValidDays);
-  return draft.dueDate ?? (order.dueAt && dayOf(order.dueAt));
+  const orderDay = order.dueAt && dayOf(order.dueAt);
+  if (draft.kind === 'invoice') return draft.dueDate ?? orderDay;
+  if (draft.validDays !== null) return addDays(today, draft.validDays);
+  // Nobody can accept a quote after the party.
+  const usual = addDays(today, business.quoteValidDays);
+  return orderDay && orderDay >= today && orderDay < usual ? orderDay : usual;
 }
 
 /** What a draft prints as things stand. Costs, margin and private notes never come into it. */

@@ -2,9 +2,13 @@ import { minorUnitsOf } from '../money/minorUnits';
 import { roundMoney } from '../money/money';
 import { dec, type Decimal } from '../numbers/decimal';
 import { totalPaid } from '../orders/balance';
+import { isEnquiry } from '../orders/filters';
+import { isOpen } from '../orders/status';
 import type { OrderDocument } from '../records/document';
 import type { PlainDate } from '../records/fields';
 import type { Order, Payment } from '../records/order';
+import { dayOf } from '../time/days';
+import { formatDay } from '../time/wording';
 import { isSent, type Paperwork } from './paperwork';
 
 /** Waiting on the customer, most pressing first. */
@@ -53,7 +57,7 @@ export function standingOf(
 
   const isLate = dueDate !== null && dueDate < today;
   if (kind === 'invoice') return isLate ? 'overdue' : 'unpaid';
-  if (order.status !== 'enquiry' && order.status !== 'quoted') return 'accepted';
+  if (!isEnquiry(order)) return 'accepted';
   return isLate ? 'expired' : 'awaiting';
 }
 
@@ -67,4 +71,13 @@ export function outOfDate(
   if (!held || order.status === 'cancelled') return undefined;
   const isSameCurrency = (held.content?.currency ?? currency) === currency;
   return isSameCurrency && roundMoney(order.price ?? 0, currency).eq(held.total) ? undefined : held;
+}
+
+/** The invoice, or else the unanswered quote, that names a day from which the order has moved. */
+export function misdated({ sent }: Paperwork, order: Order): OrderDocument | undefined {
+  const held = sent.invoice ?? (isEnquiry(order) ? sent.quote : undefined);
+  if (!held?.content || !order.dueAt || !isOpen(order.status)) return undefined;
+  return held.content.order.when.startsWith(formatDay(dayOf(order.dueAt), 'weekday'))
+    ? undefined
+    : held;
 }

@@ -8,7 +8,7 @@ import type { Business } from '../records/business';
 import type { DecimalText, Instant } from '../records/fields';
 import * as field from '../records/fields';
 import type { Order } from '../records/order';
-import { atTime, dayOf } from '../time/days';
+import { atTime, dayOf, daysBetween } from '../time/days';
 import { NO_DUE_DATE, type DueValues } from './orderForm';
 import { orBlank, typedCount, typedDecimal, typedText } from './typed';
 import { typedCharge } from './typedCharge';
@@ -56,12 +56,13 @@ export const draftChoicesForm = (locale: string): z.ZodType<TypedChoices, Choice
     photoUrl: orBlank(field.mediaUrl, null),
   });
 
-export const choiceValues = (
-  { document, content }: DocumentView,
-  business: Business,
-): ChoiceValues => ({
+export const choiceValues = ({ content }: DocumentView, business: Business): ChoiceValues => ({
   depositPct: numberForEditing(content.depositPct, content.locale),
-  validDays: String(document.validDays ?? business.quoteValidDays),
+  validDays: String(
+    content.kind === 'quote' && content.dueOn
+      ? Math.max(daysBetween(content.issuedOn, content.dueOn), 1)
+      : business.quoteValidDays,
+  ),
   dueDate: content.dueOn ?? '',
   terms: content.terms,
   photoUrl: content.order.photoUrl ?? '',

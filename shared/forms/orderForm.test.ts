@@ -22,6 +22,14 @@ describe('the order form', () => {
     });
   });
 
+  test('an extra that was left empty is dropped, and one half filled in is pointed out', () => {
+    const empty = { name: ' ', amount: '' };
+    const withExtra = amount =>
+      orderForm(BRITISH).safeParse({ ...enquiry, extras: [empty, { name: 'Topper', amount }] });
+    expect(withExtra('8').data.extras).toEqual([{ name: 'Topper', amount: '8.00' }]);
+    expect(errorsOf(withExtra(''))).toEqual({ 'extras.1.amount': 'Enter a number' });
+  });
+
   test('an active order cannot lose its date', () => {
     expect(errorsOf(orderForm(BRITISH, 'ready').safeParse(enquiry))).toHaveProperty('dueOn');
   });
@@ -47,7 +55,7 @@ describe('the order form', () => {
       price: 'lots',
       servings: '2.5',
       estHours: '-1',
-      extras: [{ name: ' ', amount: '' }],
+      extras: [{ name: ' ', amount: 'free' }],
     };
     expect(
       Object.keys(errorsOf(orderForm(BRITISH).safeParse({ ...enquiry, ...typed }))).sort(),

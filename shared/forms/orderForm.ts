@@ -78,6 +78,15 @@ export const typedPrice = (style: MoneyStyle): Typed<DecimalText | null> =>
 
 const typedOrZero = (locale: string): Typed<DecimalText> => orBlank(typedDecimal(locale), '0');
 
+/** Null for a row that was added and left empty. */
+const typedExtra = (
+  style: MoneyStyle,
+): z.ZodType<Order['extras'][number] | null, OrderValues['extras'][number]> =>
+  z
+    .object({ name: z.string(), amount: z.string() })
+    .transform(extra => ((extra.name + extra.amount).trim() ? extra : null))
+    .pipe(z.object({ name: typedText(field.name), amount: typedCharge(style) }).nullable());
+
 export const dueForm = z
   .object({ dueOn: z.string().min(1, NEEDS_DATE), dueTime: z.string() })
   .transform(({ dueOn, dueTime }) => ({ dueAt: atTime(dueOn, dueTime) }));
@@ -103,8 +112,9 @@ export const orderForm = (
       targetMarginPct: field.marginPercent.nullable(),
       price: typedPrice(style),
       extras: z
-        .array(z.object({ name: typedText(field.name), amount: typedCharge(style) }))
-        .max(LIMITS.orderExtras),
+        .array(typedExtra(style))
+        .max(LIMITS.orderExtras)
+        .transform(extras => extras.filter(extra => extra !== null)),
       description: typedText(field.longText),
       allergies: typedText(field.longText),
       notes: typedText(field.longText),

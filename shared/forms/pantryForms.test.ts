@@ -1,6 +1,7 @@
 import { anIngredient, aSupply } from '../../test/support/records';
 import { toMoneyText } from '../money/money';
 import { dec } from '../numbers/decimal';
+import { unpricedIngredient } from '../pantry/itemRules';
 import { asPantryItem } from '../pantry/items';
 import { formatPrices } from '../pantry/prices';
 import { costLine } from '../recipes/cost';
@@ -19,7 +20,7 @@ const NO_CHECKS = { name: () => null, unit: () => null };
 const BRITISH = { currency: 'GBP', locale: 'en-GB' };
 const read = (values, locale = 'en-GB') =>
   ingredientForm(locale, NO_CHECKS).safeParse({
-    ...newIngredientValues('Butter'),
+    ...newIngredientValues('Butter', locale),
     packSize: '250',
     ...values,
   });
@@ -56,11 +57,36 @@ test('a blank price needs a price, and any typed one, even 0, does not', () => {
 });
 
 test('entering a price saves only that, leaving an unround stock uncounted', () => {
-  const cordial = anIngredient({ packPrice: '0', needsPrice: true });
+  const cordial = anIngredient({ packSize: '500', packPrice: '0', needsPrice: true });
   const opened = ingredientValues(cordial, dec('1236.5882365'), BRITISH);
   expect(changedFields(read(opened).data, read({ ...opened, packPrice: '3' }).data)).toEqual({
     packPrice: '3',
     needsPrice: false,
+  });
+});
+
+test('a price is never set against a pack size that was only assumed', () => {
+  const opened = ingredientValues(
+    anIngredient(unpricedIngredient('Eggs', 'each')),
+    dec(0),
+    BRITISH,
+  );
+  const edits = values => changedFields(read(opened).data, read({ ...opened, ...values }).data);
+
+  expect(read({ ...opened, packPrice: '3.30' }).error.issues).toMatchObject([
+    { path: ['packSize'], message: 'Enter how much that price buys' },
+  ]);
+  expect(edits({ packSize: '12', packPrice: '3.30' })).toMatchObject({ packSize: '12' });
+  expect(edits({ name: 'Large eggs' })).toEqual({ name: 'Large eggs' });
+});
+
+test('an American baker prices a pack in ounces, and it stays in ounces', () => {
+  const butter = anIngredient(unpricedIngredient('Butter', 'g'));
+  const opened = ingredientValues(butter, dec(0), { currency: 'USD', locale: 'en-US' });
+  const priced = read({ ...opened, packSize: '16', packPrice: '4.29' }).data;
+  expect(changedFields(read(opened).data, priced)).toMatchObject({
+    packSize: '453.59237',
+    packUnit: 'oz',
   });
 });
 
@@ -83,7 +109,7 @@ test('each bad field has its own error', () => {
 
 test('changing the pack from grams to kilograms never turns 500 g of stock into 500 kg', () => {
   expect(amountForPack({ text: '500', unit: 'g' }, 'kg')).toEqual({ text: '500', unit: 'g' });
-  expect(amountForPack({ text: '', unit: 'g' }, 'lb').unit).toBe('oz');
+  expect(amountForPack({ text: '', unit: 'g' }, 'lb').unit).toBe('lb');
 });
 
 test('three boxes for 10.00 reopen as 10.00', () => {

@@ -3,9 +3,13 @@ import { moneyForEditing, type MoneyStyle } from '../money/money';
 import { dec, toDecimalText, type Decimal } from '../numbers/decimal';
 import { numberForEditing } from '../numbers/formatNumber';
 import { readNumber } from '../numbers/readNumber';
+import { shelvedAs } from '../pantry/amounts';
+import { likelyCategory, usualPackUnit } from '../pantry/commonItems';
+import { assumedPackSize } from '../pantry/itemRules';
 import { asPantryItem } from '../pantry/items';
 import { baseUnitOf, toBaseUnit } from '../pantry/units';
 import * as field from '../records/fields';
+import type { DecimalText } from '../records/fields';
 import {
   SUPPLY_CATEGORIES,
   UNITS,
@@ -56,6 +60,16 @@ const refusing =
 const itemName = (checks: ItemChecks): Typed<string> =>
   typedText(field.name.superRefine(refusing(checks.name)));
 
+function storedPack(
+  size: DecimalText | null,
+  packUnit: Unit,
+): Pick<Ingredient, 'unit' | 'packUnit' | 'packSize'> {
+  const unit = baseUnitOf(packUnit);
+  return size === null
+    ? { unit, packUnit: unit, packSize: assumedPackSize(unit) }
+    : { unit, packUnit, packSize: toDecimalText(toBaseUnit(size, packUnit)) };
+}
+
 export const ingredientForm = (
   locale: string,
   checks: ItemChecks,
@@ -63,17 +77,20 @@ export const ingredientForm = (
   z
     .object({
       name: itemName(checks),
-      packSize: typedDecimal(locale, field.positiveDecimal),
+      packSize: orBlank(typedDecimal(locale, field.positiveDecimal), null),
       packUnit: z.enum(UNITS).superRefine(refusing(checks.unit)),
       packPrice: orBlank(typedDecimal(locale), null),
       stockQty: typedAmountOrBlank(locale),
       lowStockAt: typedAmountOrBlank(locale),
       gramsPerCup: orBlank(typedDecimal(locale, field.positiveDecimal), null),
     })
+    .refine(({ packSize, packPrice }) => packSize !== null || packPrice === null, {
+      path: ['packSize'],
+      error: 'Enter how much that price buys',
+    })
     .transform(typed => ({
       ...typed,
-      unit: baseUnitOf(typed.packUnit),
-      packSize: toDecimalText(toBaseUnit(typed.packSize, typed.packUnit)),
+      ...storedPack(typed.packSize, typed.packUnit),
       packPrice: typed.packPrice ?? '0',
       // A price of 0 that was typed, as for water, is a price.
       needsPrice: typed.packPrice === null,
@@ -109,24 +126,38 @@ export function readUnitPrice(pack: TypedPack, locale: string): Decimal | null {
   return stored.gt(0) ? price.div(stored) : null;
 }
 
-export const newIngredientValues = (name: string): IngredientValues => ({
-  name,
-  packSize: '',
-  packUnit: 'g',
-  packPrice: '',
-  stockQty: { text: '', unit: 'g' },
-  lowStockAt: { text: '', unit: 'g' },
-  gramsPerCup: '',
-});
+export function newIngredientValues(name: string, locale: string): IngredientValues {
+  const unit = usualPackUnit('g', locale);
+  return {
+    name,
+    packSize: '',
+    packUnit: unit,
+    packPrice: '',
+    stockQty: { text: '', unit },
+    lowStockAt: { text: '', unit },
+    gramsPerCup: '',
+  };
+}
 
 export const newSupplyValues = (name: string): SupplyValues => ({
   name,
-  category: 'packaging',
+  category: likelyCategory(name),
   packSize: '1',
   packPrice: '',
   stockQty: '',
   lowStockAt: '',
 });
+
+/** A size that was only assumed is left blank, or the price of a dozen eggs would buy one. */
+function packForEditing(
+  { needsPrice, packSize, packUnit, unit }: Ingredient,
+  locale: string,
+): TypedAmount {
+  const isAssumed = needsPrice && packSize === assumedPackSize(unit) && (packUnit ?? unit) === unit;
+  return isAssumed
+    ? { text: '', unit: usualPackUnit(unit, locale) }
+    : amountIn(packUnit ?? unit, packSize, locale);
+}
 
 export function ingredientValues(
   ingredient: Ingredient,
@@ -134,14 +165,15 @@ export function ingredientValues(
   style: MoneyStyle,
 ): IngredientValues {
   const { locale } = style;
-  const pack = amountIn(ingredient.packUnit ?? ingredient.unit, ingredient.packSize, locale);
+  const pack = packForEditing(ingredient, locale);
+  const shelved = shelvedAs(pack.unit);
   return {
     name: ingredient.name,
     packSize: pack.text,
     packUnit: pack.unit,
     packPrice: moneyForEditing(ingredient.needsPrice ? null : ingredient.packPrice, style),
-    stockQty: amountForEditing(stock.isZero() ? null : stock, ingredient, locale),
-    lowStockAt: amountForEditing(ingredient.lowStockAt, ingredient, locale),
+    stockQty: amountForEditing(stock.isZero() ? null : stock, shelved, locale),
+    lowStockAt: amountForEditing(ingredient.lowStockAt, shelved, locale),
     gramsPerCup: numberForEditing(ingredient.gramsPerCup, locale),
   };
 }

@@ -68,7 +68,8 @@ export const amountForEditing = (
 /** An amount after its pack's unit has changed. One that is typed keeps its unit if it can. */
 export function amountForPack(amount: TypedAmount, packUnit: Unit): TypedAmount {
   if (amount.text.trim() && baseUnitOf(amount.unit) === baseUnitOf(packUnit)) return amount;
-  return { ...amount, unit: shelfUnitsOf(shelvedAs(packUnit))[0] };
+  const [small, large] = shelfUnitsOf(shelvedAs(packUnit));
+  return { ...amount, unit: packUnit === large ? large : small };
 }
 
 /** Only a count may be zero, and supplies come in whole pieces. */

@@ -3,7 +3,7 @@ import type { Instant, PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
 import { compareText } from '../text';
 import { addDays, dayOf, daysBetween, startOfDay } from '../time/days';
-import { firstOfMonth } from '../time/months';
+import { firstOfMonth, shiftMonth } from '../time/months';
 import { formatMonth, formatNearDay } from '../time/wording';
 import type { OrderFilter } from './filters';
 import { isActive, isOpen, STATUS_NAMES } from './status';
@@ -14,10 +14,15 @@ interface OrderGroup {
   items: Order[];
 }
 
+type Month = OrderGroup & { starts: Instant; ends: Instant };
+type Dating = (order: Order) => Instant | null;
+
 /** Takes orders soonest due first, with those that have no date last. */
-type Grouping = (orders: readonly Order[], today: PlainDate) => OrderGroup[];
+type Grouping = (orders: readonly Order[], today: PlainDate, whenDelivered: Dating) => OrderGroup[];
 
 const DAYS_NAMED = 7;
+
+const whenDue: Dating = ({ dueAt }) => dueAt;
 
 /** Cuts the orders wherever their title changes. */
 function runsOf(orders: readonly Order[], titleOf: (order: Order) => string): OrderGroup[] {
@@ -47,7 +52,7 @@ const byLateness: Grouping = (orders, today) =>
     return `${pluralize('day', days, true)} late`;
   });
 
-const byReply: Grouping = orders => [
+const byReply = (orders: readonly Order[]): OrderGroup[] => [
   {
     title: 'New enquiries',
     items: orders
@@ -57,19 +62,29 @@ const byReply: Grouping = orders => [
   { title: STATUS_NAMES.quoted, items: orders.filter(({ status }) => status === 'quoted') },
 ];
 
-const byMonth: Grouping = orders => {
+const emptyMonth = (first: PlainDate): Month => ({
+  title: formatMonth(first),
+  starts: startOfDay(first),
+  ends: startOfDay(shiftMonth(first, 1)),
+  items: [],
+});
+
+function byMonth(orders: readonly Order[], whenOf: Dating): OrderGroup[] {
   const undated: Order[] = [];
-  const months: (OrderGroup & { starts: Instant })[] = [];
-  let month = months[0];
+  const months = new Map<PlainDate, Month>();
+  let month: Month | undefined;
   for (const order of orders.toReversed()) {
-    if (order.dueAt && (!month || order.dueAt < month.starts)) {
-      const first = firstOfMonth(dayOf(order.dueAt));
-      months.push((month = { title: formatMonth(first), starts: startOfDay(first), items: [] }));
+    const when = whenOf(order);
+    if (when && (!month || when < month.starts || when >= month.ends)) {
+      const first = firstOfMonth(dayOf(when));
+      month = months.get(first) ?? emptyMonth(first);
+      months.set(first, month);
     }
-    (month?.items ?? undated).push(order);
+    (when && month ? month.items : undated).push(order);
   }
-  return [...months, { title: 'No date', items: undated }];
-};
+  const newestFirst = [...months.values()].sort((a, b) => compareText(b.starts, a.starts));
+  return [...newestFirst, { title: 'No date', items: undated }];
+}
 
 const byStage: Grouping = (orders, today) => {
   const open: Order[] = [];
@@ -77,8 +92,8 @@ const byStage: Grouping = (orders, today) => {
   orders.forEach(order => (isOpen(order.status) ? open : closed).push(order));
   return [
     { title: 'Active orders', items: open.filter(({ status }) => isActive(status)) },
-    ...byReply(open, today),
-    ...byMonth(closed, today),
+    ...byReply(open),
+    ...byMonth(closed, whenDue),
   ];
 };
 
@@ -87,7 +102,8 @@ const GROUPINGS: Record<OrderFilter, Grouping> = {
   enquiry: byReply,
   active: byDay,
   overdue: byLateness,
-  complete: byMonth,
+  // The month in which Insights counts it, so that the two totals agree.
+  complete: (orders, _, whenDelivered) => byMonth(orders, whenDelivered),
 };
 
 /** A filter's orders under their captions, in the order that the list shows them. */
@@ -95,4 +111,6 @@ export const groupOrders = (
   orders: readonly Order[],
   filter: OrderFilter,
   today: PlainDate,
-): OrderGroup[] => GROUPINGS[filter](orders, today).filter(({ items }) => items.length > 0);
+  whenDelivered = whenDue,
+): OrderGroup[] =>
+  GROUPINGS[filter](orders, today, whenDelivered).filter(({ items }) => items.length > 0);

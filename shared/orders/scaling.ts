@@ -28,3 +28,18 @@ export const scaleForServings = (servings: Numeric, yieldServings: number): Deci
 
 export const servingsAt = (scale: Numeric, yieldServings: number): number =>
   round(dec(scale).times(yieldServings), 0).toNumber();
+
+/** How many the recipes serve between them, if that is fewer than the order is for. */
+export function servingsIfShort(
+  lines: readonly { scale: Numeric; yieldServings: number }[],
+  wanted: number,
+): number | null {
+  const served = lines.reduce(
+    (all, { scale, yieldServings }) => all + servingsAt(scale, yieldServings),
+    0,
+  );
+  const isScaledForIt = lines.some(({ scale, yieldServings }) =>
+    dec(scale).gte(scaleForServings(wanted, yieldServings)),
+  );
+  return lines.length > 0 && served < wanted && !isScaledForIt ? served : null;
+}

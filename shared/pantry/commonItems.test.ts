@@ -2,7 +2,7 @@ import { COMMON_INGREDIENTS } from './commonIngredients';
 import {
   familyOf,
   findCommonIngredient,
-  STARTER_INGREDIENTS,
+  starterIngredients,
   suggestIngredients,
   suggestSupplies,
 } from './commonItems';
@@ -25,7 +25,9 @@ describe('common items', () => {
   });
 
   it('offers a dozen to start with', () => {
-    expect(STARTER_INGREDIENTS).toHaveLength(12);
+    expect(starterIngredients('en-GB')).toHaveLength(12);
+    for (const { name, gramsPerCup } of starterIngredients('en-US'))
+      expect(findCommonIngredient(name)).toMatchObject({ gramsPerCup });
   });
 
   it.each([
@@ -39,10 +41,14 @@ describe('common items', () => {
   });
 
   it('suggests names that start with the typed text before those that contain it', () => {
-    expect(names(suggestIngredients(' CAST'))).toEqual(['Caster sugar', 'Golden caster sugar']);
-    expect(names(suggestIngredients('flour, self r'))).toEqual(['Self-raising flour']);
-    expect(names(suggestIngredients('powdered s'))).toEqual(['Icing sugar']);
-    expect(suggestIngredients(' ')).toEqual([]);
+    expect(names(suggestIngredients(' CAST', 'en-GB'))).toEqual([
+      'Caster sugar',
+      'Golden caster sugar',
+    ]);
+    expect(names(suggestIngredients('flour, self r', 'en-GB'))).toEqual(['Self-raising flour']);
+    expect(names(suggestIngredients('powdered s', 'en-GB'))).toEqual(['Icing sugar']);
+    expect(names(suggestIngredients('powdered s', 'en-US'))).toEqual(['Powdered sugar']);
+    expect(suggestIngredients(' ', 'en-GB')).toEqual([]);
   });
 
   it('suggests supplies with their category', () => {

@@ -1,4 +1,5 @@
-import type { SupplyCategory } from '../records/pantry';
+import { countryOf } from '../money/currency';
+import type { BaseUnit, SupplyCategory, Unit } from '../records/pantry';
 import { fold } from '../text';
 import {
   COMMON_INGREDIENTS,
@@ -14,10 +15,22 @@ export interface CommonSupply {
 
 const SUGGESTION_COUNT = 5;
 
+const AMERICAN_NAMES: Record<string, string> = {
+  'Plain flour': 'All-purpose flour',
+  'Self-raising flour': 'Self-rising flour',
+  'Strong white bread flour': 'Bread flour',
+  Cornflour: 'Cornstarch',
+  'Caster sugar': 'Superfine sugar',
+  'Icing sugar': 'Powdered sugar',
+  'Double cream': 'Heavy cream',
+  'Bicarbonate of soda': 'Baking soda',
+};
+
+const AMERICAN_PACK_UNITS: Record<BaseUnit, Unit> = { g: 'oz', ml: 'floz', each: 'each' };
+
 const STARTER_NAMES = new Set([
   'Plain flour',
   'Self-raising flour',
-  'Caster sugar',
   'Icing sugar',
   'Light brown sugar',
   'Unsalted butter',
@@ -29,8 +42,25 @@ const STARTER_NAMES = new Set([
   'Vanilla extract',
 ]);
 
+const isAmerican = (locale: string): boolean => countryOf(locale) === 'US';
+
+/** What the packs in the baker's shops are marked in. */
+export const usualPackUnit = (unit: BaseUnit, locale: string): Unit =>
+  isAmerican(locale) ? AMERICAN_PACK_UNITS[unit] : unit;
+
+const namedFor = (locale: string, items: CommonIngredient[]): CommonIngredient[] =>
+  isAmerican(locale)
+    ? items.map(item => ({ ...item, name: AMERICAN_NAMES[item.name] ?? item.name }))
+    : items;
+
 /** The dozen that an empty pantry offers. */
-export const STARTER_INGREDIENTS = COMMON_INGREDIENTS.filter(item => STARTER_NAMES.has(item.name));
+export function starterIngredients(locale: string): CommonIngredient[] {
+  const sugar = isAmerican(locale) ? 'Granulated sugar' : 'Caster sugar';
+  return namedFor(
+    locale,
+    COMMON_INGREDIENTS.filter(({ name }) => name === sugar || STARTER_NAMES.has(name)),
+  );
+}
 
 const supplies = (category: SupplyCategory, names: string[]): CommonSupply[] =>
   names.map(name => ({ name, category }));
@@ -42,6 +72,14 @@ const COMMON_SUPPLIES = [
   ...supplies('packaging', ['Cupcake cases', 'Cellophane bags', 'Ribbon', 'Allergen labels']),
   ...supplies('equipment', ['Piping bags', 'Dowels', 'Baking paper', 'Cake stand']),
 ];
+
+const CATEGORY_WORDS: [SupplyCategory, RegExp][] = [
+  ['box', /\bbox(es)?\b/i],
+  ['board', /\b(board|drum)s?\b/i],
+];
+
+export const likelyCategory = (name: string): SupplyCategory =>
+  CATEGORY_WORDS.find(([, words]) => words.test(name))?.[0] ?? 'packaging';
 
 function indexByName(): Map<string, CommonIngredient[]> {
   const index = new Map<string, CommonIngredient[]>();
@@ -103,8 +141,8 @@ function suggest<Item extends { name: string; otherNames?: string[] }>(
 }
 
 /** The best few for what has been typed so far, by the start of any word of any of their names. */
-export function suggestIngredients(typed: string): CommonIngredient[] {
-  return suggest(COMMON_INGREDIENTS, typed);
+export function suggestIngredients(typed: string, locale: string): CommonIngredient[] {
+  return namedFor(locale, suggest(COMMON_INGREDIENTS, typed));
 }
 
 export function suggestSupplies(typed: string): CommonSupply[] {

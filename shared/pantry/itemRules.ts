@@ -1,5 +1,6 @@
 import type { Decimal } from '../numbers/decimal';
 import { titleOf } from '../orders/details';
+import type { DecimalText } from '../records/fields';
 import type { BaseUnit, Ingredient } from '../records/pantry';
 import { rememberPerObject } from '../remember';
 import { fold, listOf } from '../text';
@@ -74,6 +75,9 @@ export function describeDeletion({ recipes, openOrders }: ItemUses): string {
     : 'No recipe or open order uses it. Past orders keep their costs.';
 }
 
+/** Stands in until the baker says what she buys. */
+export const assumedPackSize = (unit: BaseUnit): DecimalText => (unit === 'each' ? '1' : '1000');
+
 /** How an ingredient starts when all that is known of it is a name. */
 export const unpricedIngredient = (
   name: string,
@@ -81,7 +85,7 @@ export const unpricedIngredient = (
 ): Pick<Ingredient, 'name' | 'unit' | 'packSize' | 'packPrice' | 'needsPrice' | 'gramsPerCup'> => ({
   name,
   unit,
-  packSize: unit === 'each' ? '1' : '1000',
+  packSize: assumedPackSize(unit),
   packPrice: '0',
   needsPrice: true,
   gramsPerCup: findCommonIngredient(name)?.gramsPerCup ?? null,

@@ -1,4 +1,4 @@
-import { atLeastZero, dec, ZERO, type Decimal } from '../numbers/decimal';
+import { atLeastZero, dec, sum, ZERO, type Decimal } from '../numbers/decimal';
 import type { StockNeed } from '../orders/materials';
 import type { Instant, PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
@@ -37,9 +37,11 @@ export interface Outlook {
 /** Too little to show or to weigh: what is left over when thirds of a cup are added up. */
 const CRUMB = dec('0.005');
 
-export function shortfall(needed: Decimal, stock: Decimal): Decimal {
+/** Nobody can buy part of an egg, so pieces round up. */
+export function shortfall(needed: Decimal, stock: Decimal, { unit }: PantryItem): Decimal {
   const short = needed.minus(stock);
-  return short.gt(CRUMB) ? short : ZERO;
+  if (short.lte(CRUMB)) return ZERO;
+  return unit === 'each' ? short.minus(CRUMB).ceil() : short;
 }
 
 /** The whole packs that cover an amount. */
@@ -78,19 +80,28 @@ export function outlookOf(
   const needed = totalOf(demands);
   const upcoming = demands.filter(({ order }) => order.dueAt && order.dueAt < horizon);
   const firstUnmet = needed.gt(stock)
-    ? demands.find(({ runningTotal }) => !shortfall(runningTotal, stock).isZero())
+    ? demands.find(({ runningTotal }) => !shortfall(runningTotal, stock, item).isZero())
     : undefined;
   const short = firstUnmet
-    ? shortfall(upcoming.includes(firstUnmet) ? totalOf(upcoming) : firstUnmet.runningTotal, stock)
+    ? shortfall(
+        upcoming.includes(firstUnmet) ? totalOf(upcoming) : firstUnmet.runningTotal,
+        stock,
+        item,
+      )
     : ZERO;
   return { item, stock, isLow: isLowAt(stock, item), demands, needed, upcoming, firstUnmet, short };
 }
 
-/** What an order needs of an item beyond what the other active orders leave. */
-export function lackOf(outlook: Outlook, orderId: string, need: Decimal): Decimal {
-  const counted = outlook.demands.find(({ order }) => order.id === orderId)?.qty ?? ZERO;
-  const short = shortfall(outlook.needed.minus(counted).plus(need), outlook.stock);
-  return short.gt(need) ? need : short;
+/** What an order needs of an item beyond what the other active orders due by then leave. */
+export function lackOf(
+  { item, stock, demands }: Outlook,
+  { id, dueAt }: Order,
+  need: Decimal,
+): Decimal {
+  const ahead = demands.filter(
+    ({ order }) => order.id !== id && (!dueAt || (order.dueAt && order.dueAt <= dueAt)),
+  );
+  return shortfall(need, atLeastZero(stock.minus(sum(ahead.map(({ qty }) => qty)))), item);
 }
 
 /** From 0 to 1. A shelf is full with two packs, all that orders need, and four times the low level. */

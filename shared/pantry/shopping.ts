@@ -54,7 +54,7 @@ export function linesFor(outlook: Outlook, ...ticks: ShoppingTick[]): ShoppingLi
   }));
 
   const needed = totalOf(demands);
-  const short = shortfall(needed, outlook.stock);
+  const short = shortfall(needed, outlook.stock, item);
   if (short.isZero() && (!outlook.isLow || ticks.length > 0)) return lines;
   const packs = packsToBuy(outlook, needed, short);
   return lines.concat({

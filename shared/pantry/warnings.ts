@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import type { PlainDate } from '../records/fields';
 import { listOf } from '../text';
 import { dayOf, daysBetween } from '../time/days';
@@ -20,6 +21,13 @@ export function describeShortages(shortages: readonly Shortage[], locale: string
 export function describeLow(items: readonly PantryItem[]): string {
   const names = items.map(item => item.name);
   return names.length > 0 ? `Running low on ${listOf(names, MOST_NAMED)}` : '';
+}
+
+/** An item can be short for an order without being low, so neither count stands in for the other. */
+export function describeWarnings(low: number, short: number): string {
+  if (low === 0) return `${pluralize('item', short, true)} will run short`;
+  if (short === 0) return `${pluralize('item', low, true)} ${pluralize('is', low)} running low`;
+  return `${low} running low, ${short} short for orders`;
 }
 
 /** "for Tuesday", or "from Tuesday" if later days add to the amount. Empty without a day. */

@@ -1,4 +1,4 @@
-import { outOfDate } from '../../shared/documents/standing';
+import { misdated, outOfDate } from '../../shared/documents/standing';
 import { DAY_MS } from '../../shared/time/days';
 import {
   listedOn,
@@ -142,6 +142,26 @@ test('the order knows when its price or currency differs from what was last sent
   expect(stale()).toBe('Q-0001');
   await sendDocument(phone, order.id, 'invoice');
   expect(stale()).toBeUndefined();
+});
+
+test('the order knows when it has moved to another day than was sent', async () => {
+  const { phone, order } = await openBakeryWithEnquiries();
+  await sendDocument(phone, order.id, 'invoice');
+  const staleIfDue = (dueAt: string) => {
+    phone.act(updateOrder(order.id, { dueAt }));
+    return misdated(selectPaperwork(phone.state, order.id), selectOrder(phone.state, order.id)!)
+      ?.number;
+  };
+  expect(staleIfDue('2027-01-16T15:00:00.000Z')).toBeUndefined();
+  expect(staleIfDue('2027-01-23T14:00:00.000Z')).toBe('INV-0001');
+});
+
+test('a quote is valid no later than the cake is due, unless the baker chose its days', async () => {
+  const { phone, order } = await openBakeryWithEnquiries({ dueAt: '2027-01-11T14:00:00.000Z' });
+  const { id } = await makeDraft(phone, order.id, 'quote');
+  expect(viewOn(phone, id).content.dueOn).toBe('2027-01-11');
+  phone.act(changeDraft(id, { validDays: 5 }));
+  expect(viewOn(phone, id).content.dueOn).toBe('2027-01-13');
 });
 
 test('a revised quote keeps the deposit that was chosen, and supersedes once sent', async () => {

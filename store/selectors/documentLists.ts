@@ -44,6 +44,7 @@ export const selectOutstandingDocuments = createSelector(
       const paperwork = paperworkOf(documents);
       let isSettled = true;
       for (const document of paperwork.listed) {
+        if (document.kind === 'quote' && order.status === 'delivered') continue;
         const group = found.get(standingOf(document, { order, paperwork, payments: paid, today }));
         group?.push(document);
         if (group) isSettled = false;

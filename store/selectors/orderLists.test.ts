@@ -44,7 +44,7 @@ const BAKERY = {
     due('Deleted', 'confirmed', 0, { deletedAt: LONG_AGO }),
     staleEdit,
   ],
-  deliveries: [aDelivery({ orderId: staleEdit.id })],
+  deliveries: [aDelivery({ orderId: staleEdit.id, deliveredAt: staleEdit.dueAt })],
 };
 
 test.each<[OrderView, string[]]>([
@@ -152,4 +152,19 @@ test('search takes words from the cake and the customer, whatever their case or 
 
   phone.act(editCustomer(zoe.id, { name: 'Zoë Martin' }));
   expect(found('martin')).toHaveLength(2);
+});
+
+test('Complete counts an order in the month of its delivery, as Insights does', async () => {
+  const [late, onTime] = [due('Yule log', 'delivered', -9), due('Stollen', 'delivered', -8)];
+  const { phone } = await openTestBakery({
+    orders: [late, onTime],
+    deliveries: [
+      aDelivery({ orderId: late.id, deliveredAt: atTime('2027-01-01', '00:00') }),
+      aDelivery({ orderId: onTime.id, deliveredAt: onTime.dueAt }),
+    ],
+  });
+  expect(listed(phone.state, { filter: 'complete' })).toEqual([
+    'January 2027: Yule log',
+    'December 2026: Stollen',
+  ]);
 });

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { ordersIn, type OrderView } from '../../shared/orders/filters';
 import { groupOrders } from '../../shared/orders/groups';
 import { owedOn } from '../../shared/orders/owing';
+import { countedDelivery } from '../../shared/orders/status';
 import { urgencyOn, type Urgency } from '../../shared/orders/urgency';
 import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
@@ -13,6 +14,7 @@ import { selectDebts } from './debts';
 import { selectOpenOrders, selectOrders } from './orders';
 import { selectFoundOrders } from './orderSearch';
 import { selectTimeZone, selectToday } from './phone';
+import { selectDeliveriesByOrder } from './relations';
 
 const selectUrgencyRule = createSelector([selectToday, selectTimeZone], urgencyOn);
 
@@ -38,8 +40,19 @@ export const selectOrdersIn = createSelector(
 );
 
 export const selectOrderGroups = createSelector(
-  [selectOrdersIn, (_: RootState, view: OrderView) => view.filter, selectToday],
-  groupOrders,
+  [
+    selectOrdersIn,
+    (_: RootState, view: OrderView) => view.filter,
+    selectToday,
+    selectDeliveriesByOrder,
+  ],
+  (orders, filter, today, deliveries) =>
+    groupOrders(
+      orders,
+      filter,
+      today,
+      ({ id, dueAt }) => countedDelivery(deliveries.of(id))?.deliveredAt ?? dueAt,
+    ),
 );
 
 export const selectOwedIn = createSelector([selectOrdersIn, selectDebts, selectCurrency], owedOn);

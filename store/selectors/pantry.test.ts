@@ -1,5 +1,5 @@
 import { dec } from '../../shared/numbers/decimal';
-import { STARTER_INGREDIENTS } from '../../shared/pantry/commonItems';
+import { starterIngredients } from '../../shared/pantry/commonItems';
 import { describeDeletion } from '../../shared/pantry/itemRules';
 import { impactOf } from '../../shared/pantry/prices';
 import { shelvesFor } from '../../shared/pantry/shelves';
@@ -102,9 +102,10 @@ test('the preview of a price gives the margins that saving it does, those under 
 
 test('the basics are added once each, with a cup weight and no price', async () => {
   const { phone } = await openTestBakery({ ingredients: [anIngredient({ name: 'eggs' })] });
-  phone.act(addCommonIngredients(STARTER_INGREDIENTS));
-  expect(phone.act(addCommonIngredients(STARTER_INGREDIENTS))).toEqual([]);
-  expect(selectUnpriced(phone.state)).toHaveLength(STARTER_INGREDIENTS.length - 1);
+  const basics = starterIngredients('en-GB');
+  phone.act(addCommonIngredients(basics));
+  expect(phone.act(addCommonIngredients(basics))).toEqual([]);
+  expect(selectUnpriced(phone.state)).toHaveLength(basics.length - 1);
   expect(selectUnpriced(phone.state)).toContainEqual(
     expect.objectContaining({ name: 'Unsalted butter', gramsPerCup: '227', lowStockAt: null }),
   );

@@ -7,7 +7,7 @@ import type { Order } from '../../shared/records/order';
 import { selectCurrency } from './account';
 import { selectCustomerOrders } from './customers';
 import { selectPaidByOrder } from './debts';
-import { selectOrders } from './orders';
+import { selectOrder, selectOrders } from './orders';
 import { selectDeliveriesByOrder } from './relations';
 
 const selectSalesRule = createSelector(
@@ -21,10 +21,17 @@ export const selectSales = createSelector([selectOrders, selectSalesRule], (orde
   salesOf(orders),
 );
 
+const revenueOf = (sales: readonly Sale[], currency: string): Decimal =>
+  minorUnitsOf(currency).toAmount(sales.reduce((sum, { revenue }) => sum + revenue, 0));
+
 export const selectLifetimeValue = createSelector(
   [selectCustomerOrders, selectSalesRule, selectCurrency],
-  (orders, salesOf, currency): Decimal =>
-    minorUnitsOf(currency).toAmount(salesOf(orders).reduce((sum, { revenue }) => sum + revenue, 0)),
+  (orders, salesOf, currency) => revenueOf(salesOf(orders), currency),
+);
+
+export const selectOrderRevenue = createSelector(
+  [selectOrder, selectSalesRule, selectCurrency],
+  (order, salesOf, currency) => revenueOf(salesOf(order ? [order] : []), currency),
 );
 
 export const selectTopCustomers = createSelector([selectSales], topCustomers);

@@ -6,7 +6,7 @@ import { openTestBakery } from '../../test/support/phone';
 import { anIngredient, anOrderSupply, aSupply } from '../../test/support/records';
 import { removeStockEvent, tickOff } from '../actions/stock';
 import { preferencesChanged } from '../slices/preferences';
-import { selectShoppingList } from './shopping';
+import { selectOrderBeyondList, selectShoppingList } from './shopping';
 import { selectOrderShortages, selectOutlook, selectStock } from './stock';
 
 const linesOn = phone => selectShoppingList(phone.state).groups.flatMap(group => group.items);
@@ -135,3 +135,30 @@ test.each(['quoted', 'confirmed'])(
     ).toBe('Short of Flour (150 g)');
   },
 );
+
+describe('with cupcakes due this week and a wedding next month', () => {
+  const records = ordersUsing(flour, [
+    { qty: '250' },
+    { qty: '2000', dueAt: atTime('2027-02-13', '12:00') },
+  ]);
+  const [cupcakes, wedding] = records.orders;
+
+  test('only the wedding lacks flour', async () => {
+    const { phone } = await openTestBakery(records);
+    const lacks = ({ id }) => describeShortages(selectOrderShortages(phone.state, id), 'en-GB');
+    expect([lacks(cupcakes), lacks(wedding)]).toEqual(['', 'Short of Flour (1.95 kg)']);
+  });
+
+  test('the list points to the wedding until it looks that far ahead', async () => {
+    const { phone } = await openTestBakery(records);
+    expect(selectOrderBeyondList(phone.state).id).toBe(wedding.id);
+    phone.store.dispatch(preferencesChanged({ shoppingDays: 36 }));
+    expect(selectOrderBeyondList(phone.state)).toBeUndefined();
+  });
+});
+
+test('a shortfall in pieces is a whole number', async () => {
+  const eggs = anIngredient({ unit: 'each', packSize: '12', stockQty: '12' });
+  const { phone } = await openTestBakery(ordersUsing(eggs, [{ qty: '4', scale: '6.67' }]));
+  expect(figuresOn(phone)).toEqual([['15', '24', 'to buy']]);
+});

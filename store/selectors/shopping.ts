@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { linesFor, shoppingListOf } from '../../shared/pantry/shopping';
+import type { Order } from '../../shared/records/order';
 import type { ShoppingTick } from '../../shared/records/pantry';
 import { compareText } from '../../shared/text';
 import { startOfDay } from '../../shared/time/days';
@@ -31,4 +32,17 @@ export const selectShoppingList = createSelector(
     shoppingListOf(
       outlooks.flatMap(outlook => rememberedLines(outlook, ...(ticks.get(outlook.item.id) ?? []))),
     ),
+);
+
+/** The soonest order that the pantry does not cover and that is due too late for the list. */
+export const selectOrderBeyondList = createSelector(
+  [selectOutlooks],
+  (outlooks): Order | undefined =>
+    outlooks
+      .flatMap(({ demands, upcoming, firstUnmet }) => {
+        if (!firstUnmet) return [];
+        return (upcoming.includes(firstUnmet) ? demands[upcoming.length] : firstUnmet)?.order ?? [];
+      })
+      .sort((a, b) => compareText(a.dueAt ?? '', b.dueAt ?? ''))
+      .find(({ dueAt }) => dueAt),
 );

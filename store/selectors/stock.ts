@@ -18,7 +18,7 @@ import type { RootState } from '../state';
 import { selectRecord } from '../tables/views';
 import { selectOrderNeeds, selectPriceBook } from './costs';
 import { selectLedger, selectLedgers } from './ledgers';
-import { selectActiveOrders } from './orders';
+import { selectActiveOrders, selectOrder } from './orders';
 import { selectTimeZone, selectToday } from './phone';
 import {
   selectIngredients,
@@ -105,14 +105,14 @@ export const selectLowItems = createSelector(
 
 export const selectLowCount = (state: RootState): number => selectLowItems(state).length;
 
-/** What the pantry lacks for an order, confirmed or not yet, once other active orders have theirs. */
+/** What the pantry lacks for an order, confirmed or not yet, once those due by then have theirs. */
 export const selectOrderShortages = createSelector(
-  [selectOrderNeeds, selectOutlooks, (_: RootState, orderId: string) => orderId],
-  (needs, outlooks, orderId): readonly Shortage[] =>
+  [selectOrderNeeds, selectOutlooks, selectOrder],
+  (needs, outlooks, order): readonly Shortage[] =>
     needs.flatMap(need => {
       const outlook = outlooks.find(({ item }) => item.id === need.itemId);
-      if (!outlook) return [];
-      const qty = lackOf(outlook, orderId, need.qty);
+      if (!outlook || !order) return [];
+      const qty = lackOf(outlook, order, need.qty);
       return qty.isZero() ? [] : [{ item: outlook.item, qty }];
     }),
 );

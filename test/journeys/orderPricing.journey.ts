@@ -99,7 +99,9 @@ test('the editor keeps archived records, and points out a missing price and extr
     .toMatchObject([{ supplyId: box.id, deletedAt: null }]);
 });
 
-test('a customer and a supply are added on the way, without losing the form', async ({ baker }) => {
+test('a customer, a recipe and a supply are added on the way, without losing the form', async ({
+  baker,
+}) => {
   const phone = await baker.openPhone({ viewport: { width: 320, height: 640 } });
   await phone.control('New order').first().click();
   await phone.fill('Cake', 'Two dozen cupcakes');
@@ -107,6 +109,15 @@ test('a customer and a supply are added on the way, without losing the form', as
   await phone.tap('New customer');
   await phone.dialog.fill('Name', 'Zoë Martin');
   await phone.tap('Save customer');
+
+  await phone.fill('Servings', '24');
+  await phone.tap('Add recipe');
+  await phone.fill('Search', 'Fairy cakes');
+  await phone.tap(/^New recipe/);
+  await phone.fill('Servings per batch', '12');
+  await phone.tap('Save recipe');
+  await phone.tap('Scale up to 24');
+  await expect(phone.control('Change scale of Fairy cakes: × 2')).toBeVisible();
 
   await phone.tap('Add supply');
   await phone.fill('Search', 'Gold case');

@@ -43,21 +43,27 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
   const [sheet, setSheet] = useState<OrderSheet | null>(null);
   const open = (name: OrderSheet): void => whenWritable(() => setSheet(name));
   const close = (): void => setSheet(null);
-  const edit = (): void =>
-    whenWritable(() => navigation.navigate('OrderEditor', { orderId: order.id }));
+  const edit = (picksRecipe = false): void =>
+    whenWritable(() => navigation.navigate('OrderEditor', { orderId: order.id, picksRecipe }));
   const moves = useOrderMoves(order, open);
   const { start, sheets } = useOrderTasks(order, arrivalTask, open);
+  // What the customer asked for is the first thing to read, until it has been answered.
+  const isUnanswered = order.status === 'enquiry' && order.source === 'booking_form';
+  const leadsWithPhotos = isUnanswered && order.referencePhotoUrls.length > 0;
 
   return (
     <InnerScreen
       title="Order"
-      action={<TextButton label="Edit" onPress={edit} />}
+      action={<TextButton label="Edit" onPress={() => edit()} />}
       footer={<OrderFooter order={order} moves={moves} onTask={start} />}
+      footerStage={order.status}
     >
       <OrderHeading order={order} />
       <RunningTimerCard orderId={order.id} />
       <CustomerCard order={order} />
       {order.allergies ? <Notice tone="warning" title={`Allergies: ${order.allergies}`} /> : null}
+      {isUnanswered && <OrderNotes order={order} />}
+      {leadsWithPhotos && <OrderPhotos order={order} />}
       <MoneyCard
         order={order}
         pricing={pricing}
@@ -66,18 +72,25 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
       />
       <TaskTiles tasks={tasksBesideFooter(order.status)} onPress={start} />
       <OrderDocuments orderId={order.id} />
-      <ToMake order={order} onEdit={edit} />
-      <OrderNotes order={order} />
-      <OrderPhotos order={order} />
+      <ToMake order={order} onAdd={() => edit(true)} />
+      {!isUnanswered && <OrderNotes order={order} />}
+      {!leadsWithPhotos && <OrderPhotos order={order} />}
       <OrderPayments orderId={order.id} />
       <OrderTime orderId={order.id} />
       <OrderReminders orderId={order.id} />
       <DeleteOrderButton order={order} />
 
       {sheet === 'price' && (
-        <SavedPriceSheet order={order} onQuote={() => start('quote')} onClose={close} />
+        <SavedPriceSheet
+          order={order}
+          onQuote={() => start('quote')}
+          onAddCosts={() => edit(true)}
+          onClose={close}
+        />
       )}
-      {sheet === 'payment' && <PaymentSheet orderId={order.id} onClose={close} />}
+      {sheet === 'payment' && (
+        <PaymentSheet orderId={order.id} onPaid={moves.offerToConfirm} onClose={close} />
+      )}
       {sheet === 'status' && <StatusMenu order={order} moves={moves} onClose={close} />}
       {sheet === 'dueDate' && <DueDateSheet onConfirm={moves.confirm} onClose={close} />}
       {sheet === 'deliver' && <DeliverSheet order={order} onClose={close} />}

@@ -19,7 +19,7 @@ import { findIn } from '../../../store/tables/table';
 
 interface ToMakeProps {
   order: Order;
-  onEdit: () => void;
+  onAdd: () => void;
 }
 
 function ShortageNotice({ order }: { order: Order }): ReactElement | null {
@@ -39,7 +39,7 @@ function ShortageNotice({ order }: { order: Order }): ReactElement | null {
   );
 }
 
-export function ToMake({ order, onEdit }: ToMakeProps): ReactElement | null {
+export function ToMake({ order, onAdd }: ToMakeProps): ReactElement | null {
   const navigation = useNavigation();
   const locale = useAppSelector(selectLocale);
   const lines = useAppSelector(state => selectOrderLines(state, order.id));
@@ -57,7 +57,7 @@ export function ToMake({ order, onEdit }: ToMakeProps): ReactElement | null {
             title="Add recipes and supplies"
             titleColour="brand"
             subtitle="See what this cake really costs"
-            onPress={onEdit}
+            onPress={onAdd}
           />
         )}
         {lines.recipes.map(({ id, recipeId, scale }) => (

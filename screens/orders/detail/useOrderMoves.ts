@@ -5,7 +5,9 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { MenuAction } from '../../../components/overlays/ActionMenu';
+import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useAct } from '../../../hooks/useAct';
+import { isEnquiry } from '../../../shared/orders/filters';
 import { canMove, lacksDateFor, statusBefore } from '../../../shared/orders/moves';
 import { STATUS_NAMES } from '../../../shared/orders/status';
 import type { Instant } from '../../../shared/records/fields';
@@ -23,10 +25,13 @@ export interface OrderMoves {
   cancel: MenuAction | false;
   /** Says whether the order was confirmed. */
   confirm: (dueAt?: Instant) => boolean;
+  /** A deposit means yes, and an order left unconfirmed would never remind or warn. */
+  offerToConfirm: () => Promise<void>;
 }
 
 export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): OrderMoves {
   const act = useAct();
+  const ask = useConfirm();
   const askToCancel = useCancelOrder(order);
   const confirm = useConfirmOrder(order.id);
   const before = statusBefore(order);
@@ -62,6 +67,18 @@ export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): 
     cancelled: false,
   };
 
+  async function offerToConfirm(): Promise<void> {
+    if (!isEnquiry(order)) return;
+    const isAgreed = await ask({
+      title: 'Confirm this order too?',
+      message:
+        'Only confirmed orders get reminders, and count on your Home screen and shopping list.',
+      confirmLabel: 'Confirm order',
+      cancelLabel: 'Not yet',
+    });
+    if (isAgreed) agree.onPress();
+  }
+
   function backTo(status: OrderStatus): MenuAction {
     const hint = `Back to ${STATUS_NAMES[status]}`;
     const label =
@@ -84,5 +101,6 @@ export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): 
       onPress: askToCancel,
     },
     confirm,
+    offerToConfirm,
   };
 }

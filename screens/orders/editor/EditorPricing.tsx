@@ -67,6 +67,7 @@ export function EditorPricing({
           pricing={pricing}
           delivery={basis.delivery}
           price={{ value: price.value, onChange: price.onChange }}
+          onAddCosts={() => onOpenChange(false)}
           onMarginChange={margin.onChange}
           onClose={close}
           footer={

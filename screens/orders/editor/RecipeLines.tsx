@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import { useMoney } from '../../../hooks/useMoney';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import type { Numeric } from '../../../shared/numbers/decimal';
 import { servingsAt } from '../../../shared/orders/scaling';
+import type { DecimalText } from '../../../shared/records/fields';
 import type { Recipe } from '../../../shared/records/recipe';
 import { selectPriceBook } from '../../../store/selectors/costs';
 import { selectRecipes } from '../../../store/selectors/relations';
@@ -13,17 +14,24 @@ import { findIn } from '../../../store/tables/table';
 import { LineRow } from './LineRow';
 import { LinesSection } from './LinesSection';
 import { ScaleSheet } from './ScaleSheet';
+import { ServingsNotice } from './ServingsNotice';
 import type { OrderControl } from './useOrderEditor';
 
-export function RecipeLines({ control }: { control: OrderControl }): ReactElement {
+interface RecipeLinesProps {
+  control: OrderControl;
+  opensPicker?: boolean;
+}
+
+export function RecipeLines({ control, opensPicker = false }: RecipeLinesProps): ReactElement {
   const navigation = useNavigation();
+  const store = useAppStore();
   const money = useMoney();
   const library = useAppSelector(selectRecipes);
   const table = useAppSelector(state => state.tables.recipes);
   const book = useAppSelector(selectPriceBook);
   const servings = useWatch({ control, name: 'servings' });
   const { fields, append, update, remove } = useFieldArray({ control, name: 'recipes' });
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(opensPicker);
   const [scaling, setScaling] = useState(-1);
   const scaled = fields[scaling];
   const scaledRecipe = scaled && findIn(table, scaled.recipeId);
@@ -35,10 +43,22 @@ export function RecipeLines({ control }: { control: OrderControl }): ReactElemen
     return `${cost.isComplete ? amount : `${amount}, incomplete`} · serves ${servingsAt(scale, recipe.yieldServings)}`;
   }
 
-  function writeRecipe(): void {
-    navigation.navigate('RecipeEditor');
-    // The picker is up again, with the new recipe in it, when the baker comes back.
-    setIsPicking(true);
+  const add = (recipeId: string): void => append({ lineId: null, recipeId, scale: '1' });
+
+  function rescale(index: number, scale: DecimalText): void {
+    const line = fields[index];
+    if (line) update(index, { lineId: line.lineId, recipeId: line.recipeId, scale });
+  }
+
+  function writeRecipe(searchedFor: string): void {
+    const known = new Set(library.map(({ id }) => id));
+    const stopWaiting = navigation.addListener('focus', () => {
+      stopWaiting();
+      const [written, another] = selectRecipes(store.getState()).filter(({ id }) => !known.has(id));
+      if (written && !another) add(written.id);
+      else setIsPicking(true);
+    });
+    navigation.navigate('RecipeEditor', { searchedFor });
   }
 
   return (
@@ -61,6 +81,7 @@ export function RecipeLines({ control }: { control: OrderControl }): ReactElemen
           />
         ))}
       </LinesSection>
+      <ServingsNotice entries={fields} servings={servings} onScale={scale => rescale(0, scale)} />
       {isPicking && (
         <PickerSheet
           title="Add recipe"
@@ -70,7 +91,7 @@ export function RecipeLines({ control }: { control: OrderControl }): ReactElemen
             detail: describe(recipe, 1),
           }))}
           create={{ label: 'New recipe', onPress: writeRecipe }}
-          onChange={recipeId => append({ lineId: null, recipeId, scale: '1' })}
+          onChange={add}
           onClose={() => setIsPicking(false)}
         />
       )}
@@ -80,9 +101,7 @@ export function RecipeLines({ control }: { control: OrderControl }): ReactElemen
           scale={scaled.scale}
           orderServings={servings}
           describe={scale => describe(scaledRecipe, scale)}
-          onChange={scale =>
-            update(scaling, { lineId: scaled.lineId, recipeId: scaled.recipeId, scale })
-          }
+          onChange={scale => rescale(scaling, scale)}
           onClose={() => setScaling(-1)}
         />
       )}

@@ -10,11 +10,12 @@ import { minorUnitsOf } from '../../../shared/money/minorUnits';
 import { nameOnOrder, titleOf } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
 import { dayOf, daysBetween } from '../../../shared/time/days';
-import { formatMoment, formatTime } from '../../../shared/time/wording';
+import { formatDay, formatMoment, formatTime } from '../../../shared/time/wording';
 import { selectCurrency } from '../../../store/selectors/account';
 import { selectCustomer } from '../../../store/selectors/customers';
 import { selectDebts } from '../../../store/selectors/debts';
 import { selectUrgency } from '../../../store/selectors/orderLists';
+import { selectDelivery } from '../../../store/selectors/orders';
 import { selectToday } from '../../../store/selectors/phone';
 import { statusChip, urgencyChip, URGENCY_TONES } from './orderChips';
 
@@ -43,6 +44,7 @@ export const OrderRow = memo(function OrderRow({
   const currency = useAppSelector(selectCurrency);
   const customer = useAppSelector(state => nameOnOrder(selectCustomer(state, order.customerId)));
   const urgency = useAppSelector(state => selectUrgency(state, order));
+  const deliveredAt = useAppSelector(state => selectDelivery(state, id)?.deliveredAt);
   const debt = useAppSelector(state =>
     showsBalance || status === 'delivered' ? selectDebts(state).get(id) : undefined,
   );
@@ -60,15 +62,19 @@ export const OrderRow = memo(function OrderRow({
   const isFarOff = dueAt !== null && daysBetween(today, dayOf(dueAt)) > YEAR_IS_OBVIOUS_DAYS;
   const value = price === null ? 'No price' : money(price);
 
+  function describeWhen(): string {
+    if (deliveredAt && (!dueAt || dayOf(deliveredAt) !== dayOf(dueAt)))
+      return `delivered ${formatDay(dayOf(deliveredAt), 'short', dayOf(deliveredAt))}`;
+    return dueAt && !isFarOff ? formatTime(dueAt) : due;
+  }
+
   return (
     <ListRow
       leading={
         <DateTile day={dueAt && dayOf(dueAt)} tone={urgency ? URGENCY_TONES[urgency] : 'neutral'} />
       }
       title={titleOf(order)}
-      subtitle={
-        hidesCustomer ? due : `${customer} · ${dueAt && !isFarOff ? formatTime(dueAt) : due}`
-      }
+      subtitle={hidesCustomer ? due : `${customer} · ${describeWhen()}`}
       value={value}
       valueColour={price === null || status === 'cancelled' ? 'muted' : 'ink'}
       chip={chip}

@@ -36,10 +36,17 @@ interface PaymentSheetProps {
   orderId: string;
   /** The one to correct. Without it, the sheet records a new one. */
   payment?: Payment;
+  /** After money has come in, and the sheet has closed. */
+  onPaid?: () => Promise<void>;
   onClose: () => void;
 }
 
-export function PaymentSheet({ orderId, payment, onClose }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({
+  orderId,
+  payment,
+  onPaid,
+  onClose,
+}: PaymentSheetProps): ReactElement {
   const act = useAct();
   const money = useMoney();
   const { ids } = useServices();
@@ -60,8 +67,10 @@ export function PaymentSheet({ orderId, payment, onClose }: PaymentSheetProps): 
   const noun = direction === 'refund' ? 'Refund' : 'Payment';
 
   const save = handleSubmit(details => {
-    if (act(savePayment(orderId, details, paymentId), { done: `${noun} saved`, undo: true }))
-      onClose();
+    if (!act(savePayment(orderId, details, paymentId), { done: `${noun} saved`, undo: true }))
+      return;
+    onClose();
+    if (direction === 'payment') void onPaid?.();
   });
   function remove(): void {
     if (act(deletePayment(paymentId), { done: `${noun} deleted`, undo: true })) onClose();

@@ -34,6 +34,7 @@ interface PriceSheetProps {
   delivery: Delivery | undefined;
   price: PriceInput;
   onMarginChange: (marginPct: DecimalText) => void;
+  onAddCosts: () => void;
   footer: ReactNode;
   dirty?: boolean;
   onClose: () => void;
@@ -44,6 +45,7 @@ export function PriceSheet({
   delivery,
   price,
   onMarginChange,
+  onAddCosts,
   footer,
   ...sheet
 }: PriceSheetProps): ReactElement {
@@ -82,7 +84,7 @@ export function PriceSheet({
         {limitNote ? <Text variant="secondary">{limitNote}</Text> : null}
       </View>
       <CostGapNotice gaps={pricing.gaps} />
-      <SuggestedPrice pricing={pricing} onUse={charge} />
+      <SuggestedPrice pricing={pricing} onUse={charge} onAddCosts={onAddCosts} />
       {suggestedOnEstimate && !delivery && (
         <Notice
           title={`Only ${formatMinutes(terms.trackedMinutes)} of ${estimate} is tracked so far`}

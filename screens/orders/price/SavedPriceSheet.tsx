@@ -17,11 +17,17 @@ import { PriceSheet } from './PriceSheet';
 interface SavedPriceSheetProps {
   order: Order;
   onQuote: () => void;
+  onAddCosts: () => void;
   onClose: () => void;
 }
 
 /** Prices an order from its own screen, without going through the editor. */
-export function SavedPriceSheet({ order, onQuote, onClose }: SavedPriceSheetProps): ReactElement {
+export function SavedPriceSheet({
+  order,
+  onQuote,
+  onAddCosts,
+  onClose,
+}: SavedPriceSheetProps): ReactElement {
   const act = useAct();
   const isReadOnly = useAppSelector(selectIsReadOnly);
   const style = useAppSelector(selectMoneyStyle);
@@ -52,6 +58,10 @@ export function SavedPriceSheet({ order, onQuote, onClose }: SavedPriceSheetProp
       delivery={basis.delivery}
       price={{ value: typed, onChange: setTyped }}
       onMarginChange={setTargetMarginPct}
+      onAddCosts={() => {
+        onClose();
+        onAddCosts();
+      }}
       dirty={dirty}
       onClose={onClose}
       footer={

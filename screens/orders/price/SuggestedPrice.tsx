@@ -17,16 +17,21 @@ import { selectCurrency } from '../../../store/selectors/account';
 interface SuggestedPriceProps {
   pricing: Pricing;
   onUse: (price: Decimal) => void;
+  onAddCosts: () => void;
 }
 
-export function SuggestedPrice({ pricing, onUse }: SuggestedPriceProps): ReactElement {
+export function SuggestedPrice({ pricing, onUse, onAddCosts }: SuggestedPriceProps): ReactElement {
   const money = useMoney();
   const suggested = roundMoney(pricing.suggestedPrice, useAppSelector(selectCurrency));
   const { price } = pricing.terms;
 
   if (suggested.isZero()) {
     return (
-      <Notice tone="brand" title="Add a recipe, a cost or your hours for a suggested price." />
+      <Notice
+        tone="brand"
+        title="Add a recipe, a cost or your hours for a suggested price."
+        onPress={onAddCosts}
+      />
     );
   }
   return (
@@ -38,6 +43,11 @@ export function SuggestedPrice({ pricing, onUse }: SuggestedPriceProps): ReactEl
         <Figure size="headline" colour="brand">
           {money(suggested)}
         </Figure>
+        {pricing.labourMinutes.isZero() && (
+          <Text variant="secondary" colour="brand">
+            Without your time
+          </Text>
+        )}
       </View>
       {price !== null && suggested.eq(price) ? (
         <Chip label="In use" tone="brand" icon={Check} />

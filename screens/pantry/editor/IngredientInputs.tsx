@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { FormAmount, FormText } from '../../../components/fields/formFields';
 import { Section } from '../../../components/layout/Section';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { CommonIngredient } from '../../../shared/pantry/commonIngredients';
-import { suggestIngredients } from '../../../shared/pantry/commonItems';
+import { suggestIngredients, usualPackUnit } from '../../../shared/pantry/commonItems';
 import { baseUnitOf } from '../../../shared/pantry/units';
+import { selectLocale } from '../../../store/selectors/phone';
 import { NameSuggestions } from './NameSuggestions';
 import { followPackUnit, PackInputs } from './PackInputs';
 import { PriceChange } from './PriceChange';
@@ -20,6 +22,7 @@ interface IngredientInputsProps {
 
 export function IngredientInputs({ form, itemId }: IngredientInputsProps): ReactElement {
   const { control, setValue } = form;
+  const locale = useAppSelector(selectLocale);
   const { errors } = useFormState({ control, name: 'gramsPerCup' });
   const [name, packSize, packUnit, packPrice] = useWatch({
     control,
@@ -29,14 +32,21 @@ export function IngredientInputs({ form, itemId }: IngredientInputsProps): React
   function fillFrom(common: CommonIngredient): void {
     setValue('name', common.name, { shouldDirty: true, shouldValidate: true });
     setValue('gramsPerCup', common.gramsPerCup ?? '');
-    if (common.unit !== baseUnitOf(packUnit)) setValue('packUnit', common.unit);
+    if (common.unit !== baseUnitOf(packUnit))
+      setValue('packUnit', usualPackUnit(common.unit, locale));
     followPackUnit(form);
   }
 
   return (
     <>
       <FormText control={control} name="name" label="Name" placeholder="Such as plain flour" />
-      {!itemId && <NameSuggestions typed={name} suggest={suggestIngredients} onPick={fillFrom} />}
+      {!itemId && (
+        <NameSuggestions
+          typed={name}
+          suggest={typed => suggestIngredients(typed, locale)}
+          onPick={fillFrom}
+        />
+      )}
       <PackInputs form={form} />
       {itemId ? <PriceChange itemId={itemId} pack={{ packSize, packUnit, packPrice }} /> : null}
 

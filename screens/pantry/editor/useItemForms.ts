@@ -81,7 +81,9 @@ export function useIngredientForm(
     const stock = selectStock(store.getState(), itemId);
     return {
       schema: ingredientForm(style.locale, checksFor(store, itemId)),
-      defaultValues: saved ? ingredientValues(saved, stock, style) : newIngredientValues(name),
+      defaultValues: saved
+        ? ingredientValues(saved, stock, style)
+        : newIngredientValues(name, style.locale),
       saving: (fields, edits) => (itemId ? editIngredient(itemId, edits) : addIngredient(fields)),
     };
   });

@@ -21,7 +21,7 @@ export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   const { item, firstUnmet } = outlook;
-  const inAll = shortfall(outlook.needed, outlook.stock);
+  const inAll = shortfall(outlook.needed, outlook.stock, item);
   const later = inAll.gt(outlook.short)
     ? ` With later orders, ${formatStock(inAll, item, locale)} short in all.`
     : '';

@@ -17,6 +17,7 @@ import { formatDay } from '../../../shared/time/wording';
 import { selectToday } from '../../../store/selectors/phone';
 import { selectShoppingDays } from '../../../store/selectors/stock';
 import { preferencesChanged } from '../../../store/slices/preferences';
+import { LaterOrderNotice } from './LaterOrderNotice';
 
 const MOST_DAYS = 60;
 const USUAL_PERIODS = [3, 7, 14, 30].map(days => ({ value: days, label: `${days} days` }));
@@ -76,6 +77,7 @@ export function ShoppingSummary({ list }: { list: ShoppingList }): ReactElement 
           </>
         )}
       </Card>
+      <LaterOrderNotice mostDays={MOST_DAYS} onLookAhead={setDays} />
     </>
   );
 }

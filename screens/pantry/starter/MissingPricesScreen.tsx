@@ -4,15 +4,26 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { selectUnpriced } from '../../../store/selectors/pantry';
+import { selectPantryItem } from '../../../store/selectors/stock';
 import { PriceStep } from './PriceStep';
 
-/** Steps through the ingredients that needed a price when it opened. */
-export function MissingPricesScreen({ navigation }: ScreenProps<'MissingPrices'>): ReactElement {
+/**
+ * Steps through the ingredients that needed a price when it opened. Given only those of one cost,
+ * it goes straight back to that cost afterwards.
+ */
+export function MissingPricesScreen({
+  navigation,
+  route,
+}: ScreenProps<'MissingPrices'>): ReactElement {
   const unpriced = useAppSelector(selectUnpriced);
-  const [items] = useState(unpriced);
+  const store = useAppStore();
+  const itemIds = route.params?.itemIds;
+  const [items] = useState(
+    () => itemIds?.flatMap(id => selectPantryItem(store.getState(), id) ?? []) ?? unpriced,
+  );
   const [place, setPlace] = useState(0);
   const item = items[place];
 
@@ -23,7 +34,7 @@ export function MissingPricesScreen({ navigation }: ScreenProps<'MissingPrices'>
         item={item}
         step={place + 1}
         steps={items.length}
-        onNext={() => setPlace(place + 1)}
+        onNext={itemIds && place + 1 === items.length ? undefined : () => setPlace(place + 1)}
       />
     );
   }

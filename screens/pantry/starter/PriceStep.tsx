@@ -17,17 +17,19 @@ interface PriceStepProps {
   item: PantryItem;
   step: number;
   steps: number;
-  onNext: () => void;
+  /** Without it, the screen closes after this step. */
+  onNext?: () => void;
 }
 
 export function PriceStep({ item, step, steps, onNext }: PriceStepProps): ReactElement {
   const { form, save } = useIngredientForm(item.id);
   const { isDirty } = form.formState;
   const confirmDiscard = useConfirmDiscard();
-  useUnsavedGuard(isDirty);
+  const leave = useUnsavedGuard(isDirty);
+  const moveOn = (): void => (onNext ? onNext() : leave());
 
   async function skip(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onNext();
+    if (!isDirty || (await confirmDiscard())) moveOn();
   }
 
   return (
@@ -38,18 +40,16 @@ export function PriceStep({ item, step, steps, onNext }: PriceStepProps): ReactE
           <Button label="Skip" variant="outline" onPress={skip} />
           <Button
             label={step < steps ? 'Save and next' : 'Save and finish'}
-            onPress={() => save(onNext)}
+            onPress={() => save(moveOn)}
           />
         </ButtonRow>
       }
     >
-      <LevelBar level={step / steps} fill="brand" />
+      {steps > 1 && <LevelBar level={step / steps} fill="brand" />}
       <View className="flex-row items-center gap-3 py-2">
         <ItemTile item={item} />
         <View className="flex-1">
-          <Text variant="secondary">
-            {step} of {steps}
-          </Text>
+          <Text variant="secondary">{steps > 1 ? `${step} of ${steps}` : 'Needs price'}</Text>
           <Text variant="subhead" role="heading" aria-level={2}>
             {item.name}
           </Text>

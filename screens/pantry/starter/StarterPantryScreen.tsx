@@ -8,14 +8,18 @@ import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Rows } from '../../../components/lists/Rows';
 import { Text } from '../../../components/text/Text';
 import { useAct } from '../../../hooks/useAct';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
-import { STARTER_INGREDIENTS } from '../../../shared/pantry/commonItems';
+import { starterIngredients } from '../../../shared/pantry/commonItems';
 import { addCommonIngredients } from '../../../store/actions/pantry';
+import { selectLocale } from '../../../store/selectors/phone';
 import { ItemTile } from '../ItemTile';
 
 export function StarterPantryScreen({ navigation }: ScreenProps<'StarterPantry'>): ReactElement {
   const act = useAct();
-  const [chosen, setChosen] = useState(STARTER_INGREDIENTS);
+  const locale = useAppSelector(selectLocale);
+  const [basics] = useState(() => starterIngredients(locale));
+  const [chosen, setChosen] = useState(basics);
   const hasChosen = chosen.length > 0;
 
   function add(): void {
@@ -29,7 +33,7 @@ export function StarterPantryScreen({ navigation }: ScreenProps<'StarterPantry'>
         <TextButton
           label={hasChosen ? 'None' : 'All'}
           spokenLabel={hasChosen ? 'Choose none' : 'Choose all'}
-          onPress={() => setChosen(hasChosen ? [] : STARTER_INGREDIENTS)}
+          onPress={() => setChosen(hasChosen ? [] : basics)}
         />
       }
       footer={
@@ -51,7 +55,7 @@ export function StarterPantryScreen({ navigation }: ScreenProps<'StarterPantry'>
         <Text variant="note">Untick what you don’t use. Their prices come next.</Text>
       </View>
       <Rows card>
-        {STARTER_INGREDIENTS.map(item => (
+        {basics.map(item => (
           <View key={item.name} className="flex-row items-center gap-3 py-1">
             <Checkbox
               label={item.name}

@@ -15,12 +15,12 @@ export function RecipeEditorScreen({
   route,
   navigation,
 }: ScreenProps<'RecipeEditor'>): ReactElement {
-  const { recipeId = '' } = route.params ?? {};
+  const { recipeId = '', searchedFor } = route.params ?? {};
   const store = useAppStore();
   const act = useAct();
   const deletedAt = useAppSelector(state => selectRecord(state, 'recipes', recipeId)?.deletedAt);
   const [opened] = useState(() => selectRecipeDetails(store.getState(), recipeId));
-  const form = useRecipeForm(recipeValues(opened));
+  const form = useRecipeForm(recipeValues(opened ?? { name: searchedFor }));
   const leave = useUnsavedGuard(form.formState.isDirty);
 
   function save(details: RecipeDetails): void {
