@@ -1,12 +1,16 @@
+import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Action } from '../action';
 import { Button } from '../buttons/Button';
 import { TextButton } from '../buttons/TextButton';
-import { IconTile } from '../graphics/IconTile';
+import { CakeDome } from '../graphics/CakeDome';
 import { Text } from '../text/Text';
 import type { Tone } from '../tones';
+
+/** A longer hint is set narrower, so that no word is left alone on its second line. */
+const ONE_LINE = 43;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -26,12 +30,18 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="w-full max-w-xs grow items-center justify-center self-center py-12">
-      <IconTile icon={icon} tone={tone} size="large" />
+    <View className="w-full max-w-xs items-center self-center pb-8 pt-14">
+      <CakeDome icon={icon} tone={tone} />
       <Text variant="subhead" role="heading" aria-level={2} className="mt-5 text-center">
         {title}
       </Text>
-      <Text colour="muted" className="mb-2 mt-1.5 max-w-full text-center">
+      <Text
+        colour="muted"
+        className={clsx(
+          'mb-2 mt-1.5 text-center',
+          hint.length > ONE_LINE ? 'max-w-64' : 'max-w-full',
+        )}
+      >
         {hint}
       </Text>
       {action && <Button {...action} className="mb-1 mt-4 min-w-52" />}

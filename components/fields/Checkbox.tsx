@@ -49,7 +49,11 @@ export function Checkbox({
           >
             {label}
           </Text>
-          {hint ? <Text variant="secondary">{hint}</Text> : null}
+          {hint ? (
+            <Text variant="secondary" numberOfLines={4}>
+              {hint}
+            </Text>
+          ) : null}
         </View>
       )}
       {aside ? <Text variant="strong">{aside}</Text> : null}

@@ -1,4 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type TextInputProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE } from '../../theme/type';
@@ -23,6 +26,12 @@ const KEYBOARDS = {
   // No number pad has the slash and space of "1 1/2".
   fraction: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' },
 } satisfies Record<string, TextInputProps>;
+
+const ICONS: Partial<Record<keyof typeof KEYBOARDS, LucideIcon>> = {
+  email: Mail,
+  phone: Phone,
+  link: Link,
+};
 
 const PADDING = 13;
 
@@ -69,7 +78,7 @@ export function TextField({
   onSubmit,
   kind = 'text',
   lines,
-  icon,
+  icon = ICONS[kind],
   prefix,
   suffix,
   trailing,

@@ -27,7 +27,7 @@ export function ValueRow({
     <View accessible className="flex-row items-center gap-2 py-1">
       {swatch && <View className={clsx('h-2.5 w-2.5 rounded-sm', FILLS[swatch])} />}
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
-        <Text variant={strong ? 'strong' : 'body'} className="shrink">
+        <Text variant={strong ? 'strong' : 'body'} numberOfLines={2} className="shrink">
           {label}
         </Text>
         {note ? (

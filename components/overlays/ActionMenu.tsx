@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import type { Action } from '../action';
 import { MenuRow } from '../lists/MenuRow';
 import { Rows } from '../lists/Rows';
+import type { Tone } from '../tones';
 import { Sheet } from './Sheet';
 
 export interface MenuAction extends Required<Action> {
   hint?: string;
+  tone?: Tone;
   danger?: boolean;
 }
 
@@ -23,13 +25,13 @@ export function ActionMenu({ actions, onClose, ...heading }: ActionMenuProps): R
       <Rows>
         {actions
           .filter(action => action !== false)
-          .map(({ label, hint, icon, danger, onPress }) => (
+          .map(({ label, hint, icon, tone = 'brand', danger, onPress }) => (
             <MenuRow
               key={label}
               icon={icon}
               title={label}
               subtitle={hint}
-              tone={danger ? 'danger' : 'brand'}
+              tone={danger ? 'danger' : tone}
               chevron={false}
               onPress={() => {
                 onClose();

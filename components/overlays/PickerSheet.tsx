@@ -1,8 +1,10 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { fold, searchFor } from '../../shared/text';
+import { EmptyState } from '../feedback/EmptyState';
 import { NoResults } from '../feedback/NoResults';
 import { SearchField } from '../fields/SearchField';
 import { Icon } from '../graphics/Icon';
@@ -15,6 +17,14 @@ import type { ChipProps } from '../surfaces/Chip';
 import { Sheet } from './Sheet';
 
 const MOST_WITHOUT_SEARCH = 12;
+
+const NONE_YET = (
+  <EmptyState
+    icon={ListPlus}
+    title="None to choose from yet"
+    hint="Add one, and it will be here next time."
+  />
+);
 
 export interface PickerOption<Value> {
   value: Value;
@@ -96,7 +106,7 @@ function SearchableOptions<Value extends string>({
           </Column>
         )}
         ListEmptyComponent={
-          name && !create ? <NoResults query={name} onClear={() => setQuery('')} /> : null
+          create ? name ? null : NONE_YET : <NoResults query={name} onClear={() => setQuery('')} />
         }
         initialNumToRender={14}
         windowSize={5}

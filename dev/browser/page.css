@@ -18,7 +18,12 @@ body,
   outline: none;
 }
 
-/* Nor does it keep a strip for scroll bars. */
+/* On a phone, a paragraph field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
+/* A phone does not keep a strip for scroll bars. */
 * {
   scrollbar-width: none;
 }

@@ -13,7 +13,7 @@ export const WREN_AND_WHISK = {
   phoneCountry: 'GB',
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   bankDetails: 'Wren & Whisk\nSort code 00-00-00\nAccount 12345678',
-  paymentLink: 'https://pay.wrenandwhisk.example/cakes',
+  paymentLink: 'https://pay.wrenandwhisk.example',
   paypalLink: 'https://paypal.example/wrenandwhisk',
   terms:
     'Your date is held once the deposit arrives. The balance is due by the day of collection or delivery. Design changes are welcome up to five days before. Our kitchen handles nuts, eggs, dairy and gluten.',

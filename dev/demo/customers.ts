@@ -1,6 +1,7 @@
 import { subYears } from 'date-fns/subYears';
 import { dayOf, localDate } from '../../shared/time/days';
 import { idOf, type Ledger } from './Ledger';
+import { NEIGHBOURS } from './neighbours';
 
 type Occasion = [inDays: number, years: number];
 
@@ -60,20 +61,23 @@ const CUSTOMERS = {
   harriet: { name: 'Harriet Cole' },
 } satisfies Record<string, CustomerCard>;
 
-export type CustomerKey = keyof typeof CUSTOMERS;
+export type CustomerKey = keyof typeof CUSTOMERS | (typeof NEIGHBOURS)[number]['key'];
 
 /** After the orders, since a customer dates from her first. */
 export function addCustomers(ledger: Ledger): void {
   const dateOf = (occasion?: Occasion): string | undefined =>
     occasion && dayOf(subYears(localDate(ledger.day(occasion[0])), occasion[1]));
 
-  Object.entries<CustomerCard>(CUSTOMERS).forEach(([key, card], index) => {
+  const cards = Object.entries<CustomerCard>(CUSTOMERS);
+  for (const { key, name } of NEIGHBOURS) cards.push([key, { name }]);
+
+  cards.forEach(([key, card], index) => {
     const id = idOf('customers', key);
     const ordered = ledger.all('orders').filter(order => order.customerId === id);
     ledger.add('customers', {
       ...card,
       id,
-      phone: `07700 900${123 + index * 31}`,
+      phone: `07700 900${123 + index * 9}`,
       email: `${key}@example.com`,
       birthday: dateOf(card.birthday),
       anniversary: dateOf(card.anniversary),

@@ -26,7 +26,7 @@ test.each([
   const low = selectOutlooks(state).filter(({ isLow }) => isLow);
   expect(low.map(({ item, stock }) => `${item.name}: ${stock}`)).toEqual([
     'Butter, unsalted: 1500',
-    'Eggs, large: 12',
+    'Eggs, large: 24',
     '10" cake box: 3',
   ]);
 

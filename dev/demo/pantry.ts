@@ -25,7 +25,7 @@ const INGREDIENTS = {
   caster: ['Caster sugar', 'g', 1000, '2.40', 5200, 1500, 200],
   brownSugar: ['Light brown sugar', 'g', 1000, '2.60', 1850, 500, 213],
   icingSugar: ['Icing sugar', 'g', 1000, '2.80', 7000, 1500, 120],
-  eggs: ['Eggs, large', 'each', 12, '3.30', 12, 12],
+  eggs: ['Eggs, large', 'each', 12, '3.30', 24, 24],
   selfRaising: ['Flour, self-raising', 'g', 1500, '1.50', 6000, 1500, 125],
   plainFlour: ['Flour, plain', 'g', 1500, '1.35', 2700, 1000, 125],
   cocoa: ['Cocoa powder', 'g', 250, '3.15', 620, 150, 85],

@@ -2,6 +2,7 @@ import { localDate } from '../../shared/time/days';
 import type { CustomerKey } from './customers';
 import { idOf, type Ledger } from './Ledger';
 import { MENU, type Cake } from './menu';
+import { NEIGHBOURS } from './neighbours';
 import type { Story } from './orders';
 
 export const DAYS_IN_BUSINESS = 760;
@@ -76,6 +77,16 @@ const chance = (day: number, question: string): number =>
 const pick = <Choice>(choices: Choices<Choice>, roll: number): Choice =>
   choices[Math.floor(roll * choices.length)] ?? choices[0];
 
+/** Regulars take one cake in three. Everyone else comes back about once a year. */
+function buyerOf(sale: number): CustomerKey {
+  const toRegulars = Math.floor(sale / 3);
+  const buyer =
+    sale % 3 === 0
+      ? pick(REGULARS, chance(sale, 'who'))
+      : NEIGHBOURS[((sale - toRegulars) * 7) % NEIGHBOURS.length]?.key;
+  return buyer ?? REGULARS[0];
+}
+
 function delivered(sale: Sale, day: number): Story {
   const askedOn = day - 8 - Math.floor(chance(day, 'notice') * 20);
   const wentWrong = chance(day, 'trouble') < 0.04;
@@ -123,7 +134,7 @@ export function pastOrders(ledger: Ledger): Story[] {
     } else if (demand >= sold + 1) {
       // Striding through the menu keeps each month's mix of cakes alike.
       const cake = FAVOURITES[(sold++ * 5) % FAVOURITES.length] ?? MENU.drip;
-      stories.push(delivered({ ...cake, customer: pick(REGULARS, chance(day, 'who')) }, day));
+      stories.push(delivered({ ...cake, customer: buyerOf(sold) }, day));
     }
   }
   return stories;

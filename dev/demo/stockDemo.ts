@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
+import type { Changes } from '../../shared/records/tables';
 import { toInstant } from '../../shared/time/days';
 import { DEV_RECEIPT } from '../billingReceipt';
 import type { ScriptedDevice } from '../ScriptedDevice';
@@ -11,10 +12,15 @@ export const demoPicture = (name: 'logo' | 'sketch'): Promise<Buffer> =>
     .toBuffer();
 
 /** Turns a new account into the demo bakery, through the real API. */
-export async function stockDemo(device: ScriptedDevice): Promise<void> {
+export async function stockDemo(
+  device: ScriptedDevice,
+  adapt = (records: Changes): Changes => records,
+): Promise<void> {
   await device.api.account.submitReceipt(DEV_RECEIPT);
   const logoUrl = await device.upload(await demoPicture('logo'));
   const sketchUrl = await device.upload(await demoPicture('sketch'));
   const { businessId } = device.session.account;
-  await device.push(demoBakery({ businessId, now: toInstant(Date.now()), logoUrl, sketchUrl }));
+  await device.push(
+    adapt(demoBakery({ businessId, now: toInstant(Date.now()), logoUrl, sketchUrl })),
+  );
 }

@@ -225,7 +225,7 @@ export const thisWeek = (ledger: Ledger, sketchUrl: string): Story[] => [
     cancelledAt: ledger.at(-2, '18:20'),
     askedOn: -18,
     due: [2, '10:00'],
-    notes: 'The party was called off. Deposit kept, as agreed.',
-    paid: [[-16, 0.5, 'bank_transfer']],
+    notes: 'The party was called off. Booking fee kept, as agreed.',
+    paid: [[-16, 0.1, 'bank_transfer']],
   },
 ];

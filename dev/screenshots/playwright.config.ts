@@ -3,6 +3,13 @@ import journeys from '../../playwright.config';
 
 export default defineConfig(journeys, {
   testDir: '.',
-  testMatch: 'takeScreenshots.ts',
-  use: { deviceScaleFactor: 2 },
+  projects: [
+    {
+      name: 'scenes',
+      testMatch: 'takeScreenshots.ts',
+      teardown: 'strip',
+      use: { deviceScaleFactor: 2 },
+    },
+    { name: 'strip', testMatch: 'drawOverview.ts' },
+  ],
 });

@@ -1,36 +1,41 @@
 import type { Baker } from '../../test/journeys/support/Baker';
 import type { Phone } from '../../test/journeys/support/Phone';
+import { follow, type Step } from '../../test/journeys/tour/stop';
 import { sampleInvoices, sampleQuote } from './samples';
 
 /** Goes from the Dashboard of a fresh demo bakery to what the picture shows. */
-type Scene = (phone: Phone, baker: Baker) => Promise<void>;
+export type Scene = (phone: Phone, baker: Baker) => Promise<void>;
 
 const tapping =
-  (...controls: (string | RegExp)[]): Scene =>
-  async phone => {
-    for (const control of controls) await phone.control(control).first().click();
-  };
+  (...steps: Step[]): Scene =>
+  phone =>
+    follow(phone, steps);
 
-/** Each is saved as docs/screenshots/<name>.png. */
-export const SCENES: Record<string, Scene> = {
+/** Each is saved as docs/screenshots/<name>.png. A name ending in "dark" is taken in dark mode. */
+export const SCENES = {
   home: tapping('Home'),
   orders: tapping('Orders'),
   calendar: tapping('Orders', 'Calendar'),
-  customer: tapping('Business', 'Customers', 'Aisha Noor'),
   order: tapping('Orders', /Lemon & elderflower/),
-  'price-sheet': tapping('Orders', /Lemon & elderflower/, 'Edit', 'Price this cake'),
+  'price-sheet': tapping('Orders', /Lemon & elderflower/, /^Price/),
   quote: sampleQuote,
   invoice: sampleInvoices,
-  documents: tapping('Business', /Quotes & invoices/),
   pantry: tapping('Pantry'),
   'shopping-list': tapping('Pantry', /^Shopping list/),
   recipes: tapping('Recipes'),
   recipe: tapping('Recipes', /^Chocolate fudge/),
+  customer: tapping('Orders', /Chocolate drip cake/, /^Aisha Noor/),
   insights: tapping('Business', 'Insights', 'Year', 'Previous year'),
-  business: tapping('Business'),
   timer: tapping('Business', 'Timer'),
-  reminders: tapping('Business', 'Reminders'),
-  'booking-settings': tapping('Business', 'Booking form'),
   'booking-form': async (phone, baker) => void (await phone.page.goto(baker.account.bookingUrl)),
-  settings: tapping('Business', 'Settings'),
-};
+  'home-dark': tapping('Home'),
+} satisfies Record<string, Scene>;
+
+/** Left to right in docs/screenshots/overview.png. */
+export const OVERVIEW: (keyof typeof SCENES)[] = [
+  'home',
+  'orders',
+  'price-sheet',
+  'quote',
+  'pantry',
+];

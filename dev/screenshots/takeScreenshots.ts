@@ -1,11 +1,9 @@
-import { mkdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { expect, test } from '../../test/journeys/support/fixtures';
-import { SCENES } from './scenes';
+import { savePicture } from './pictures';
+import { SCENES, type Scene } from './scenes';
 
-const FOLDER = 'docs/screenshots';
-const PHONE_INSETS = { top: 40, bottom: 16 };
+const PHONE_INSETS = { top: 47, bottom: 24 };
 const STILL_FOR_MS = 300;
 
 async function pictureOnceStill(page: Page): Promise<Buffer> {
@@ -20,17 +18,16 @@ async function pictureOnceStill(page: Page): Promise<Buffer> {
   return page.screenshot({ animations: 'disabled' });
 }
 
-for (const [name, goToScene] of Object.entries(SCENES)) {
+for (const [name, goToScene] of Object.entries<Scene>(SCENES)) {
   test(name, async ({ baker }) => {
     await baker.seedDemoBakery();
-    const phone = await baker.openPhone({ switches: { notificationsAsked: true } });
+    const phone = await baker.openPhone({
+      colorScheme: name.endsWith('dark') ? 'dark' : 'light',
+      switches: { notificationsAsked: true },
+    });
     const devTools = await phone.page.context().newCDPSession(phone.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
     await goToScene(phone, baker);
-
-    mkdirSync(FOLDER, { recursive: true });
-    await sharp(await pictureOnceStill(phone.page))
-      .png({ palette: true })
-      .toFile(`${FOLDER}/${name}.png`);
+    await savePicture(name, await pictureOnceStill(phone.page));
   });
 }

@@ -4,10 +4,12 @@ import Cake from 'lucide-react-native/icons/cake';
 import Check from 'lucide-react-native/icons/check';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { CakeDome } from '../../components/graphics/CakeDome';
+import { StepBar } from '../../components/graphics/StepBar';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { Rows } from '../../components/lists/Rows';
-import { Card } from '../../components/surfaces/Card';
 import { Text } from '../../components/text/Text';
 import { useWhenWritable } from '../../hooks/useAct';
 import { useAppSelector } from '../../hooks/useStore';
@@ -48,15 +50,23 @@ export function FirstSteps(): ReactElement {
 
   return (
     <>
-      <Card tone="brand" className="gap-2">
+      <View className="items-center gap-1.5 px-4 pb-3 pt-5">
+        <CakeDome icon={Cake} tone="brand" />
+        <Text variant="subhead" role="heading" aria-level={2} className="mt-3.5 text-center">
+          Let’s price your first cake
+        </Text>
+        <Text colour="muted" className="max-w-72 text-center">
+          Three steps, and you’ll see your profit before you say yes.
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-3">
         <Text variant="overline" colour="brand">
           {done.length} of {STEPS.length} done
         </Text>
-        <Text variant="subhead" role="heading" aria-level={2}>
-          Let’s price your first cake
-        </Text>
-        <Text colour="muted">Three steps, and you’ll see your profit before you say yes.</Text>
-      </Card>
+        <View className="flex-1">
+          <StepBar label="First steps" reached={done.length} total={STEPS.length} />
+        </View>
+      </View>
       <Rows card>
         {STEPS.map(step => (
           <MenuRow

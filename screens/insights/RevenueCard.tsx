@@ -5,10 +5,12 @@ import { Chip } from '../../components/surfaces/Chip';
 import { Figure } from '../../components/text/Figure';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useStore';
+import { bookedIn } from '../../shared/insights/booked';
 import { moneyChange } from '../../shared/insights/change';
 import { formatCompared, isUnderWay, type Period } from '../../shared/insights/periods';
 import type { Report } from '../../shared/insights/report';
 import { selectMoneyStyle } from '../../store/selectors/account';
+import { selectActiveOrders } from '../../store/selectors/orders';
 import { selectToday } from '../../store/selectors/phone';
 import { changeChip } from './changeChip';
 import { TrendChart } from './TrendChart';
@@ -25,6 +27,8 @@ export function RevenueCard({ period, report }: RevenueCardProps): ReactElement 
   const today = useAppSelector(selectToday);
   const style = useAppSelector(selectMoneyStyle);
   const { label, tone } = changeChip(moneyChange(summary.revenue, before.revenue, style));
+  const active = useAppSelector(selectActiveOrders);
+  const bars = trend.map(bar => ({ ...bar, booked: bookedIn(active, bar, style.currency) }));
 
   return (
     <Card className="gap-3">
@@ -43,7 +47,7 @@ export function RevenueCard({ period, report }: RevenueCardProps): ReactElement 
           />
         )}
       </View>
-      <TrendChart key={period.kind + period.start} bars={trend} />
+      <TrendChart key={period.kind + period.start} bars={bars} />
     </Card>
   );
 }

@@ -15,6 +15,8 @@ interface TaskTilesProps {
 
 export function TaskTiles({ tasks, onPress }: TaskTilesProps): ReactElement {
   const isNarrow = useIsNarrow();
+  // Four abreast, every label takes two lines, so that the tiles match.
+  const firstGap = isNarrow ? ' ' : '\n';
   return (
     <View className="flex-row flex-wrap gap-2">
       {tasks.map(task => (
@@ -28,7 +30,7 @@ export function TaskTiles({ tasks, onPress }: TaskTilesProps): ReactElement {
         >
           <Icon icon={ORDER_TASKS[task].icon} colour="brand" />
           <Text variant="chip" colour="brand" className="text-center">
-            {ORDER_TASKS[task].label}
+            {ORDER_TASKS[task].label.replace(' ', firstGap)}
           </Text>
         </Tappable>
       ))}

@@ -1,7 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Apple from 'lucide-react-native/icons/apple';
+import Banana from 'lucide-react-native/icons/banana';
 import Box from 'lucide-react-native/icons/box';
 import Candy from 'lucide-react-native/icons/candy';
+import Carrot from 'lucide-react-native/icons/carrot';
 import Cherry from 'lucide-react-native/icons/cherry';
+import Citrus from 'lucide-react-native/icons/citrus';
 import Cookie from 'lucide-react-native/icons/cookie';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Disc from 'lucide-react-native/icons/disc';
@@ -41,7 +45,18 @@ const ICONS: Record<IngredientFamily | SupplyCategory, LucideIcon> = {
   equipment: Utensils,
 };
 
-const rememberedFamily = remember(familyOf);
+const PRODUCE: [name: RegExp, icon: LucideIcon][] = [
+  [/lemon|lime|orange/i, Citrus],
+  [/carrot/i, Carrot],
+  [/banana/i, Banana],
+  [/\bapple/i, Apple],
+];
+
+const ingredientIcon = remember((name: string): LucideIcon => {
+  const family = familyOf(name);
+  const produce = family === 'fruit' ? PRODUCE.find(([kind]) => kind.test(name)) : undefined;
+  return produce?.[1] ?? ICONS[family];
+});
 
 interface ItemTileProps {
   item: { name: string; category?: SupplyCategory | null };
@@ -50,5 +65,7 @@ interface ItemTileProps {
 
 /** The picture of an ingredient or a supply. */
 export function ItemTile({ item, size }: ItemTileProps): ReactElement {
-  return <IconTile icon={ICONS[item.category ?? rememberedFamily(item.name)]} size={size} />;
+  return (
+    <IconTile icon={item.category ? ICONS[item.category] : ingredientIcon(item.name)} size={size} />
+  );
 }

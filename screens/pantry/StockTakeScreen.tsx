@@ -6,6 +6,7 @@ import { FieldError } from '../../components/fields/Field';
 import type { Focusable } from '../../components/fields/Input';
 import { SearchField } from '../../components/fields/SearchField';
 import { InnerScreen } from '../../components/layout/InnerScreen';
+import { useIsNarrow } from '../../components/layout/useIsNarrow';
 import { List } from '../../components/lists/List';
 import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/text/Text';
@@ -25,10 +26,12 @@ import { listOf } from '../../shared/text';
 import { saveStockTake } from '../../store/actions/stock';
 import { selectLocale } from '../../store/selectors/phone';
 import { selectOutlooks, selectPantryItems } from '../../store/selectors/stock';
+import { ItemTile } from './ItemTile';
 import { StockField } from './StockField';
 
 export function StockTakeScreen(): ReactElement {
   const act = useAct();
+  const isNarrow = useIsNarrow();
   const outlooks = useAppSelector(selectOutlooks);
   const items = useAppSelector(selectPantryItems);
   const locale = useAppSelector(selectLocale);
@@ -59,6 +62,7 @@ export function StockTakeScreen(): ReactElement {
     const count = typed[item.id] ?? { text: '', unit: shelfUnitFor(stock, item) };
     return (
       <ListRow
+        leading={!isNarrow && <ItemTile item={item} size="small" />}
         title={item.name}
         subtitle={describeCount(outlook, count, locale)}
         trailing={
@@ -112,9 +116,7 @@ export function StockTakeScreen(): ReactElement {
         groups={groups}
         keyOf={({ item }) => item.id}
         renderItem={renderRow}
-        header={
-          <Text variant="note">Type what is on the shelf. Anything left blank stays as it is.</Text>
-        }
+        header={<Text variant="note">Type what is on the shelf. Blanks stay as they are.</Text>}
         empty={<NoResults query={query} onClear={() => setQuery('')} />}
       />
     </InnerScreen>

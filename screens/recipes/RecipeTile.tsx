@@ -30,7 +30,12 @@ const PICTURES: [name: RegExp, icon: LucideIcon][] = [
   [/bread|\bbuns?\b|croissant|pastry|brioche|scone/i, Croissant],
 ];
 
-export function RecipeTile({ recipe }: { recipe: Recipe }): ReactElement {
-  const icon = PICTURES.find(([name]) => name.test(recipe.name))?.[1] ?? CakeSlice;
-  return <IconTile icon={icon} tone="brand" />;
+interface RecipeTileProps {
+  recipe: Recipe | undefined;
+  size?: 'small' | 'regular';
+}
+
+export function RecipeTile({ recipe, size }: RecipeTileProps): ReactElement {
+  const icon = PICTURES.find(([name]) => name.test(recipe?.name ?? ''))?.[1] ?? CakeSlice;
+  return <IconTile icon={icon} tone="brand" size={size} />;
 }

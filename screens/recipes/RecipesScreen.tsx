@@ -61,7 +61,7 @@ export function RecipesScreen(): ReactElement {
               icon={BookOpen}
               title="No recipes yet"
               hint="Add a recipe to see what each batch costs."
-              action={{ label: 'Add a recipe', onPress: write }}
+              action={{ label: 'Add a recipe', icon: Plus, onPress: write }}
               secondaryAction={{ label: 'Import with AI', icon: Sparkles, onPress: paste }}
             />
           )

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Gift from 'lucide-react-native/icons/gift';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { FilterPills } from '../../components/buttons/FilterPills';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -42,7 +43,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
         icon={Bell}
         title="Nothing coming up"
         hint="Confirming an order sets its reminders."
-        action={{ label: 'New order', onPress: newOrder }}
+        action={{ label: 'New order', icon: Plus, onPress: newOrder }}
       />
     );
 

@@ -1,3 +1,5 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { FormText } from '../../components/fields/formFields';
 import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
@@ -7,7 +9,7 @@ import { LogoField } from './LogoField';
 export function ProfileFields({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
   return (
     <>
-      <FormText control={control} name="name" label="Business name" kind="name" />
+      <FormText control={control} name="name" label="Business name" kind="name" icon={Store} />
       <LogoField control={control} />
       <FormText
         optional
@@ -30,6 +32,7 @@ export function ProfileFields({ control }: BusinessFieldsProps<ProfileField>): R
         control={control}
         name="address"
         label="Address"
+        icon={MapPin}
         kind="name"
         autoComplete="street-address"
       />

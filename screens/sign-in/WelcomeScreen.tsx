@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
@@ -77,7 +76,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           name="email"
           label="Email"
           kind="email"
-          icon={Mail}
           placeholder="you@yourbakery.com"
           autoComplete="email"
           enterKeyHint="send"

@@ -36,7 +36,7 @@ export function StartTimerMenu({ orderId, onClose }: StartTimerMenuProps): React
           running?.orderId === orderId && running.type === type
             ? 'Being timed now'
             : EXAMPLES[type],
-        icon: SESSION_LOOKS[type].icon,
+        ...SESSION_LOOKS[type],
         onPress: async () => {
           if (await start(orderId, type)) navigation.navigate('Timer');
         },

@@ -162,7 +162,7 @@ test('an item keeps a long history, forgives a mistake, and says what a price or
 
   await phone.tap('Delete ingredient');
   await expect(phone.text(/used in the recipe Vanilla sponge/)).toBeVisible();
-  await phone.tap('Delete');
+  await phone.dialog.tap('Delete ingredient');
   await expect(phone.text('No ingredients yet')).toBeVisible();
 });
 

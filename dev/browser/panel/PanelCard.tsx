@@ -41,7 +41,7 @@ export function PanelCard({
       ) : (
         <ul
           className={
-            scrolls ? '-mr-2 max-h-[172px] overflow-y-auto pr-2 [scrollbar-width:thin]' : undefined
+            scrolls ? '-mr-2 max-h-[178px] overflow-y-auto pr-2 [scrollbar-width:thin]' : undefined
           }
         >
           {children}
@@ -56,7 +56,7 @@ export function PanelRow({ title, detail, children }: RowProps): ReactElement {
     <li className="flex items-center gap-2 border-t border-hairline py-2.5 first:border-t-0">
       <div className="min-w-0 flex-1">
         <p className="truncate font-strong text-label">{title}</p>
-        <p title={detail} className="line-clamp-2 break-words text-secondary text-muted">
+        <p title={detail} className="truncate text-secondary text-muted">
           {detail}
         </p>
       </div>

@@ -31,6 +31,7 @@ export function DeleteCustomerButton({
       title: `Delete ${name}?`,
       message: describeDeletion({ orders, documents, owed: owed.gt(0) ? money(owed) : null }),
       confirmLabel: 'Delete customer',
+      cancelLabel: 'Keep them',
       danger: true,
     });
     if (agreed && act(deleteCustomer(id), { done: 'Customer deleted', undo: true }))

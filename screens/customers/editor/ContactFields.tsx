@@ -1,4 +1,5 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '../../../components/feedback/Notice';
@@ -24,7 +25,7 @@ export function ContactFields({ control, onUseExisting }: ContactFieldsProps): R
 
   return (
     <>
-      <FormText control={control} name="name" label="Name" kind="name" />
+      <FormText control={control} name="name" label="Name" icon={UserRound} kind="name" />
       <FormText
         optional
         control={control}

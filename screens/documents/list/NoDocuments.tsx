@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useWhenWritable } from '../../../hooks/useAct';
@@ -23,6 +24,7 @@ export function NoDocuments(props: NoDocumentsProps): ReactElement {
   };
   const create = {
     label: 'New order',
+    icon: Plus,
     onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
   };
   return <EmptyState {...props} action={hasOrders ? choose : create} />;

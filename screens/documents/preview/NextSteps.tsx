@@ -7,9 +7,8 @@ import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { isOwing } from '../../../shared/documents/standing';
 import type { DocumentView } from '../../../shared/documents/view';
 import { formatMoney } from '../../../shared/money/money';
-import { METHOD_NAMES } from '../../../shared/orders/payments';
-import { PAYMENT_METHODS } from '../../../shared/records/order';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
+import { METHOD_OPTIONS } from '../../orders/payments/methodOptions';
 import { useConfirmOrder } from '../../orders/useConfirmOrder';
 import { KINDS } from '../documentLook';
 
@@ -17,8 +16,6 @@ const TEMPLATES = [
   { value: 'classic', label: 'Classic' },
   { value: 'modern', label: 'Modern' },
 ] as const;
-
-const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_NAMES[value] }));
 
 interface NextStepsProps {
   view: DocumentView;
@@ -72,7 +69,7 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
       {isPaying && (
         <PickerSheet
           title={`How was ${owed} paid?`}
-          options={METHODS}
+          options={METHOD_OPTIONS}
           onChange={method =>
             act(markPaid(document.id, method), { done: `${owed} recorded`, undo: true })
           }

@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StepBar } from '../../../components/graphics/StepBar';
+import { NameHeading } from '../../../components/text/NameHeading';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { FULFILMENT_NAMES, titleOf } from '../../../shared/orders/details';
@@ -29,9 +30,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
   return (
     <View className="gap-2">
       <View className="gap-0.5 pb-1">
-        <Text variant="headline" role="heading" aria-level={2}>
-          {titleOf(order)}
-        </Text>
+        <NameHeading>{titleOf(order)}</NameHeading>
         <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
       </View>
       <StepBar

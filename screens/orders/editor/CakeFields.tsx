@@ -48,7 +48,7 @@ export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): 
           control={control}
           name="title"
           label="Cake"
-          placeholder="Birthday cake"
+          placeholder="Such as birthday cake"
           className="flex-[5]"
         />
         <FormAmount

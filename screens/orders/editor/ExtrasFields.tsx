@@ -65,7 +65,7 @@ export function ExtrasFields({ control }: { control: OrderControl }): ReactEleme
             name={`extras.${index}.amount`}
             label={`Extra ${index + 1} amount`}
             currency={currency}
-            className="flex-[2]"
+            className="min-w-32 flex-[2]"
           />
           <IconButton
             icon={X}

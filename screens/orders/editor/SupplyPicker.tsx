@@ -5,6 +5,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectSupplies } from '../../../store/selectors/relations';
 import { selectStock } from '../../../store/selectors/stock';
+import { ItemTile } from '../../pantry/ItemTile';
 import { NewItemSheet } from '../../pantry/NewItemSheet';
 
 interface SupplyPickerProps {
@@ -27,9 +28,10 @@ export function SupplyPicker({ isOpen, onPick, onClose }: SupplyPickerProps): Re
       {isOpen && (
         <PickerSheet
           title="Add supply"
-          options={supplies.map(({ id, name, unitCost }, index) => ({
+          options={supplies.map(({ id, name, category, unitCost }, index) => ({
             value: id,
             label: name,
+            leading: <ItemTile item={{ name, category }} size="small" />,
             detail: `${money(unitCost)} each · ${stocks[index]} in stock`,
           }))}
           create={{ label: 'New supply', onPress: setNewName }}

@@ -1,5 +1,7 @@
+import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NoResults } from '../../../components/feedback/NoResults';
 import { List } from '../../../components/lists/List';
 import { useMoney } from '../../../hooks/useMoney';
@@ -42,6 +44,22 @@ export function OrderList({ view, setView, query, setQuery }: ListChoices): Reac
     return groups.map(group => ({ ...group, aside: () => totalOf(group.items) }));
   }, [currency, debts, groups, isComplete, money]);
 
+  const noMatches =
+    foundElsewhere > 0 ? (
+      <EmptyState
+        icon={Search}
+        tone="neutral"
+        title="Not in this list"
+        hint={`“${query.trim()}” is under another filter.`}
+        action={{
+          label: `Show ${foundElsewhere} found under All`,
+          onPress: () => setView(EVERYTHING),
+        }}
+      />
+    ) : (
+      <NoResults query={query} onClear={() => setQuery('')} />
+    );
+
   return (
     <List
       key={`${view.filter} ${view.narrowTo} ${isSearching}`}
@@ -55,22 +73,17 @@ export function OrderList({ view, setView, query, setQuery }: ListChoices): Reac
         !isSearching && <UnpaidNotice onPress={() => setView(FIGURES.unpaid)} />
       }
       footer={
-        foundElsewhere > 0 && (
+        foundElsewhere > 0 &&
+        groups.length > 0 && (
           <Button
-            label={`Show ${foundElsewhere}${groups.length > 0 ? ' more' : ''} found under All`}
+            label={`Show ${foundElsewhere} more found under All`}
             variant="soft"
             size="small"
             onPress={() => setView(EVERYTHING)}
           />
         )
       }
-      empty={
-        isSearching ? (
-          foundElsewhere === 0 && <NoResults query={query} onClear={() => setQuery('')} />
-        ) : (
-          <EmptyOrders view={view} setView={setView} />
-        )
-      }
+      empty={isSearching ? noMatches : <EmptyOrders view={view} setView={setView} />}
     />
   );
 }

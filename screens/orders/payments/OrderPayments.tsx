@@ -1,5 +1,4 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { IconTile } from '../../../components/graphics/IconTile';
 import { Section } from '../../../components/layout/Section';
@@ -13,6 +12,7 @@ import type { Payment } from '../../../shared/records/order';
 import { formatDay } from '../../../shared/time/wording';
 import { selectOrderPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
+import { METHOD_ICONS } from './methodOptions';
 import { PaymentSheet } from './PaymentSheet';
 
 export function OrderPayments({ orderId }: { orderId: string }): ReactElement | null {
@@ -33,7 +33,7 @@ export function OrderPayments({ orderId }: { orderId: string }): ReactElement | 
               isRefund(payment) ? (
                 <IconTile icon={Undo2} tone="neutral" />
               ) : (
-                <IconTile icon={Wallet} tone="success" />
+                <IconTile icon={METHOD_ICONS[payment.method]} tone="success" />
               )
             }
             title={isRefund(payment) ? 'Refund' : 'Payment'}

@@ -2,13 +2,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { NameHeading } from '../../../components/text/NameHeading';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { CATEGORY_NAMES, type PantryItem } from '../../../shared/pantry/items';
 import { formatPrices } from '../../../shared/pantry/prices';
 import { selectMoneyStyle } from '../../../store/selectors/account';
-
-const LONG_NAME = 32;
 
 export function ItemHeading({
   item,
@@ -23,13 +22,7 @@ export function ItemHeading({
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1 gap-1 pt-1">
-        <Text
-          variant={item.name.length > LONG_NAME ? 'subhead' : 'headline'}
-          role="heading"
-          aria-level={2}
-        >
-          {item.name}
-        </Text>
+        <NameHeading>{item.name}</NameHeading>
         <Text variant="note">
           {item.category ? `${CATEGORY_NAMES[item.category].one} · ${prices}` : prices}
         </Text>

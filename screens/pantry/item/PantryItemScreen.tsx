@@ -51,7 +51,8 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
     const agreed = await confirm({
       title: `Delete ${item.name}?`,
       message: describeDeletion(selectItemUses(store.getState(), itemId)),
-      confirmLabel: 'Delete',
+      confirmLabel: `Delete ${item.kind}`,
+      cancelLabel: 'Keep it',
       danger: true,
     });
     if (agreed && act(deletePantryItem(item), { done: `${item.name} deleted`, undo: true }))

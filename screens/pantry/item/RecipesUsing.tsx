@@ -8,6 +8,7 @@ import type { PantryItem } from '../../../shared/pantry/items';
 import { selectRecipesUsing } from '../../../store/selectors/pantry';
 import { selectLocale } from '../../../store/selectors/phone';
 import { FewRows } from '../../../components/lists/FewRows';
+import { RecipeTile } from '../../recipes/RecipeTile';
 
 export function RecipesUsing({ item }: { item: PantryItem }): ReactElement | null {
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ export function RecipesUsing({ item }: { item: PantryItem }): ReactElement | nul
         renderItem={({ recipe, qty }) => (
           <ListRow
             key={recipe.id}
+            leading={<RecipeTile recipe={recipe} />}
             title={recipe.name}
             value={qty.isZero() ? undefined : formatStock(qty, item, locale)}
             chevron

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Box from 'lucide-react-native/icons/box';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -32,7 +33,7 @@ export function EmptyShelf({ filter, onAdd }: EmptyShelfProps): ReactElement {
         icon={Box}
         title="No supplies yet"
         hint="Keep count of boxes, boards, packaging and equipment."
-        action={{ label: 'Add a supply', onPress: onAdd }}
+        action={{ label: 'Add a supply', icon: Plus, onPress: onAdd }}
       />
     );
   }
@@ -45,7 +46,7 @@ export function EmptyShelf({ filter, onAdd }: EmptyShelfProps): ReactElement {
         label: 'Start with the basics',
         onPress: () => whenWritable(() => navigation.navigate('StarterPantry')),
       }}
-      secondaryAction={{ label: 'Add an ingredient', onPress: onAdd }}
+      secondaryAction={{ label: 'Add an ingredient', icon: Plus, onPress: onAdd }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
 import type { Outlook } from '../../../shared/pantry/outlook';
 import { formatPackPrice } from '../../../shared/pantry/prices';
-import { describeWhenShort } from '../../../shared/pantry/warnings';
+import { describeShortfall } from '../../../shared/pantry/warnings';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectToday } from '../../../store/selectors/phone';
 import { ItemTile } from '../ItemTile';
@@ -17,7 +17,7 @@ import { StockBar } from '../StockBar';
 export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
   const navigation = useNavigation();
   const style = useAppSelector(selectMoneyStyle);
-  const when = describeWhenShort(outlook, useAppSelector(selectToday));
+  const today = useAppSelector(selectToday);
   const { item, stock, isLow, short } = outlook;
 
   return (
@@ -35,20 +35,17 @@ export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
             <View className="shrink flex-row flex-wrap gap-1">
               {item.needsPrice && <Chip label="Needs price" tone="info" />}
               {isLow && <Chip label="Low stock" tone="warning" />}
-              {!short.isZero() && (
-                <Chip label={`${formatStock(short, item, style.locale)} short`} tone="danger" />
-              )}
             </View>
           </View>
           <View className="flex-row items-center gap-2">
             <View className="flex-1">
               <StockBar outlook={outlook} thin />
             </View>
-            {when ? (
-              <Text variant="caption" colour="danger" className="-my-1 pr-2">
-                {when}
+            {!short.isZero() && (
+              <Text variant="chip" colour="danger" className="max-w-[80%] text-right">
+                {describeShortfall(outlook, today, style.locale)}
               </Text>
-            ) : null}
+            )}
           </View>
         </View>
       }

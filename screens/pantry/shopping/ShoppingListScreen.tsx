@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
@@ -57,6 +58,7 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
             hint={`Your pantry covers every confirmed order for ${describeDays(days)}.`}
             action={{
               label: 'New order',
+              icon: Plus,
               onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
             }}
           />

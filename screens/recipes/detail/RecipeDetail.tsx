@@ -8,6 +8,7 @@ import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { StatTile } from '../../../components/surfaces/StatTile';
+import { NameHeading } from '../../../components/text/NameHeading';
 import { Text } from '../../../components/text/Text';
 import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { useMoney } from '../../../hooks/useMoney';
@@ -69,9 +70,7 @@ export function RecipeDetail({ recipe, cost, orderScale }: RecipeDetailProps): R
     >
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="headline" role="heading" aria-level={2}>
-            {recipe.name}
-          </Text>
+          <NameHeading>{recipe.name}</NameHeading>
           <Text variant="note">{facts.join(' · ')}</Text>
         </View>
         <RecipeTile recipe={recipe} />

@@ -45,8 +45,8 @@ export class Baker {
     return this.device.upload(bytes);
   }
 
-  seedDemoBakery() {
-    return stockDemo(this.device);
+  seedDemoBakery(adapt?: (records: Changes) => Changes) {
+    return stockDemo(this.device, adapt);
   }
 
   async updateBusiness(fields: Partial<RecordInput<'businesses'>>) {

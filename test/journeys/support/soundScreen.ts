@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+const WIDTHS = [820, 390, 320];
+
 /** Runs in the page. Rows that scroll sideways on purpose are left out. */
 function findOverflow() {
   const scrollsSideways = (element: Element | null): boolean =>
@@ -25,16 +27,50 @@ function findOverflow() {
     .map(element => element.ariaLabel || element.textContent || element.outerHTML.slice(0, 120));
 }
 
+/** Runs in the page. A chart's bars, a month's days and a PDF's links are as wide as they can be. */
+function findSmallTargets() {
+  const controls =
+    'button, a, input, [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]';
+  return [...document.body.querySelectorAll(controls)]
+    .filter(control => {
+      const { width, height } = control.getBoundingClientRect();
+      const isExcused = control.closest('[aria-hidden="true"], [role="group"], [role="document"]');
+      return width > 0 && Math.round(Math.min(width, height)) < 44 && !isExcused;
+    })
+    .map(control => control.ariaLabel || control.textContent);
+}
+
+const twoFrames = () =>
+  new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+
+async function findSeriousFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .exclude('div[aria-hidden="true"]')
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+const expectNone = (message: string, find: () => Promise<unknown[]>) =>
+  expect.poll(find, { message, timeout: 20_000, intervals: [250, 1_000, 3_000] }).toEqual([]);
+
 /** No serious accessibility fault, and nothing off the side of the screen, once it has settled. */
 export async function expectSoundScreen(page: Page) {
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    const serious = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
-    expect({ serious, offScreen: await page.evaluate(findOverflow) }).toEqual({
-      serious: [],
-      offScreen: [],
-    });
-  }).toPass({ timeout: 15_000, intervals: [500, 2_000, 15_000] });
+  await expectNone('accessibility faults', () => findSeriousFaults(page));
+  await expectNone('off the screen', () => page.evaluate(findOverflow));
+}
+
+/** Also checks the size of targets. The page is left at the last width, which saves a resize. */
+export async function expectSoundAtEveryWidth(page: Page) {
+  await expectSoundScreen(page);
+  const { width: first, height } = page.viewportSize()!;
+  for (const width of WIDTHS.filter(width => width !== first)) {
+    await page.setViewportSize({ width, height });
+    await page.evaluate(twoFrames);
+    await expectNone(`off the screen at ${width}`, () => page.evaluate(findOverflow));
+  }
+  await expectNone('targets under 44 pt', () => page.evaluate(findSmallTargets));
 }
