@@ -47,6 +47,8 @@ export function Figure({
   const [fontSize, lineHeight] = TYPE_SCALE[size];
   const width = Math.ceil(widthInEms(children) * fontSize * growth) + 1;
   const shrink = fit.squeezed ? Math.min(1, fit.room / width) : 1;
+  // Android rounds a font's size up to a whole pixel, which would cut off the last digits.
+  const spare = fit.squeezed ? 1 / PixelRatio.get() : 0;
 
   return (
     <View
@@ -63,7 +65,10 @@ export function Figure({
         numberOfLines={1}
         allowFontScaling={false}
         className={ALIGNMENTS[align].text}
-        style={{ fontSize: fontSize * growth * shrink, lineHeight: lineHeight * growth }}
+        style={{
+          fontSize: Math.max(1, fontSize * growth * shrink - spare),
+          lineHeight: lineHeight * growth,
+        }}
       >
         {children}
       </Text>
