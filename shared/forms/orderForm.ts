@@ -88,7 +88,7 @@ const typedExtra = (
     .pipe(z.object({ name: typedText(field.name), amount: typedCharge(style) }).nullable());
 
 export const dueForm = z
-  .object({ dueOn: z.string().min(1, NEEDS_DATE), dueTime: z.string() })
+  .object({ dueOn: z.string().min(1, NEEDS_DATE).pipe(field.plainDate), dueTime: z.string() })
   .transform(({ dueOn, dueTime }) => ({ dueAt: atTime(dueOn, dueTime) }));
 
 export const orderForm = (
@@ -100,7 +100,10 @@ export const orderForm = (
       customerId: z.string().min(1, 'Choose who it is for'),
       title: typedText(field.shortText),
       servings: orBlank(typedCount(style.locale), null),
-      dueOn: z.string().refine(day => !lacksDateFor({ dueAt: day }, status), NEEDS_DATE),
+      dueOn: z
+        .string()
+        .refine(day => !lacksDateFor({ dueAt: day }, status), NEEDS_DATE)
+        .pipe(orBlank(field.plainDate, '')),
       dueTime: z.string(),
       fulfilment,
       deliveryAddress: typedText(field.lineOfText),

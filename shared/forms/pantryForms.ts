@@ -95,7 +95,12 @@ export const ingredientForm = (
       // A price of 0 that was typed, as for water, is a price.
       needsPrice: typed.packPrice === null,
       stockQty: typed.stockQty ?? '0',
-    }));
+    }))
+    .refine(({ packSize }) => field.positiveDecimal.safeParse(packSize).success, {
+      path: ['packSize'],
+      error: 'That is too large',
+      when: ({ issues }) => issues.length === 0,
+    });
 
 export const supplyForm = (
   locale: string,
