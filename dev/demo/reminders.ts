@@ -1,5 +1,5 @@
 import { customerCues, orderCues } from '../../shared/reminders/cues';
-import { planReminder, recordOf } from '../../shared/reminders/plan';
+import { planReminder, reminderRecord } from '../../shared/reminders/plan';
 import type { Ledger } from './Ledger';
 
 export function addReminders(ledger: Ledger): void {
@@ -8,6 +8,6 @@ export function addReminders(ledger: Ledger): void {
     ...ledger.all('customers').flatMap(customerCues),
   ];
   for (const cue of cues) {
-    ledger.add('reminders', recordOf(planReminder(cue, undefined, ledger.day(0))));
+    ledger.add('reminders', reminderRecord(planReminder(cue, undefined, ledger.day(0))));
   }
 }

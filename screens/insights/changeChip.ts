@@ -1,9 +1,9 @@
 import type { ChipProps } from '../../components/surfaces/Chip';
-import type { Change } from '../../shared/insights/change';
+import type { Comparison } from '../../shared/insights/change';
 
 const TONES = { up: 'success', down: 'warning', level: 'neutral' } as const;
 
-export const changeChip = ({ direction, wording }: Change): ChipProps => ({
+export const changeChip = ({ direction, wording }: Comparison): ChipProps => ({
   label: wording,
   tone: TONES[direction],
 });

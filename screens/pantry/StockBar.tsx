@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Fill } from '../../components/graphics/fills';
 import { LevelBar } from '../../components/graphics/LevelBar';
-import { levelOf, type Outlook } from '../../shared/pantry/outlook';
+import { shelfFullness, type Outlook } from '../../shared/pantry/outlook';
 
 function fillFor({ isLow, firstUnmet }: Outlook): Fill {
   if (firstUnmet) return 'danger';
@@ -9,5 +9,5 @@ function fillFor({ isLow, firstUnmet }: Outlook): Fill {
 }
 
 export function StockBar({ outlook, thin }: { outlook: Outlook; thin?: boolean }): ReactElement {
-  return <LevelBar level={levelOf(outlook)} fill={fillFor(outlook)} thin={thin} />;
+  return <LevelBar level={shelfFullness(outlook)} fill={fillFor(outlook)} thin={thin} />;
 }

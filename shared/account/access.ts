@@ -15,7 +15,7 @@ export const subscriptionAt = (plan: Plan, now: Instant): SubscriptionStatus =>
 export const isReadOnly = (plan: Plan, now: Instant): boolean =>
   subscriptionAt(plan, now) === 'expired';
 
-/** A day that has begun counts. */
+/** Part of a day counts as a whole one. */
 export function trialDaysLeft(plan: Plan, now: Instant): number {
   return Math.max(0, Math.ceil((Date.parse(plan.trialEndsAt) - Date.parse(now)) / DAY_MS));
 }

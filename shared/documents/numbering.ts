@@ -12,6 +12,7 @@ export function documentNumber(kind: DocumentKind, place: number, deviceLetter?:
 /** 42 for "INV-0042-B", and 0 for a number that is not in the sequence. */
 export const placeInSequence = (number: string): number => Number(NUMBER.exec(number)?.[1] ?? 0);
 
+/** The highest place in its sequence that a document of that kind has, or 0. */
 export const lastPlaceUsed = (documents: readonly OrderDocument[], kind: DocumentKind): number =>
   documents
     .filter(document => document.kind === kind)

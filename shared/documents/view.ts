@@ -18,7 +18,7 @@ export interface DocumentView {
   replacedBy: OrderDocument | undefined;
 }
 
-export function viewOf(
+export function documentView(
   document: OrderDocument,
   paperwork: Paperwork,
   sources: DraftSources,

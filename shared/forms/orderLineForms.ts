@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { scaleForServings, scaleForTin, type Tin } from '../orders/scaling';
 import * as field from '../records/fields';
 import type { DecimalText } from '../records/fields';
-import { typedCount, typedDecimal, type Typed } from './typed';
+import { typedDecimal, typedQuantity } from './typed';
 
 export interface ScaleValues {
   by: 'number' | 'servings' | 'tin';
@@ -29,6 +29,3 @@ export function readScale(
       return { success: true, data: scaleForTin(values.recipeTin, values.orderTin) };
   }
 }
-
-export const typedQuantity = (locale: string): Typed<number> =>
-  typedCount(locale, field.wholeNumber(1));

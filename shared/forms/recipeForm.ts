@@ -4,8 +4,7 @@ import { formatNumber } from '../numbers/formatNumber';
 import { newEntry, type LineEntry } from '../recipes/plan';
 import * as field from '../records/fields';
 import type { Recipe, RecipeLine } from '../records/recipe';
-import { typedQuantity } from './orderLineForms';
-import { typedText } from './typed';
+import { typedQuantity, typedText } from './typed';
 
 export interface RecipeValues {
   name: string;

@@ -8,7 +8,7 @@ import type { Unit } from '../records/pantry';
 import { orBlank, typedDecimal, typedText } from './typed';
 
 export interface LineValues {
-  /** Of a new ingredient. */
+  /** Used only when the line adds a new ingredient. */
   name: string;
   /** Blank is "as needed". */
   qty: string;

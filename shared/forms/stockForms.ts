@@ -35,7 +35,7 @@ const EDITING_PLACES = 4;
 
 const typedAmountShape = z.object({ text: z.string(), unit: z.enum(UNITS) });
 
-/** Comes out in the base unit. */
+/** Converts what was typed to grams, millilitres or pieces. */
 const typedAmount = (locale: string, rule: AmountRule): z.ZodType<DecimalText, TypedAmount> =>
   typedAmountShape
     .transform(({ text, unit }, context) => {

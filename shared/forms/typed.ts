@@ -53,3 +53,6 @@ export const orBlank = <Stored, Blank>(rule: Typed<Stored>, blank: Blank): Typed
     .transform(text => text.trim() || null)
     .pipe(rule.nullable())
     .transform(value => value ?? blank);
+
+export const typedQuantity = (locale: string): Typed<number> =>
+  typedCount(locale, field.wholeNumber(1));

@@ -6,6 +6,7 @@ export type { Decimal };
 export type Numeric = Decimal | DecimalText | number;
 
 const Exact = Decimal.clone({ precision: 34, rounding: Decimal.ROUND_HALF_UP });
+/** A division that does not end, such as 1 ÷ 3, leaves an error only in the places after these. */
 const TRUSTED_PLACES = 18;
 
 export const dec = (value: Numeric): Decimal => new Exact(value);
@@ -17,10 +18,10 @@ export const sum = (values: readonly Numeric[]): Decimal =>
 
 export const atLeastZero = (value: Decimal): Decimal => (value.isNegative() ? ZERO : value);
 
-/** Half up. Thirds that add up to exactly a half come out a hair under it, so that goes first. */
+/** Half up. The first rounding turns 0.4999…9, left by dividing, back into the 0.5 that it means. */
 export const round = (value: Numeric, places: number): Decimal =>
   dec(value).toDecimalPlaces(TRUSTED_PLACES).toDecimalPlaces(places);
 
-/** As a record stores it. */
+/** Plain digits, rounded to the decimal places that a record can hold. */
 export const toDecimalText = (value: Numeric): DecimalText =>
   round(value, LIMITS.decimalPlaces).toFixed();

@@ -3,8 +3,8 @@ import { formatNumber } from '../numbers/formatNumber';
 import type { DecimalText, Instant } from '../records/fields';
 import type { Fulfilment, Order } from '../records/order';
 
-/** Null until the line has been saved. */
 interface Line {
+  /** Null until the line has been saved. */
   lineId: string | null;
 }
 
@@ -59,7 +59,7 @@ export const formatTimes = (times: Numeric, locale: string): string =>
 const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
 
 /** "4th order", among the customer's `orders` by due date. Cancelled ones are not counted. */
-export function describePlace(order: Order, orders: readonly Order[]): string {
+export function describeNthOrder(order: Order, orders: readonly Order[]): string {
   const place =
     orders.filter(({ status }) => status !== 'cancelled').findIndex(({ id }) => id === order.id) +
     1;

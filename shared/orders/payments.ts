@@ -32,7 +32,7 @@ export function refundsTooMuch(
   return after.lt(0) && after.lt(totalPaid(payments));
 }
 
-/** From 0, to 1 once the price is paid. */
+/** How much of the price is paid, from 0 to 1. */
 export const sharePaid = (
   price: DecimalText | null,
   payments: readonly PaymentDetails[],

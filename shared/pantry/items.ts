@@ -48,7 +48,7 @@ export const asPantryItem = rememberPerObject((record: Ingredient | Supply): Pan
 export const isLowAt = (stock: Numeric, { lowStockAt }: PantryItem): boolean =>
   lowStockAt !== null && dec(stock).lte(lowStockAt);
 
-/** Of one gram, millilitre or piece. */
+/** The price of one gram, millilitre or piece. */
 export const unitPriceOf = (pack: Pick<PantryItem, 'packPrice' | 'packSize'>): Decimal =>
   dec(pack.packPrice).div(pack.packSize);
 

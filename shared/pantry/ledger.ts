@@ -5,47 +5,48 @@ import { rememberPerObject } from '../remember';
 import { compareEvents, type StockEvent, type StockReason } from './stockEvents';
 
 /**
- * An amount as a whole number of the smallest part that a record can hold. It is as exact as a
- * Decimal, and cheap enough to add up ten years of deliveries when the app opens.
+ * A quantity in fixed point: 1.5 is 150,000,000. It is as exact as a Decimal, and quick enough to
+ * add up ten years of deliveries when the app opens.
  */
-type Grains = bigint;
+type FixedQty = bigint;
 
-/** One item's events, oldest first, with its amount in each. Lists cost less than an object an event. */
+/** One item's events, oldest first, and its quantity in each. Two lists save an object per event. */
 interface Postings {
   events: StockEvent[];
-  qtys: Grains[];
+  qtys: FixedQty[];
 }
 
 export interface Ledger extends Readonly<Postings> {
   /** The stock that each event left. The last is today's. */
-  readonly levels: readonly Grains[];
+  readonly levels: readonly FixedQty[];
 }
 
 export type Ledgers = ReadonlyMap<string, Ledger>;
 
 export interface HistoryEntry {
   event: StockEvent;
-  qty: Grains;
-  left: Grains;
+  qty: FixedQty;
+  left: FixedQty;
 }
 
 const EMPTY_LEDGER: Ledger = { events: [], qtys: [], levels: [] };
-const GRAINS_PER_UNIT = 10 ** LIMITS.decimalPlaces;
+const FIXED_SCALE = 10 ** LIMITS.decimalPlaces;
 /** Below this an amount has at most 15 digits, all of which a double keeps. */
 const MOST_READ_AS_DOUBLE = 1e7;
 /** The same recipes give the same amounts again and again, so each is read once. */
 const MOST_AMOUNTS_KEPT = 4000;
 
-function toGrains(qty: DecimalText): Grains {
+function toFixedQty(qty: DecimalText): FixedQty {
   const amount = Number(qty);
-  if (amount < MOST_READ_AS_DOUBLE) return BigInt(Math.round(amount * GRAINS_PER_UNIT));
-  return BigInt(dec(qty).times(GRAINS_PER_UNIT).toFixed());
+  if (amount < MOST_READ_AS_DOUBLE) return BigInt(Math.round(amount * FIXED_SCALE));
+  return BigInt(dec(qty).times(FIXED_SCALE).toFixed());
 }
 
-export const fromGrains = (grains: Grains): Decimal => dec(`${grains}e-${LIMITS.decimalPlaces}`);
+export const fromFixedQty = (fixedQty: FixedQty): Decimal =>
+  dec(`${fixedQty}e-${LIMITS.decimalPlaces}`);
 
 /** The one rule for stock: a count sets it, purchases add, and nothing takes it below zero. */
-function moveStock(stock: Grains, reason: StockReason, qty: Grains): Grains {
+function moveStock(stock: FixedQty, reason: StockReason, qty: FixedQty): FixedQty {
   if (reason === 'delivered' || reason === 'waste') return stock > qty ? stock - qty : 0n;
   return reason === 'count' || reason === 'opening' ? qty : stock + qty;
 }
@@ -54,10 +55,10 @@ export const ledgerOf = (ledgers: Ledgers, itemId: string): Ledger =>
   ledgers.get(itemId) ?? EMPTY_LEDGER;
 
 export const stockLeft = rememberPerObject(({ levels }: Ledger): Decimal =>
-  fromGrains(levels.at(-1) ?? 0n),
+  fromFixedQty(levels.at(-1) ?? 0n),
 );
 
-/** Newest first. Read its amounts with `fromGrains`, as their rows come into view. */
+/** Newest first. Read its amounts with `fromFixedQty`, as their rows come into view. */
 export const historyOf = ({ events, qtys, levels }: Ledger): HistoryEntry[] =>
   events
     .map((event, place) => ({ event, qty: qtys[place] ?? 0n, left: levels[place] ?? 0n }))
@@ -65,18 +66,18 @@ export const historyOf = ({ events, qtys, levels }: Ledger): HistoryEntry[] =>
 
 function postingsByItem(events: readonly StockEvent[]): Map<string, Postings> {
   const byItem = new Map<string, Postings>();
-  const known = new Map<DecimalText, Grains>();
+  const known = new Map<DecimalText, FixedQty>();
   [...events].sort(compareEvents).forEach(event =>
     event.amounts.forEach(({ itemId, qty }) => {
       let postings = byItem.get(itemId);
       if (!postings) byItem.set(itemId, (postings = { events: [], qtys: [] }));
-      let grains = known.get(qty);
-      if (grains === undefined) {
-        grains = toGrains(qty);
-        if (known.size < MOST_AMOUNTS_KEPT) known.set(qty, grains);
+      let fixedQty = known.get(qty);
+      if (fixedQty === undefined) {
+        fixedQty = toFixedQty(qty);
+        if (known.size < MOST_AMOUNTS_KEPT) known.set(qty, fixedQty);
       }
       postings.events.push(event);
-      postings.qtys.push(grains);
+      postings.qtys.push(fixedQty);
     }),
   );
   return byItem;

@@ -9,7 +9,7 @@ import { isLowAt, type PantryItem } from './items';
 export interface Demand {
   order: Order;
   qty: Decimal;
-  /** With that of every order due before it. */
+  /** `qty`, plus what every order due before this one takes. */
   runningTotal: Decimal;
 }
 
@@ -23,30 +23,30 @@ export interface Outlook {
   item: PantryItem;
   stock: Decimal;
   isLow: boolean;
-  /** Of every active order, soonest due first. */
+  /** One for each active order that uses the item, soonest due first. */
   demands: readonly Demand[];
   needed: Decimal;
   /** Those of the demands that the shopping list covers. */
   upcoming: readonly Demand[];
   /** The first order that the stock does not cover. */
   firstUnmet: Demand | undefined;
-  /** For the upcoming orders, as on the shopping list, or else for the first unmet one. */
+  /** What the shopping list's orders lack or, if they are covered, what `firstUnmet` lacks. */
   short: Decimal;
 }
 
 /** Too little to show or to weigh: what is left over when thirds of a cup are added up. */
-const CRUMB = dec('0.005');
+const NEGLIGIBLE_QTY = dec('0.005');
 
 /** Nobody can buy part of an egg, so pieces round up. */
 export function shortfall(needed: Decimal, stock: Decimal, { unit }: PantryItem): Decimal {
   const short = needed.minus(stock);
-  if (short.lte(CRUMB)) return ZERO;
-  return unit === 'each' ? short.minus(CRUMB).ceil() : short;
+  if (short.lte(NEGLIGIBLE_QTY)) return ZERO;
+  return unit === 'each' ? short.minus(NEGLIGIBLE_QTY).ceil() : short;
 }
 
 /** The whole packs that cover an amount. */
 export const packsFor = (qty: Decimal, item: PantryItem): Decimal =>
-  qty.minus(CRUMB).div(item.packSize).ceil();
+  qty.minus(NEGLIGIBLE_QTY).div(item.packSize).ceil();
 
 export const totalOf = (demands: readonly Demand[]): Decimal =>
   demands.at(-1)?.runningTotal ?? ZERO;
@@ -93,7 +93,7 @@ export function outlookOf(
 }
 
 /** What an order needs of an item beyond what the other active orders due by then leave. */
-export function lackOf(
+export function shortageFor(
   { item, stock, demands }: Outlook,
   { id, dueAt }: Order,
   need: Decimal,
@@ -105,10 +105,11 @@ export function lackOf(
 }
 
 /** From 0 to 1. A shelf is full with two packs, all that orders need, and four times the low level. */
-export function levelOf({ item, stock, needed }: Outlook): number {
+export function shelfFullness({ item, stock, needed }: Outlook): number {
   const full = Math.max(2 * Number(item.packSize), needed.toNumber(), 4 * Number(item.lowStockAt));
   return Math.min(stock.toNumber() / full, 1);
 }
 
 /** What no active order has a claim on. */
-export const freeOf = ({ stock, needed }: Outlook): Decimal => atLeastZero(stock.minus(needed));
+export const unclaimedStock = ({ stock, needed }: Outlook): Decimal =>
+  atLeastZero(stock.minus(needed));

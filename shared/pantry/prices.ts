@@ -14,7 +14,7 @@ export interface ItemUses {
   openOrders: readonly { order: Order; qty: Decimal; pricing: Pricing }[];
 }
 
-export interface MovedOrder {
+export interface RepricedOrder {
   order: Order;
   extraCost: Decimal;
   /** Null for an order without a price. */
@@ -27,7 +27,7 @@ export interface MovedOrder {
 interface PriceImpact {
   recipes: { recipe: Recipe; before: Decimal; after: Decimal }[];
   /** Those under their target margin come first. */
-  orders: MovedOrder[];
+  orders: RepricedOrder[];
 }
 
 const PER_UNIT: Partial<Record<Unit, string>> = { each: 'each', l: 'per litre' };
@@ -56,7 +56,7 @@ export function formatPrices(item: PantryItem, style: MoneyStyle): string {
 }
 
 /** What moves when one gram, millilitre or piece of an item costs `rise` more. */
-export function impactOf(uses: ItemUses, rise: Decimal): PriceImpact {
+export function priceImpactOf(uses: ItemUses, rise: Decimal): PriceImpact {
   const recipes = uses.recipes
     .filter(({ qty }) => !qty.isZero())
     .map(({ recipe, qty, batchCost }) => ({
@@ -64,7 +64,7 @@ export function impactOf(uses: ItemUses, rise: Decimal): PriceImpact {
       before: batchCost,
       after: batchCost.plus(qty.times(rise)),
     }));
-  const orders = uses.openOrders.map(({ order, qty, pricing }): MovedOrder => {
+  const orders = uses.openOrders.map(({ order, qty, pricing }): RepricedOrder => {
     const extraCost = qty.times(rise);
     const marginAfter =
       pricing.profit && marginOf(pricing.profit.minus(extraCost), order.price ?? 0);

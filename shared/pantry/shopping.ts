@@ -26,7 +26,7 @@ export interface ShoppingList {
   groups: ShoppingGroup[];
   toBuy: number;
   ticked: number;
-  /** Of the lines still to buy that have a price. */
+  /** The total of the lines still to buy, leaving out the `unpriced` ones. */
   cost: Decimal;
   unpriced: number;
 }
@@ -39,7 +39,7 @@ function packsToBuy({ item, stock }: Outlook, needed: Decimal, short: Decimal): 
 }
 
 /** An item's lines: one for each of today's ticks, and one for whatever is still to buy. */
-export function linesFor(outlook: Outlook, ...ticks: ShoppingTick[]): ShoppingLine[] {
+export function shoppingLinesFor(outlook: Outlook, ...ticks: ShoppingTick[]): ShoppingLine[] {
   const { item, upcoming: demands } = outlook;
   if (ticks.length === 0 && !outlook.isLow && outlook.short.isZero()) return [];
 

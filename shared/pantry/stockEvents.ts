@@ -6,7 +6,7 @@ export type StockReason = StockAdjustment['reason'] | 'opening' | 'ticked' | 'de
 
 /** Any record that moves stock, in one shape. */
 export interface StockEvent {
-  /** Of the record behind it. */
+  /** The id of the item, tick, adjustment or delivery that it comes from. */
   id: string;
   at: Instant;
   reason: StockReason;

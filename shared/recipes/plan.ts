@@ -35,7 +35,7 @@ export interface PlannedLine {
   isNew: boolean;
   /** It goes between weight and volume, and the ingredient has no cup weight of its own. */
   asksCupWeight: boolean;
-  /** It blocks saving. */
+  /** Why the recipe cannot be saved with this line, if it cannot. */
   problem: LineProblem | null;
   cost: Decimal | null;
 }

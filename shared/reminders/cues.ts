@@ -34,7 +34,7 @@ export const subjectOf = ({
 }: CueKey): { customerId: string } | { orderId: string } =>
   isGreeting(kind) ? { customerId: subjectId } : { orderId: subjectId };
 
-/** Give it an order with its true status. */
+/** Only an active order has reminders. Its `status` must come from `statusOf`. */
 export function orderCues({ id, status, dueAt, deletedAt }: Order): Cue[] {
   if (deletedAt || !dueAt || !isActive(status)) return [];
   return ORDER_REMINDER_KINDS.map(kind => ({ kind, subjectId: id, setFor: dueAt }));

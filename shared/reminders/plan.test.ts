@@ -4,13 +4,13 @@ import { travelTo } from '../../test/support/timeZone';
 import { addDays, daysBetween } from '../time/days';
 import { formatTime } from '../time/wording';
 import { customerCues, orderCues } from './cues';
-import { planReminder, recordOf, withChoices } from './plan';
+import { planReminder, reminderRecord, withChoices } from './plan';
 
 const TODAY = '2027-01-08';
 const cuesFor = dueAt => orderCues(anOrder({ status: 'confirmed', dueAt }));
 const birthdayCue = birthday => customerCues(aCustomer({ birthday }))[0];
 const saved = (cue, choices = {}) =>
-  aReminder(recordOf(withChoices(planReminder(cue, undefined, TODAY), choices, TODAY)));
+  aReminder(reminderRecord(withChoices(planReminder(cue, undefined, TODAY), choices, TODAY)));
 
 test('09:00 stays 09:00 on both sides of the clocks going forward', () => {
   const times = cuesFor('2027-03-29T14:00:00.000Z').map(

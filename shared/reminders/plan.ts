@@ -72,7 +72,9 @@ export function withChoices(
   };
 }
 
-export function recordOf(planned: PlannedReminder): Omit<RecordInput<'reminders'>, 'updatedAt'> {
+export function reminderRecord(
+  planned: PlannedReminder,
+): Omit<RecordInput<'reminders'>, 'updatedAt'> {
   const { kind, setFor, fireAt, timeChosen, enabled, message } = planned;
   const fields = { kind, setFor, fireAt, timeChosen, enabled, message };
   return { id: reminderIdOf(planned), ...subjectOf(planned), ...fields };

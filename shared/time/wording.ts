@@ -17,7 +17,7 @@ export const DAYS_KNOWN_BY_NAME = 7;
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-/** The year is added unless it is that of `today`. */
+/** Ends with the year, unless `today` is given and is in the same year. */
 export function formatDay(
   day: PlainDate,
   style: keyof typeof DAY_STYLES,

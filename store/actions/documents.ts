@@ -13,7 +13,10 @@ import { liveOrder } from '../steps/orderStatus';
 import { defineAction } from '../writing/defineAction';
 import { RuleError } from '../writing/draft';
 
-/** Gives the order's open draft instead, if one has arrived meanwhile. A revision keeps its terms. */
+/**
+ * Starts from the choices on the last sent document of its kind. If a draft came from another phone
+ * while this one waited for its number, that draft is returned and none is made.
+ */
 export const createDraft = defineAction(
   (draft, fields: Pick<OrderDocument, 'id' | 'orderId' | 'kind' | 'number'>): OrderDocument => {
     const { orderId, kind } = fields;

@@ -1,5 +1,5 @@
 import type { CueKey } from '../../shared/reminders/cues';
-import { recordOf, withChoices, type ReminderChoices } from '../../shared/reminders/plan';
+import { reminderRecord, withChoices, type ReminderChoices } from '../../shared/reminders/plan';
 import { selectToday } from '../selectors/phone';
 import { selectReminder } from '../selectors/reminders';
 import { defineAction } from '../writing/defineAction';
@@ -10,6 +10,9 @@ export const editReminder = defineAction(
   (draft, key: CueKey, choices: Partial<ReminderChoices>): void => {
     const reminder = selectReminder(draft.state, key);
     if (!reminder) throw new RuleError('This reminder has been removed.');
-    draft.create('reminders', recordOf(withChoices(reminder, choices, selectToday(draft.state))));
+    draft.create(
+      'reminders',
+      reminderRecord(withChoices(reminder, choices, selectToday(draft.state))),
+    );
   },
 );

@@ -15,7 +15,8 @@ export const startTimer = defineAction((draft, orderId: string, type: SessionTyp
   if (running?.orderId === orderId && running.type === type) return running;
   if (running) finishSession(draft, running);
 
-  // A clock that ran fast leaves sessions in the future, and the new one would read as ending there.
+  // A clock that ran fast leaves sessions that start in the future, where `readSession` would end
+  // this timer. It passes over those that are marked as entered by hand.
   for (const { id, startedAt } of selectAll(draft.state, 'timeSessions')) {
     if (startedAt >= draft.now) draft.update('timeSessions', id, { byHand: true });
   }

@@ -5,7 +5,11 @@ import type { DocumentKind, OrderDocument } from '../../shared/records/document'
 import { createDraft, freezeDraft } from '../actions/documents';
 import { saveToDisk } from '../persistence/saveToDisk';
 import { selectAccount } from '../selectors/account';
-import { selectLastPlace, selectPaperwork, selectUnansweredShares } from '../selectors/documents';
+import {
+  selectLastPlaceUsed,
+  selectPaperwork,
+  selectUnansweredShares,
+} from '../selectors/documents';
 import { preferencesChanged } from '../slices/preferences';
 import type { Thunk } from '../state';
 import type { Action, Refusal } from '../writing/defineAction';
@@ -13,7 +17,7 @@ import type { Action, Refusal } from '../writing/defineAction';
 const takeNumber =
   (documentId: string, kind: DocumentKind): Thunk<Promise<string>> =>
   async (_dispatch, getState, { services: { api, connectivity } }) => {
-    const nextKnown = (): number => selectLastPlace(getState(), kind) + 1;
+    const nextKnown = (): number => selectLastPlaceUsed(getState(), kind) + 1;
     if (connectivity.isOnline()) {
       try {
         return (await api.sync.takeNumber({ documentId, kind, atLeast: nextKnown() })).number;

@@ -9,7 +9,7 @@ import type { RootState } from '../state';
 import { differenceOf, findIn, type Table } from '../tables/table';
 
 /** Null while old orders are still arriving: in a first sync, or a repair. */
-const allOrdersIn = ({ sync: { bookmark }, tables }: RootState): Table<Order> | null =>
+const ordersOnceSynced = ({ sync: { bookmark }, tables }: RootState): Table<Order> | null =>
   bookmark.syncedAt && !bookmark.isRepairing ? tables.orders : null;
 
 const isWaitingBooking = ({ source, status, deletedAt }: Order): boolean =>
@@ -33,10 +33,10 @@ export function watchForBookings(
   store: AppStore,
   announce: (bookings: Notice[]) => void,
 ): () => void {
-  let seen = allOrdersIn(store.getState());
+  let seen = ordersOnceSynced(store.getState());
   return store.subscribe(() => {
     const state = store.getState();
-    const [before, orders] = [seen, allOrdersIn(state)];
+    const [before, orders] = [seen, ordersOnceSynced(state)];
     if (state.sync.isRunning || orders === before) return;
     seen = orders;
     const bookings = before && orders ? bookingsSince(before, state) : [];

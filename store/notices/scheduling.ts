@@ -34,7 +34,7 @@ export function nearestNotices(state: RootState, now: Instant): ScheduledNotice[
   return notices;
 }
 
-function causesIn(state: RootState): unknown[] {
+function scheduleInputs(state: RootState): unknown[] {
   const { orders, deliveries, customers, reminders } = state.tables;
   const { today, timeZone } = state.phone;
   const { permission } = state.notices;
@@ -73,14 +73,14 @@ export function startScheduling(store: AppStore, services: StoreServices): () =>
     alarm.reset(AFTER_CHANGE_MS);
   }
 
-  let causes = causesIn(store.getState());
+  let inputs = scheduleInputs(store.getState());
   const stopWatching = store.subscribe(() => {
     const state = store.getState();
-    const before = causes;
-    causes = causesIn(state);
+    const before = inputs;
+    inputs = scheduleInputs(state);
     // Signing out clears the phone's notifications.
     if (!state.session.account) handedOver = null;
-    if (causes.some((cause, index) => cause !== before[index])) alarm.reset(AFTER_CHANGE_MS);
+    if (inputs.some((input, index) => input !== before[index])) alarm.reset(AFTER_CHANGE_MS);
   });
   const stopWaking = device.onForeground(wake);
   wake();

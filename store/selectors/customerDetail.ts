@@ -8,7 +8,7 @@ import { selectCustomerOrders } from './customers';
 import { selectDebts } from './debts';
 import { selectDocumentsByOrder } from './relations';
 
-/** On active and delivered orders. */
+/** What a customer has left to pay on active and delivered orders. */
 export const selectOwedBy = createSelector(
   [selectCustomerOrders, selectDebts, selectCurrency],
   owedOn,

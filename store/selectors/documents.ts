@@ -8,7 +8,7 @@ import {
   successorOf,
   type Paperwork,
 } from '../../shared/documents/paperwork';
-import { viewOf, type DocumentView } from '../../shared/documents/view';
+import { documentView, type DocumentView } from '../../shared/documents/view';
 import type { DocumentKind, DocumentTemplate, OrderDocument } from '../../shared/records/document';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
@@ -25,7 +25,7 @@ export const selectNewestDocuments = sortedBy('documents', (a, b) =>
 );
 
 /** Discarded drafts count too, since a number is never given out twice. */
-export const selectLastPlace = (state: RootState, kind: DocumentKind): number =>
+export const selectLastPlaceUsed = (state: RootState, kind: DocumentKind): number =>
   lastPlaceUsed(selectAll(state, 'documents'), kind);
 
 export const selectLastTemplate = (state: RootState): DocumentTemplate | undefined =>
@@ -60,7 +60,7 @@ export const selectDocumentView = createSelector(
   ],
   (asked, paperwork, sources): DocumentView | undefined => {
     const document = asked && successorOf(asked, paperwork);
-    return document && sources && viewOf(document, paperwork, sources);
+    return document && sources && documentView(document, paperwork, sources);
   },
 );
 

@@ -21,7 +21,7 @@ const selectOrderDeliveries = (state: RootState, orderId: string): readonly Deli
   selectDeliveriesByOrder(state).of(orderId);
 
 /** The few orders whose saved status is not their true one, as they should read. */
-const selectCorrected = perOrder(['deliveries'], state => {
+const selectStatusCorrections = perOrder(['deliveries'], state => {
   const deliveries = selectDeliveriesByOrder(state);
   return order => {
     const corrected = withTrueStatus(order, deliveries.of(order.id));
@@ -37,13 +37,13 @@ const withCorrections = (
 
 /** Every order with its true status, soonest due first and those without a date last. */
 export const selectOrders = createSelector(
-  [sortedBy('orders', soonestFirst), selectCorrected],
+  [sortedBy('orders', soonestFirst), selectStatusCorrections],
   withCorrections,
 );
 
-/** In the same order. Start-up needs only these, so they do not wait for the rest to be sorted. */
+/** Sorted like `selectOrders` but not taken from it, so that start-up need not sort past orders. */
 export const selectOpenOrders = createSelector(
-  [(state: RootState) => selectLive(state, 'orders'), selectCorrected],
+  [(state: RootState) => selectLive(state, 'orders'), selectStatusCorrections],
   (orders, corrected): readonly Order[] =>
     withCorrections(orders, corrected)
       .filter(order => isOpen(order.status))

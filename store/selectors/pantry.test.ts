@@ -1,7 +1,7 @@
 import { dec } from '../../shared/numbers/decimal';
 import { starterIngredients } from '../../shared/pantry/commonItems';
 import { describeDeletion } from '../../shared/pantry/itemRules';
-import { impactOf } from '../../shared/pantry/prices';
+import { priceImpactOf } from '../../shared/pantry/prices';
 import { shelvesFor } from '../../shared/pantry/shelves';
 import { ordersUsing } from '../../test/support/pantry';
 import { openTestBakery } from '../../test/support/phone';
@@ -85,7 +85,10 @@ test('the preview of a price gives the margins that saving it does, those under 
       { qty: '500', price: '1', status: 'cancelled' },
     ]),
   );
-  const { orders, recipes } = impactOf(selectItemUses(phone.state, butter.id), dec(1).div(250));
+  const { orders, recipes } = priceImpactOf(
+    selectItemUses(phone.state, butter.id),
+    dec(1).div(250),
+  );
   expect([recipes[0].before.toFixed(), recipes[0].after.toFixed()]).toEqual(['4', '6']);
   expect(
     orders.map(moved => [moved.order.title, moved.marginAfter.toFixed(), moved.isUnderTarget]),

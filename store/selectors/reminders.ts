@@ -29,7 +29,7 @@ interface ReminderDay {
 const NO_PLANS: Plans = [];
 
 /** A removed record still holds what the baker chose, should its order come back. */
-const selectStored = groupedBy(
+const selectReminderRecords = groupedBy(
   'reminders',
   ({ kind, orderId, customerId }) => (isGreeting(kind) ? customerId : orderId),
   { withDeleted: true },
@@ -61,17 +61,17 @@ const selectPlanner = createSelector(
 );
 
 const selectPlansOf = (state: RootState, subject: Order | Customer | undefined): Plans =>
-  subject ? selectPlanner(state)(subject, selectStored(state)) : NO_PLANS;
+  subject ? selectPlanner(state)(subject, selectReminderRecords(state)) : NO_PLANS;
 
 const byTime = (a: PlannedReminder, b: PlannedReminder): number =>
   compareText(a.fireAt, b.fireAt) || compareText(a.subjectId, b.subjectId);
 
-/** From the start of today. It starts from orders and customers, so old records cost nothing. */
+/** Reminders by day, from today on. Those of finished orders are never read, however many. */
 export const selectReminderDays = createSelector(
   [
     selectActiveOrders,
     (state: RootState) => selectLive(state, 'customers'),
-    selectStored,
+    selectReminderRecords,
     selectPlanner,
     selectToday,
   ],
@@ -92,7 +92,7 @@ export const selectReminderDays = createSelector(
 export const selectOrderReminders = (state: RootState, orderId: string): Plans =>
   selectPlansOf(state, selectOrder(state, orderId));
 
-/** What is still to come: her greetings, and the reminders of her active orders. */
+/** A customer's greetings and the reminders of their active orders, from today on. */
 export function selectCustomerReminders(state: RootState, customerId: string): Plans {
   const orders = selectActiveOrders(state).filter(order => order.customerId === customerId);
   return [selectCustomer(state, customerId), ...orders]

@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { linesFor, shoppingListOf } from '../../shared/pantry/shopping';
+import { shoppingLinesFor, shoppingListOf } from '../../shared/pantry/shopping';
 import type { Order } from '../../shared/records/order';
 import type { ShoppingTick } from '../../shared/records/pantry';
 import { compareText } from '../../shared/text';
@@ -24,7 +24,7 @@ const selectTodaysTicks = createSelector(
   },
 );
 
-const rememberedLines = weakMapMemoize(linesFor);
+const rememberedLines = weakMapMemoize(shoppingLinesFor);
 
 export const selectShoppingList = createSelector(
   [selectOutlooks, selectTodaysTicks],

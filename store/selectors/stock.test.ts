@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { UnreachableError } from '../../services/api';
 import { dec } from '../../shared/numbers/decimal';
-import { fromGrains, historyOf } from '../../shared/pantry/ledger';
+import { fromFixedQty, historyOf } from '../../shared/pantry/ledger';
 import { toInstant } from '../../shared/time/days';
 import { openTestBakery, TEST_MORNING } from '../../test/support/phone';
 import { ordersUsing } from '../../test/support/pantry';
@@ -180,9 +180,9 @@ describe('for any counts, purchases, deliveries and undos', () => {
         for (const item of items) {
           const expected = byHand(item, all);
           const history = historyOf(selectLedger({ tables }, item.id));
-          expect(history.map(({ event, left }) => [event.id, fromGrains(left).toFixed()])).toEqual(
-            expected,
-          );
+          expect(
+            history.map(({ event, left }) => [event.id, fromFixedQty(left).toFixed()]),
+          ).toEqual(expected);
           expect(selectStock({ tables }, item.id).toFixed()).toBe(expected[0][1]);
         }
       }),

@@ -5,7 +5,7 @@ import { asPantryItem, isLowAt, type PantryItem } from '../../shared/pantry/item
 import { ledgerOf, stockLeft } from '../../shared/pantry/ledger';
 import {
   demandsByItem,
-  lackOf,
+  shortageFor,
   outlookOf,
   shoppingHorizon,
   type Demand,
@@ -112,12 +112,12 @@ export const selectOrderShortages = createSelector(
     needs.flatMap(need => {
       const outlook = outlooks.find(({ item }) => item.id === need.itemId);
       if (!outlook || !order) return [];
-      const qty = lackOf(outlook, order, need.qty);
+      const qty = shortageFor(outlook, order, need.qty);
       return qty.isZero() ? [] : [{ item: outlook.item, qty }];
     }),
 );
 
-/** The items that will be low once these amounts have left. Ask before they have. */
+/** The items that would be low if these amounts were taken from the stock. */
 export const selectLeftLow = (
   state: RootState,
   used: readonly { itemId: string; qty: Numeric }[],

@@ -16,7 +16,7 @@ export const selectSessionReader = createSelector(
   sessionReader,
 );
 
-/** It may be paused. */
+/** The timer that has not been stopped, which may be paused. */
 export const selectRunningSession = createSelector(
   [selectSessions, selectSessionReader],
   (all, read) => all.find(session => !session.endedAt && !read(session).endedAt),

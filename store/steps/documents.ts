@@ -17,7 +17,7 @@ export function requireOpenDraft(draft: Draft, documentId: string): OrderDocumen
   return document;
 }
 
-/** Takes along any second draft from another phone, which would otherwise step into its place. */
+/** Removes every open draft of that kind, or one made on another phone would take this one's place. */
 export function removeDrafts(draft: Draft, { orderId, kind }: OrderDocument): void {
   for (const document of selectDocumentsByOrder(draft.state).of(orderId)) {
     if (document.kind === kind && isOpenDraft(document)) draft.remove('documents', document.id);

@@ -9,7 +9,7 @@ import {
   reminderIdOf,
   type Cue,
 } from '../../shared/reminders/cues';
-import { planReminder, recordOf } from '../../shared/reminders/plan';
+import { planReminder, reminderRecord } from '../../shared/reminders/plan';
 import { selectToday } from '../selectors/phone';
 import type { Draft } from '../writing/draft';
 
@@ -25,7 +25,10 @@ function writeReminders(
     const cue = cues.find(each => each.kind === kind);
     if (!cue) draft.remove('reminders', id);
     else if (stored?.setFor !== cue.setFor || stored.deletedAt) {
-      draft.create('reminders', recordOf(planReminder(cue, stored, selectToday(draft.state))));
+      draft.create(
+        'reminders',
+        reminderRecord(planReminder(cue, stored, selectToday(draft.state))),
+      );
     }
   }
 }

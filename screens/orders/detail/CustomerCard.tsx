@@ -5,7 +5,7 @@ import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Card } from '../../../components/surfaces/Card';
 import { useAppSelector } from '../../../hooks/useStore';
-import { describePlace, nameOnOrder } from '../../../shared/orders/details';
+import { describeNthOrder, nameOnOrder } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
 import { selectCustomerOrders } from '../../../store/selectors/customers';
 import { selectRecord } from '../../../store/tables/views';
@@ -25,7 +25,7 @@ export function CustomerCard({ order }: { order: Order }): ReactElement {
         subtitle={
           order.source === 'booking_form' && order.status === 'enquiry'
             ? 'Booking form'
-            : describePlace(order, history)
+            : describeNthOrder(order, history)
         }
         trailing={customer && <ContactButtons customer={customer} />}
         onPress={() => navigation.navigate('Customer', { customerId })}

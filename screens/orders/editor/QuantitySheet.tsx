@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAppSelector } from '../../../hooks/useStore';
-import { typedQuantity } from '../../../shared/forms/orderLineForms';
+import { typedQuantity } from '../../../shared/forms/typed';
 import { selectLocale } from '../../../store/selectors/phone';
 import { NudgedField } from './NudgedField';
 

@@ -12,7 +12,7 @@ import type { Decimal } from '../../../shared/numbers/decimal';
 import { formatPercent } from '../../../shared/numbers/formatNumber';
 import { titleOf } from '../../../shared/orders/details';
 import { unitPriceOf } from '../../../shared/pantry/items';
-import { impactOf, type MovedOrder } from '../../../shared/pantry/prices';
+import { priceImpactOf, type RepricedOrder } from '../../../shared/pantry/prices';
 import { listOf } from '../../../shared/text';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectItemUses } from '../../../store/selectors/pantry';
@@ -20,7 +20,7 @@ import { selectLocale } from '../../../store/selectors/phone';
 import { selectPantryItem } from '../../../store/selectors/stock';
 import { FewRows } from '../../../components/lists/FewRows';
 
-function MovedOrderRow({ moved }: { moved: MovedOrder }): ReactElement {
+function RepricedOrderRow({ moved }: { moved: RepricedOrder }): ReactElement {
   const style = useAppSelector(selectMoneyStyle);
   const { order, extraCost, marginBefore, marginAfter, targetPct, isUnderTarget } = moved;
   const asPercent = (value: Decimal | null): string => formatPercent(value, style.locale);
@@ -42,7 +42,7 @@ function Impact({ itemId, rise }: { itemId: string; rise: Decimal }): ReactEleme
   const store = useAppStore();
   const money = useMoney();
   const [uses] = useState(() => selectItemUses(store.getState(), itemId));
-  const { recipes, orders } = impactOf(uses, rise);
+  const { recipes, orders } = priceImpactOf(uses, rise);
   const moved = [
     recipes.length > 0 ? pluralize('recipe', recipes.length, true) : [],
     orders.length > 0 ? pluralize('open order', orders.length, true) : [],
@@ -76,7 +76,7 @@ function Impact({ itemId, rise }: { itemId: string; rise: Decimal }): ReactEleme
       {orders.length > 0 && <GroupCaption title="Open orders" aside="Cost" />}
       <FewRows
         items={orders}
-        renderItem={one => <MovedOrderRow key={one.order.id} moved={one} />}
+        renderItem={one => <RepricedOrderRow key={one.order.id} moved={one} />}
       />
     </Card>
   );

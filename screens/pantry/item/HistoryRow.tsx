@@ -19,7 +19,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { titleOf } from '../../../shared/orders/details';
 import { formatStock } from '../../../shared/pantry/amounts';
 import type { PantryItem } from '../../../shared/pantry/items';
-import { fromGrains, type HistoryEntry } from '../../../shared/pantry/ledger';
+import { fromFixedQty, type HistoryEntry } from '../../../shared/pantry/ledger';
 import type { StockReason } from '../../../shared/pantry/stockEvents';
 import { formatMoment } from '../../../shared/time/wording';
 import { removeStockEvent } from '../../../store/actions/stock';
@@ -50,7 +50,7 @@ export function HistoryRow({
   const locale = useAppSelector(selectLocale);
   const order = useAppSelector(state => selectRecord(state, 'orders', orderId ?? ''));
   const { title, sign, icon, tone } = LOOKS[reason];
-  const amount = sign + formatStock(fromGrains(entry.qty), item, locale);
+  const amount = sign + formatStock(fromFixedQty(entry.qty), item, locale);
   const time = reason === 'opening' ? item.createdAt : at;
   const detail = order ? titleOf(order) : note;
 
@@ -73,7 +73,7 @@ export function HistoryRow({
           </Text>
           {sign ? (
             <Text variant="secondary">
-              {formatStock(fromGrains(entry.left), item, locale)} left
+              {formatStock(fromFixedQty(entry.left), item, locale)} left
             </Text>
           ) : null}
         </View>

@@ -7,7 +7,7 @@ import { Figure } from '../../../components/text/Figure';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
-import { freeOf, type Outlook } from '../../../shared/pantry/outlook';
+import { unclaimedStock, type Outlook } from '../../../shared/pantry/outlook';
 import { selectLocale } from '../../../store/selectors/phone';
 import { StockBar } from '../StockBar';
 
@@ -15,7 +15,7 @@ export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
   const locale = useAppSelector(selectLocale);
   const { item, stock, needed, isLow } = outlook;
   const size = useIsNarrow() ? 'section' : 'figure';
-  const free = freeOf(outlook);
+  const free = unclaimedStock(outlook);
   const figures = [
     { label: 'In stock', qty: stock, colour: 'ink' },
     { label: 'For orders', qty: needed, colour: 'ink' },

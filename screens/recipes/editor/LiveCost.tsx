@@ -5,7 +5,7 @@ import { Figure } from '../../../components/text/Figure';
 import { Text } from '../../../components/text/Text';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
-import { typedQuantity } from '../../../shared/forms/orderLineForms';
+import { typedQuantity } from '../../../shared/forms/typed';
 import { batchCostOf, type PlannedLine } from '../../../shared/recipes/plan';
 import { selectLocale } from '../../../store/selectors/phone';
 import type { RecipeFormState } from './useRecipeForm';
