@@ -1,18 +1,11 @@
 import clsx from 'clsx';
-import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useBottomMargin } from './clearance';
 import { Column } from './Column';
+import { useIsTyping } from './useIsTyping';
 
 const ABOVE_KEYBOARD = 12;
-
-function onKeyboardChange(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
 
 interface FooterProps {
   children: ReactNode;
@@ -22,7 +15,7 @@ interface FooterProps {
 
 /** A screen's main actions, pinned within reach of the thumb and above the keyboard. */
 export function Footer({ children, plain }: FooterProps): ReactElement {
-  const typing = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const typing = useIsTyping();
   const bottomMargin = useBottomMargin();
   return (
     <View

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
+import { useIsTyping } from '../../../components/layout/useIsTyping';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { OrderTask } from '../../../navigation/params';
 import { pricedSoFar } from '../../../shared/forms/orderForm';
@@ -39,25 +41,30 @@ export function EditorPricing({
   const typed = { extraCost, estHours, price: price.value, targetMarginPct: margin.value };
   const pricing = priceOnBasis(pricedSoFar(typed, style), { recipes, supplies }, basis);
   const { shown, profitLabel, profitTone } = usePriceFigures(pricing);
+  const isNarrow = useIsNarrow();
+  // Above the keyboard, the figures would leave no room for the field.
+  const isCramped = useIsTyping() && isNarrow;
   const isIncomplete = pricing.gaps.length > 0;
   const open = (): void => onOpenChange(true);
   const close = (): void => onOpenChange(false);
 
   return (
     <>
-      <FigureRow
-        size="section"
-        onPress={open}
-        figures={[
-          {
-            label: isIncomplete ? 'Cost incomplete' : 'Cost',
-            value: shown.cost,
-            tone: isIncomplete ? 'warning' : undefined,
-          },
-          { label: 'Price', value: shown.price },
-          { label: profitLabel, value: shown.profit, tone: profitTone },
-        ]}
-      />
+      {!isCramped && (
+        <FigureRow
+          size="section"
+          onPress={open}
+          figures={[
+            {
+              label: isIncomplete ? 'Cost incomplete' : 'Cost',
+              value: shown.cost,
+              tone: isIncomplete ? 'warning' : undefined,
+            },
+            { label: 'Price', value: shown.price },
+            { label: profitLabel, value: shown.profit, tone: profitTone },
+          ]}
+        />
+      )}
       <ButtonRow>
         <Button label="Price this cake" variant="outline" onPress={open} />
         <Button label="Save order" onPress={onSave} />
