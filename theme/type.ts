@@ -1,4 +1,9 @@
-/** A family is one weight, named as its file in assets/fonts: that is how both phones find it. */
+/**
+ * A family is one weight, named as its file in assets/fonts: that is how both phones find it.
+ *
+ * Our copies of Plus Jakarta Sans have their contextual alternates (`calt`) emptied. Those draw 3x
+ * as 3× and lengthen the hyphens of a sort code, and a phone ignores `fontVariant: no-contextual`.
+ */
 export const FONTS = {
   serif: 'Fraunces-Bold',
   regular: 'PlusJakartaSans-Regular',

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Avatar } from '../../../components/graphics/Avatar';
@@ -15,8 +15,6 @@ import { selectBusiness } from '../../../store/selectors/account';
 import type { BookingLink } from './useBookingLink';
 
 const STRIPES = 9;
-/** After a digit, the typeface would draw x as ×. */
-const LETTER_FOR_LETTER: TextStyle = { fontVariant: ['no-contextual'] };
 
 function Awning({ isOn }: { isOn: boolean }): ReactElement {
   const fills = isOn ? ['bg-brand', 'bg-brand-soft'] : ['bg-field-border', 'bg-well'];
@@ -57,7 +55,7 @@ export function BookingLinkCard({
         </View>
         <View className="gap-0.5 rounded-field bg-well px-3.5 py-2.5">
           <Text variant="caption">For your bio, your posts or your website</Text>
-          <Text selectable variant="link" style={LETTER_FOR_LETTER}>
+          <Text selectable variant="link">
             {link.url}
           </Text>
         </View>
