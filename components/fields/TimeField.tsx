@@ -1,7 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
 import { localDate } from '../../shared/time/days';
-import { formatTime } from '../../shared/time/wording';
+import { formatClock, formatTime } from '../../shared/time/wording';
 import { DateSheet } from '../overlays/DateSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
@@ -16,11 +17,12 @@ export interface TimeFieldProps extends FieldProps {
 }
 
 export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactElement {
+  const locale = useServices().device.locale();
   return (
     <PickerField
       {...field}
       icon={Clock}
-      shown={value}
+      shown={value && formatClock(localDate(ORDINARY_DAY, value), locale)}
       placeholder="Choose"
       renderSheet={close => (
         <DateSheet

@@ -14,9 +14,9 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ReminderKind } from '../../shared/records/time';
 import { isGreeting } from '../../shared/reminders/cues';
 import type { PlannedReminder } from '../../shared/reminders/plan';
-import { formatMoment, formatTime } from '../../shared/time/wording';
+import { formatClock, formatMoment } from '../../shared/time/wording';
 import { editReminder } from '../../store/actions/reminders';
-import { selectMinute, selectToday } from '../../store/selectors/phone';
+import { selectLocale, selectMinute, selectToday } from '../../store/selectors/phone';
 import { selectReminderWords } from '../../store/selectors/reminders';
 import { SESSION_LOOKS } from '../timer/sessionLooks';
 
@@ -52,6 +52,7 @@ export const ReminderRow = memo(function ReminderRow({
   const { kind, fireAt, enabled, message } = reminder;
   const act = useAct();
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const words = useAppSelector(state => selectReminderWords(state, reminder));
   const hasPassed = useAppSelector(state => fireAt <= selectMinute(state));
   if (!words) return null;
@@ -59,7 +60,7 @@ export const ReminderRow = memo(function ReminderRow({
   const { task, subject, detail } = words;
   const quietBecause = enabled ? hasPassed && 'Passed' : 'Off';
   const tone = quietBecause ? 'neutral' : LOOKS[kind].tone;
-  const time = hostId ? formatMoment(fireAt, today) : formatTime(fireAt);
+  const time = hostId ? formatMoment(fireAt, { locale, today }) : formatClock(fireAt, locale);
   const namesSubject = reminder.subjectId !== hostId;
   const heading = [time, namesSubject && task, quietBecause].filter(Boolean);
 

@@ -15,7 +15,7 @@ import { isGreeting, subjectOf } from '../../shared/reminders/cues';
 import { usualTime, type PlannedReminder } from '../../shared/reminders/plan';
 import { formatMoment } from '../../shared/time/wording';
 import { editReminder } from '../../store/actions/reminders';
-import { selectMinute, selectToday } from '../../store/selectors/phone';
+import { selectLocale, selectMinute, selectToday } from '../../store/selectors/phone';
 import { selectReminderWords } from '../../store/selectors/reminders';
 import { useOpenSubject } from './useOpenSubject';
 
@@ -30,6 +30,7 @@ export function ReminderSheet({ reminder, leadsOn, onClose }: ReminderSheetProps
   const act = useAct();
   const openSubject = useOpenSubject();
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const now = useAppSelector(selectMinute);
   const words = useAppSelector(state => selectReminderWords(state, reminder));
   const { control, handleSubmit, setValue, clearErrors, formState } = useForm({
@@ -85,7 +86,7 @@ export function ReminderSheet({ reminder, leadsOn, onClose }: ReminderSheetProps
       {(day !== usual.day || time !== usual.time) && usualAt > now && (
         <TextButton
           icon={RotateCcw}
-          label={`Back to ${formatMoment(usualAt, today)}`}
+          label={`Back to ${formatMoment(usualAt, { locale, today })}`}
           onPress={restoreUsual}
           className="-my-2 self-start"
         />

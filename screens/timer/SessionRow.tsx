@@ -5,8 +5,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { TimeSession } from '../../shared/records/time';
 import { dayOf } from '../../shared/time/days';
 import { needsConfirming, SESSION_NAMES } from '../../shared/time/sessions';
-import { formatMinutes, formatNearDay, formatTime } from '../../shared/time/wording';
-import { selectToday } from '../../store/selectors/phone';
+import { formatClock, formatMinutes, formatNearDay } from '../../shared/time/wording';
+import { selectLocale, selectToday } from '../../store/selectors/phone';
 import { SESSION_LOOKS } from './sessionLooks';
 import { useOrderTitle } from './useOrderTitle';
 
@@ -21,10 +21,13 @@ interface SessionRowProps {
 export function SessionRow({ session, hidesOrder, onPress }: SessionRowProps): ReactElement {
   const { type, startedAt, endedAt, byHand } = session;
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const order = useOrderTitle(session.orderId);
   const { activity } = SESSION_NAMES[type];
   const hours =
-    endedAt && !byHand ? `${formatTime(startedAt)}–${formatTime(endedAt)}` : 'added by hand';
+    endedAt && !byHand
+      ? `${formatClock(startedAt, locale)}–${formatClock(endedAt, locale)}`
+      : 'added by hand';
   return (
     <ListRow
       leading={<IconTile {...SESSION_LOOKS[type]} />}

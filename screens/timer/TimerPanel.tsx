@@ -6,9 +6,9 @@ import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TimeSession } from '../../shared/records/time';
 import { dayOf } from '../../shared/time/days';
-import { formatMoment, formatTime } from '../../shared/time/wording';
+import { formatClock, formatMoment } from '../../shared/time/wording';
 import type { Task } from '../../shared/time/work';
-import { selectToday } from '../../store/selectors/phone';
+import { selectLocale, selectToday } from '../../store/selectors/phone';
 import { selectLikelyTask, selectRunningSession } from '../../store/selectors/timer';
 import { useNewOrder } from '../orders/useNewOrder';
 import { Dial } from './Dial';
@@ -54,6 +54,7 @@ function NothingToTime(): ReactElement {
 export function TimerPanel({ onCorrect }: TimerPanelProps): ReactElement {
   const start = useStartTimer();
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const session = useAppSelector(selectRunningSession);
   const likely = useAppSelector(selectLikelyTask);
   const [chosen, setChosen] = useState<Task>();
@@ -64,7 +65,7 @@ export function TimerPanel({ onCorrect }: TimerPanelProps): ReactElement {
   }
   const choose = (next: Task): void => (session ? void begin(next) : setChosen(next));
   const since = ({ startedAt }: TimeSession): string =>
-    `since ${dayOf(startedAt) === today ? formatTime(startedAt) : formatMoment(startedAt, today)}`;
+    `since ${dayOf(startedAt) === today ? formatClock(startedAt, locale) : formatMoment(startedAt, { locale, today })}`;
 
   return (
     <View className="gap-4">

@@ -15,7 +15,7 @@ import {
 } from '../../shared/time/sessions';
 import { formatMinutes, formatMoment } from '../../shared/time/wording';
 import { deleteTimeEntry, pauseTimer, resumeTimer, stopTimer } from '../../store/actions/timer';
-import { correctedTime, selectToday } from '../../store/selectors/phone';
+import { correctedTime, selectLocale, selectToday } from '../../store/selectors/phone';
 
 interface TimerControls {
   /** Pause, or resume. */
@@ -57,7 +57,10 @@ export function useTimerControls(
   }
 
   async function stopLong(minutes: number): Promise<void> {
-    const started = formatMoment(session.startedAt, selectToday(store.getState()));
+    const started = formatMoment(session.startedAt, {
+      locale: selectLocale(store.getState()),
+      today: selectToday(store.getState()),
+    });
     const answer = await choose({
       title: `Did you work ${formatMinutes(minutes)}?`,
       message: `This timer started on ${started}, over 16 hours ago. It may have been left running.`,

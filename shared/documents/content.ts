@@ -73,7 +73,7 @@ export function draftContent(draft: OrderDocument, sources: DraftSources): Docum
       servings: order.servings,
       allergies: order.allergies,
       fulfilment: order.fulfilment,
-      when: order.dueAt ? formatMoment(order.dueAt) : '',
+      when: order.dueAt ? formatMoment(order.dueAt, { locale: sources.locale }) : '',
       deliveryAddress: order.deliveryAddress,
       photoUrl: order.referencePhotoUrls.find(url => url === draft.photoUrl) ?? null,
     },

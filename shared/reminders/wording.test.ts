@@ -9,7 +9,7 @@ const planned = cue => planReminder(cue, undefined, '2027-01-08');
 function noticesFor(fields) {
   const order = anOrder({ status: 'confirmed', dueAt: '2027-01-16T14:00:00.000Z', ...fields });
   return orderCues(order).map(
-    cue => wordOrderReminder(cue.kind, planned(cue), order, priya).notice,
+    cue => wordOrderReminder(cue.kind, planned(cue), order, priya, 'en-GB').notice,
   );
 }
 

@@ -10,7 +10,7 @@ import type { Customer } from '../records/customer';
 import type { PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
 import { dayOf } from '../time/days';
-import { formatDay, formatDayInSentence, formatMoment, formatTime } from '../time/wording';
+import { formatClock, formatDay, formatDayInSentence, formatMoment } from '../time/wording';
 import type { OrderReminderKind } from './cues';
 import type { PlannedReminder } from './plan';
 
@@ -48,18 +48,19 @@ export function wordOrderReminder(
   { setFor: dueAt, day, message }: PlannedReminder,
   order: Order,
   customer: Customer | undefined,
+  locale: string,
 ): ReminderWords {
   const handover = FULFILMENT_NAMES[order.fulfilment];
   const task = { prep: 'Prep', bake: 'Bake', collection: handover }[kind];
   const subject = titleOf(order);
-  const due = `${handover} ${formatDayInSentence(dayOf(dueAt), day, 'on ')} at ${formatTime(dueAt)}`;
+  const due = `${handover} ${formatDayInSentence(dayOf(dueAt), day, 'on ')} at ${formatClock(dueAt, locale)}`;
   const allergies = order.allergies && `Allergies: ${briefly(order.allergies)}`;
   const address = order.fulfilment === 'delivery' && briefly(order.deliveryAddress);
   const [title, body] =
     kind === 'collection'
       ? [due, joined(message, subject, customer?.name, address)]
       : [`${task}: ${subject}`, joined(message, due, customer?.name, servingsOf(order), allergies)];
-  const detail = joined(customer?.name, `due ${formatMoment(dueAt, day)}`);
+  const detail = joined(customer?.name, `due ${formatMoment(dueAt, { locale, today: day })}`);
   return { task, subject, detail, notice: { title, body } };
 }
 

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { countryOf } from '../money/currency';
 import type { Instant, PlainDate } from '../records/fields';
 import { dayOf, daysBetween, localDate, MINUTE_MS, twoDigits } from './days';
 import { MONTH_NAMES } from './months';
@@ -14,6 +15,9 @@ const DAY_STYLES = {
 
 /** Today and the six days after it go by name: "Tomorrow", "Tuesday". */
 export const DAYS_KNOWN_BY_NAME = 7;
+
+/** Where "14:00" would puzzle a customer. */
+const TWELVE_HOUR_COUNTRIES = 'AU CA IN JM MY NZ PH PK SG TT US'.split(' ');
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -31,12 +35,20 @@ export function formatDay(
 export const formatMonth = (day: PlainDate): string =>
   `${MONTH_NAMES[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
 
-/** "14:00". */
+/** "14:00", as forms and exports hold it. */
 export const formatTime = (moment: Instant | Date): string => format(moment, 'HH:mm');
 
+/** "14:00" or "2:00 pm", as it is shown. */
+export const formatClock = (moment: Instant | Date, locale: string): string =>
+  TWELVE_HOUR_COUNTRIES.includes(countryOf(locale) ?? '')
+    ? format(moment, 'h:mm\u00A0aaa')
+    : formatTime(moment);
+
 /** "Sat 16 Jan, 14:00". */
-export const formatMoment = (instant: Instant, today?: PlainDate): string =>
-  `${formatDay(dayOf(instant), 'weekday', today)}, ${formatTime(instant)}`;
+export const formatMoment = (
+  instant: Instant,
+  { locale, today }: { locale: string; today?: PlainDate },
+): string => `${formatDay(dayOf(instant), 'weekday', today)}, ${formatClock(instant, locale)}`;
 
 /** "Today", "Tomorrow", "Tuesday" within the coming week, and otherwise "Sat 16 Jan". */
 export function formatNearDay(day: PlainDate, today: PlainDate): string {
@@ -51,11 +63,16 @@ export function formatDayInSentence(day: PlainDate, today: PlainDate, prefix = '
 }
 
 /** "Just now", "12 min ago" or "Yesterday, 18:05". */
-export function formatTimeAgo(moment: Instant, now: Instant, today: PlainDate): string {
+export function formatTimeAgo(
+  moment: Instant,
+  now: Instant,
+  today: PlainDate,
+  locale: string,
+): string {
   const minutes = Math.floor((Date.parse(now) - Date.parse(moment)) / MINUTE_MS);
   if (minutes < 1) return 'Just now';
   if (minutes < 60) return `${minutes} min ago`;
-  return `${formatNearDay(dayOf(moment), today)}, ${formatTime(moment)}`;
+  return `${formatNearDay(dayOf(moment), today)}, ${formatClock(moment, locale)}`;
 }
 
 /** "45 min", "6 h" or "1 h 30 min". */

@@ -16,7 +16,7 @@ import type { RootState } from '../state';
 import { groupedBy, selectLive, type Groups } from '../tables/views';
 import { selectCustomer } from './customers';
 import { selectActiveOrders, selectOrder } from './orders';
-import { selectTimeZone, selectToday } from './phone';
+import { selectLocale, selectTimeZone, selectToday } from './phone';
 
 type Plans = readonly PlannedReminder[];
 type Planner = (subject: Order | Customer, stored: Groups<Reminder>) => Plans;
@@ -127,5 +127,8 @@ export function selectReminderWords(
     return customer && greetingWords(kind, reminder, customer);
   }
   const order = selectOrder(state, subjectId);
-  return order && orderWords(kind, reminder, order, selectCustomer(state, order.customerId));
+  return (
+    order &&
+    orderWords(kind, reminder, order, selectCustomer(state, order.customerId), selectLocale(state))
+  );
 }

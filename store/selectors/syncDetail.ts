@@ -11,7 +11,7 @@ import { formatTimeAgo } from '../../shared/time/wording';
 import type { RootState } from '../state';
 import { selectLive, selectRecord } from '../tables/views';
 import { selectBusiness } from './account';
-import { selectNow, selectToday } from './phone';
+import { selectLocale, selectNow, selectToday } from './phone';
 
 export interface NamedSubject extends Subject {
   name: string;
@@ -20,7 +20,9 @@ export interface NamedSubject extends Subject {
 
 export function selectLastSynced(state: RootState): string {
   const { syncedAt } = state.sync.bookmark;
-  return syncedAt ? formatTimeAgo(syncedAt, selectNow(state), selectToday(state)) : 'Not yet';
+  return syncedAt
+    ? formatTimeAgo(syncedAt, selectNow(state), selectToday(state), selectLocale(state))
+    : 'Not yet';
 }
 
 export function selectSubject(state: RootState, change: Change): NamedSubject | undefined {

@@ -13,7 +13,10 @@ export function NotificationsCard({ onTapped }: { onTapped?: () => void }): Reac
   const today = dayOf(clock.now());
   const notices = [
     ...shown.map(notice => ({ ...notice, when: 'Showing now' })),
-    ...scheduled.map(notice => ({ ...notice, when: formatMoment(notice.fireAt, today) })),
+    ...scheduled.map(notice => ({
+      ...notice,
+      when: formatMoment(notice.fireAt, { locale: navigator.language, today }),
+    })),
   ];
   return (
     <PanelCard

@@ -23,7 +23,9 @@ export function PreviewSummary({ view }: { view: DocumentView }): ReactElement {
   const close = (): void => setSheet(null);
   const edit = (): void => whenWritable(() => setSheet('choices'));
   const wouldBeOverdue = standing === 'draft' && balance.gt(0) && (content.dueOn ?? today) < today;
-  const amount = isOwing(standing)
+  const asksForPayment =
+    isOwing(standing) || (standing === 'draft' && content.kind === 'invoice' && balance.gt(0));
+  const amount = asksForPayment
     ? `${formatMoney(balance, content)} to pay`
     : formatMoney(content.total, content);
 

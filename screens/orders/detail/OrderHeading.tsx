@@ -11,18 +11,19 @@ import { STATUS_NAMES } from '../../../shared/orders/status';
 import type { Order } from '../../../shared/records/order';
 import { formatMoment } from '../../../shared/time/wording';
 import { selectDelivery } from '../../../store/selectors/orders';
-import { selectToday } from '../../../store/selectors/phone';
+import { selectLocale, selectToday } from '../../../store/selectors/phone';
 import { UrgencyChip } from '../list/UrgencyChip';
 
 export function OrderHeading({ order }: { order: Order }): ReactElement {
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const deliveredAt = useAppSelector(state => selectDelivery(state, order.id)?.deliveredAt);
   const { status, dueAt, servings } = order;
   const next = nextStatus(status);
   const nextStep = next === 'quoted' ? 'Send a quote' : next && STATUS_NAMES[next];
   const closedAt = deliveredAt ?? order.cancelledAt;
   const facts = [
-    dueAt ? formatMoment(dueAt, today) : 'No date yet',
+    dueAt ? formatMoment(dueAt, { locale, today }) : 'No date yet',
     FULFILMENT_NAMES[order.fulfilment],
     servings && pluralize('serving', servings, true),
   ];
@@ -44,7 +45,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
         </Text>
         <UrgencyChip order={order} />
         <Text variant="secondary" className="grow text-right">
-          {nextStep ? `Next: ${nextStep}` : closedAt && formatMoment(closedAt, today)}
+          {nextStep ? `Next: ${nextStep}` : closedAt && formatMoment(closedAt, { locale, today })}
         </Text>
       </View>
     </View>

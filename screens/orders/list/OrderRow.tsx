@@ -10,13 +10,13 @@ import { minorUnitsOf } from '../../../shared/money/minorUnits';
 import { nameOnOrder, titleOf } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
 import { dayOf, daysBetween } from '../../../shared/time/days';
-import { formatDay, formatMoment, formatTime } from '../../../shared/time/wording';
+import { formatClock, formatDay, formatMoment } from '../../../shared/time/wording';
 import { selectCurrency } from '../../../store/selectors/account';
 import { selectCustomer } from '../../../store/selectors/customers';
 import { selectDebts } from '../../../store/selectors/debts';
 import { selectUrgency } from '../../../store/selectors/orderLists';
 import { selectDelivery } from '../../../store/selectors/orders';
-import { selectToday } from '../../../store/selectors/phone';
+import { selectLocale, selectToday } from '../../../store/selectors/phone';
 import { statusChip, urgencyChip, URGENCY_TONES } from './orderChips';
 
 /** The tile has no year, so an order further off than this gives its whole date. */
@@ -41,6 +41,7 @@ export const OrderRow = memo(function OrderRow({
   const isNarrow = useIsNarrow();
   const money = useMoney();
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const currency = useAppSelector(selectCurrency);
   const customer = useAppSelector(state => nameOnOrder(selectCustomer(state, order.customerId)));
   const urgency = useAppSelector(state => selectUrgency(state, order));
@@ -58,14 +59,14 @@ export const OrderRow = memo(function OrderRow({
   }
 
   const chip = chooseChip();
-  const due = dueAt ? formatMoment(dueAt, today) : 'No date yet';
+  const due = dueAt ? formatMoment(dueAt, { locale, today }) : 'No date yet';
   const isFarOff = dueAt !== null && daysBetween(today, dayOf(dueAt)) > YEAR_IS_OBVIOUS_DAYS;
   const value = price === null ? 'No price' : money(price);
 
   function describeWhen(): string {
     if (deliveredAt && (!dueAt || dayOf(deliveredAt) !== dayOf(dueAt)))
       return `delivered ${formatDay(dayOf(deliveredAt), 'short', dayOf(deliveredAt))}`;
-    return dueAt && !isFarOff ? formatTime(dueAt) : due;
+    return dueAt && !isFarOff ? formatClock(dueAt, locale) : due;
   }
 
   return (

@@ -65,7 +65,7 @@ export function HistoryRow({
               {detail}
             </Text>
           ) : null}
-          {time ? <Text variant="secondary">{formatMoment(time, today)}</Text> : null}
+          {time ? <Text variant="secondary">{formatMoment(time, { locale, today })}</Text> : null}
         </View>
         <View className="max-w-[40%] items-end gap-px">
           <Text variant="strong" colour={sign === '+' ? 'success' : 'ink'}>

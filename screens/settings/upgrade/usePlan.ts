@@ -6,7 +6,7 @@ import {
   selectSubscription,
   selectTrialDaysLeft,
 } from '../../../store/selectors/account';
-import { selectToday } from '../../../store/selectors/phone';
+import { selectLocale, selectToday } from '../../../store/selectors/phone';
 
 interface Plan {
   subscription: SubscriptionStatus;
@@ -18,9 +18,10 @@ interface Plan {
 export function usePlan(): Plan {
   const account = useAppSelector(selectAccount);
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   return {
     subscription: useAppSelector(selectSubscription),
     daysLeft: useAppSelector(selectTrialDaysLeft),
-    trialEnds: account ? formatMoment(account.trialEndsAt, today) : '',
+    trialEnds: account ? formatMoment(account.trialEndsAt, { locale, today }) : '',
   };
 }
