@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../theme/shape';
 import { IconButton } from '../buttons/IconButton';
+import { useToastsAbove } from '../overlays/useToastsAbove';
 import { SNUG_TEXT_GROWTH, Text } from '../text/Text';
 import { Column } from './Column';
 import { Footer } from './Footer';
@@ -33,6 +34,7 @@ export function InnerScreen({
 }: InnerScreenProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const measureFooter = useToastsAbove(isFocused && Boolean(footer));
   return (
     <Page clearance={footer ? SPACING.gutter : undefined}>
       <Column className="h-12 flex-row items-center justify-between">
@@ -66,10 +68,12 @@ export function InnerScreen({
       </Column>
       <PageBody {...body} />
       {footer ? (
-        <Footer>
-          {footer}
-          <TapShield key={`${isFocused} ${footerStage}`} />
-        </Footer>
+        <View onLayout={measureFooter}>
+          <Footer>
+            {footer}
+            <TapShield key={`${isFocused} ${footerStage}`} />
+          </Footer>
+        </View>
       ) : null}
     </Page>
   );

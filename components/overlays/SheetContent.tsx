@@ -7,12 +7,15 @@ import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useBottomMargin } from '../layout/clearance';
 import { Column } from '../layout/Column';
 import { useKeepInputInView } from '../layout/useKeepInputInView';
+import { Hairline } from '../lists/Hairline';
 import { Text } from '../text/Text';
 import type { SheetProps } from './sheetContexts';
 
 type Part = 'header' | 'body' | 'footer';
 
 interface SheetContentProps extends SheetProps {
+  /** The body is too tall, and scrolls under the footer. */
+  scrolls: boolean;
   /** Reports the height that would show everything without scrolling. */
   onMeasure: (height: number) => void;
 }
@@ -23,6 +26,7 @@ export function SheetContent({
   children,
   footer,
   full,
+  scrolls,
   onClose,
   onMeasure,
 }: SheetContentProps): ReactElement {
@@ -71,6 +75,7 @@ export function SheetContent({
           </Column>
         </BottomSheetScrollView>
       )}
+      {scrolls && footer ? <Hairline /> : null}
       <Column onLayout={measure('footer')} style={{ paddingBottom: bottomMargin }}>
         {footer ? <View className="gap-2 pt-3">{footer}</View> : null}
       </Column>

@@ -91,7 +91,12 @@ export function SheetPanel({ onClose, dirty, steady, ...content }: SheetProps): 
         style={{ marginHorizontal: Math.max(0, (frame.width - COLUMN_WIDTH) / 2) }}
         onClose={() => place === 'top' && onClose()}
       >
-        <SheetContent {...content} onClose={dismiss} onMeasure={setContentHeight} />
+        <SheetContent
+          {...content}
+          scrolls={height < contentHeight + HANDLE_HEIGHT}
+          onClose={dismiss}
+          onMeasure={setContentHeight}
+        />
       </BottomSheet>
     </>
   );

@@ -16,7 +16,7 @@ import { ShownToastContext, type ShownToast } from './ToastProvider';
 
 const ICONS = { done: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 const ENTRANCE = FadeIn.duration(140);
-const GAP = 24;
+const GAP = 12;
 
 function ToastCard({ message, action, tone = 'done', dismiss }: ShownToast): ReactElement {
   return (
@@ -48,8 +48,8 @@ function ToastCard({ message, action, tone = 'done', dismiss }: ShownToast): Rea
 export function ToastOutlet({ atTop }: { atTop: boolean }): ReactElement {
   const toast = useContext(ShownToastContext);
   const margins = {
-    paddingTop: useSafeAreaInsets().top + GAP / 2,
-    paddingBottom: useBottomMargin() + TAB_BAR_HEIGHT + GAP,
+    paddingTop: useSafeAreaInsets().top + GAP,
+    paddingBottom: Math.max(useBottomMargin() + TAB_BAR_HEIGHT, toast?.floor ?? 0) + GAP,
   };
 
   return (

@@ -15,13 +15,17 @@ const READ_AND_ACT_MS = 8_000;
 export interface ShownToast extends ToastOptions {
   message: string;
   dismiss: () => void;
+  /** The height of the footer that it must stay above. */
+  floor: number;
 }
 
 export const ShownToastContext = createContext<ShownToast | null>(null);
+export const ToastFloorContext = createContext<(floor: number) => void>(() => undefined);
 
 /** Holds the latest message for as long as it takes to read. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ShownToast | null>(null);
+  const [toast, setToast] = useState<Omit<ShownToast, 'floor'> | null>(null);
+  const [floor, setFloor] = useState(0);
 
   const show = useCallback<ShowToast>((message, options) => {
     setToast({ message, ...options, dismiss: () => setToast(null) });
@@ -37,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={show}>
-      <ShownToastContext value={toast}>{children}</ShownToastContext>
+      <ShownToastContext value={toast && { ...toast, floor }}>{children}</ShownToastContext>
     </ToastContext>
   );
 }

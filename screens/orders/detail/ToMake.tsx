@@ -16,6 +16,10 @@ import { selectOrderLines } from '../../../store/selectors/costs';
 import { selectLocale } from '../../../store/selectors/phone';
 import { selectOrderShortages } from '../../../store/selectors/stock';
 import { findIn } from '../../../store/tables/table';
+import { ItemTile } from '../../pantry/ItemTile';
+import { RecipeTile } from '../../recipes/RecipeTile';
+
+const NOT_HERE_YET = { name: '', category: 'box' } as const;
 
 interface ToMakeProps {
   order: Order;
@@ -49,8 +53,8 @@ export function ToMake({ order, onAdd }: ToMakeProps): ReactElement | null {
   if (isEmpty && !isOpen(order.status)) return null;
 
   return (
-    <Section title={order.status === 'delivered' ? 'What you made' : 'To make'} className="gap-1">
-      <Rows>
+    <Section title={order.status === 'delivered' ? 'What you made' : 'To make'} className="gap-2">
+      <Rows card>
         {isEmpty && (
           <MenuRow
             icon={Plus}
@@ -63,6 +67,7 @@ export function ToMake({ order, onAdd }: ToMakeProps): ReactElement | null {
         {lines.recipes.map(({ id, recipeId, scale }) => (
           <ListRow
             key={id}
+            leading={<RecipeTile recipe={findIn(recipes, recipeId)} size="small" />}
             title={nameOnOrder(findIn(recipes, recipeId))}
             value={formatTimes(scale, locale)}
             onPress={() => navigation.navigate('Recipe', { recipeId, scale })}
@@ -71,6 +76,7 @@ export function ToMake({ order, onAdd }: ToMakeProps): ReactElement | null {
         {lines.supplies.map(({ id, supplyId, qty }) => (
           <ListRow
             key={id}
+            leading={<ItemTile item={findIn(supplies, supplyId) ?? NOT_HERE_YET} size="small" />}
             title={nameOnOrder(findIn(supplies, supplyId))}
             value={formatTimes(qty, locale)}
             onPress={() =>

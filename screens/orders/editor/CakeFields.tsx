@@ -1,9 +1,10 @@
+import clsx from 'clsx';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DateField } from '../../../components/fields/DateField';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import {
@@ -13,6 +14,7 @@ import {
   FormTime,
 } from '../../../components/fields/formFields';
 import { DateSheet } from '../../../components/overlays/DateSheet';
+import { SNUG_TEXT_GROWTH } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { FULFILMENT_NAMES } from '../../../shared/orders/details';
 import { dayOf, localDate } from '../../../shared/time/days';
@@ -39,24 +41,25 @@ export function CakeFields({ control, orderId, asksForDate }: CakeFieldsProps): 
   const dueOn = useController({ control, name: 'dueOn' });
   const isDelivery = useWatch({ control, name: 'fulfilment' }) === 'delivery';
   const [isAsking, setIsAsking] = useState(asksForDate);
+  const fitsOneRow = useWindowDimensions().fontScale <= SNUG_TEXT_GROWTH;
 
   return (
     <>
       <CustomerField control={control} name="customerId" />
-      <View className="flex-row gap-3">
+      <View className={clsx('gap-3', fitsOneRow && 'flex-row')}>
         <FormText
           control={control}
           name="title"
           label="Cake"
           placeholder="Such as birthday cake"
-          className="flex-[5]"
+          className={clsx(fitsOneRow && 'flex-[5]')}
         />
         <FormAmount
           control={control}
           name="servings"
           label="Servings"
           kind="whole"
-          className="flex-[2]"
+          className={clsx(fitsOneRow && 'flex-[2]')}
         />
       </View>
       <FieldRow>

@@ -57,7 +57,7 @@ export function ExtrasFields({ control }: { control: OrderControl }): ReactEleme
             name={`extras.${index}.name`}
             label={`Extra ${index + 1} name`}
             placeholder="Topper"
-            className="flex-[3]"
+            className="flex-1"
           />
           <FormMoney
             hideLabel
@@ -65,7 +65,7 @@ export function ExtrasFields({ control }: { control: OrderControl }): ReactEleme
             name={`extras.${index}.amount`}
             label={`Extra ${index + 1} amount`}
             currency={currency}
-            className="min-w-32 flex-[2]"
+            className="w-32"
           />
           <IconButton
             icon={X}

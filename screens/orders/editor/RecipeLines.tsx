@@ -11,6 +11,7 @@ import type { Recipe } from '../../../shared/records/recipe';
 import { selectPriceBook } from '../../../store/selectors/costs';
 import { selectRecipes } from '../../../store/selectors/relations';
 import { findIn } from '../../../store/tables/table';
+import { RecipeTile } from '../../recipes/RecipeTile';
 import { LineRow } from './LineRow';
 import { LinesSection } from './LinesSection';
 import { ScaleSheet } from './ScaleSheet';
@@ -88,6 +89,7 @@ export function RecipeLines({ control, opensPicker = false }: RecipeLinesProps):
           options={library.map(recipe => ({
             value: recipe.id,
             label: recipe.name,
+            leading: <RecipeTile recipe={recipe} size="small" />,
             detail: describe(recipe, 1),
           }))}
           create={{ label: 'New recipe', onPress: writeRecipe }}

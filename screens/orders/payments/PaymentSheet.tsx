@@ -18,19 +18,17 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { newPaymentValues, paymentForm, paymentValues } from '../../../shared/forms/paymentForm';
 import { moneyForEditing } from '../../../shared/money/money';
 import { totalPaid } from '../../../shared/orders/balance';
-import { METHOD_NAMES } from '../../../shared/orders/payments';
-import { PAYMENT_METHODS, type Payment } from '../../../shared/records/order';
+import type { Payment } from '../../../shared/records/order';
 import { deletePayment, savePayment } from '../../../store/actions/payments';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectLikelyPayments, selectOrderPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
+import { METHOD_OPTIONS } from './methodOptions';
 
 const DIRECTIONS = [
   { value: 'payment', label: 'Payment' },
   { value: 'refund', label: 'Refund' },
 ];
-
-const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_NAMES[value] }));
 
 interface PaymentSheetProps {
   orderId: string;
@@ -121,7 +119,7 @@ export function PaymentSheet({
       )}
       <FieldRow>
         <FormDate control={control} name="date" label="Date" dayStyle="short" />
-        <FormSelect control={control} name="method" label="Method" options={METHODS} />
+        <FormSelect control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       </FieldRow>
     </Sheet>
   );

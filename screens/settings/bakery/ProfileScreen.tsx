@@ -1,9 +1,11 @@
+import clsx from 'clsx';
 import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormSelect } from '../../../components/fields/formFields';
 import { Avatar } from '../../../components/graphics/Avatar';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { Text } from '../../../components/text/Text';
 import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBusinessForm';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
@@ -21,12 +23,13 @@ const COUNTRY_OPTIONS = Object.entries(countryNames).flatMap(([value, label]) =>
 function Letterhead({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
   const { name = '', logoUrl, address, contactPhone, contactEmail } = useWatch({ control });
   const { uri } = usePhotoUri(logoUrl || null);
+  const isNarrow = useIsNarrow();
   const lines = [address, contactEmail, contactPhone].filter(line => line?.trim());
   return (
     <Preview caption="On your quotes and invoices">
-      <View className="flex-row items-center gap-3">
+      <View className={clsx('gap-3', !isNarrow && 'flex-row items-center')}>
         <Avatar square size="large" name={name} logoUri={uri} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink gap-0.5">
           <Text variant="section" numberOfLines={3}>
             {name.trim() || 'Your bakery'}
           </Text>

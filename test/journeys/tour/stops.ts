@@ -1,3 +1,5 @@
+import { TRIAL_DAYS } from '../../../shared/account/access';
+import { MINUTE_MS } from '../../../shared/time/days';
 import type { Phone } from '../support/Phone';
 import { codeSentTo } from '../support/stack';
 import { dialog, leftBy, screen, sheet, tab, view, type Stop } from './stop';
@@ -6,6 +8,8 @@ const PULL = '**/sync/pull*';
 const MUFFINS = 'Muffins\nMakes 12\n2 cups plain flour\n1 stick butter\n1 cup blueberries\nBake.';
 
 const type = (label: string, text: string) => (phone: Phone) => phone.fill(label, text);
+const later = (hours: number) => (phone: Phone) =>
+  phone.set({ offline: true, clockOffsetMs: hours * 60 * MINUTE_MS });
 const pdfDrawn = (phone: Phone) => phone.role('img', /^Page 1/).waitFor({ timeout: 30_000 });
 const order = (search: string, ...beyond: Stop[]) =>
   screen('Order', [type('Search customer or cake', search), new RegExp(search)], ...beyond);
@@ -44,6 +48,7 @@ const ORDERS = tab(
       sheet(/^Quote/, ['Options']),
       sheet('Edit quote', ['Options', 'Edit quote']),
       dialog(/as sent/, ['Options', 'Mark as sent']),
+      dialog('Did you send it?', [phone => phone.set({ shareOutcome: 'unknown' }), 'Share']),
     ),
   ),
   view('Found elsewhere', ['Enquiry']),
@@ -146,6 +151,14 @@ const BUSINESS = tab(
   screen(
     'Customers',
     ['Customers'],
+    leftBy(
+      ['Back', 'Discard'],
+      screen(
+        'CustomerEditor',
+        ['New customer', type('Name', 'Aisha'), type('Email', 'aisha@example.com')],
+        dialog('Already a customer?', ['Save customer']),
+      ),
+    ),
     screen(
       'Customer',
       [type('Search name, phone or email', 'Aisha'), /^Aisha Noor/],
@@ -171,14 +184,34 @@ const BUSINESS = tab(
 
 /** For the demo bakery, or one made from it. */
 export const FULL_BAKERY = [
-  tab('Home', screen('Order', [/^Carrot layer/], sheet('Deliver this order', ['Mark delivered']))),
+  tab(
+    'Home',
+    screen('Order', [/^Carrot layer/], sheet('Deliver this order', ['Mark delivered'])),
+    dialog(/^Did you work/, [later(17), /^Stop/]),
+  ),
   ORDERS,
   PANTRY,
   RECIPES,
   BUSINESS,
 ];
 
-/** Only what looks different with no records. */
+const FIRST_ORDER = screen(
+  'Order',
+  [
+    'Home',
+    'New order',
+    /^Customer: /,
+    'New customer',
+    type('Name', 'Priya'),
+    'Save customer',
+    'Save order',
+  ],
+  sheet('When is it due?', ['Already agreed']),
+  screen('Timer', ['Start timer', /^Bak/, 'Pause'], dialog('That was under a minute', ['Stop'])),
+  sheet('Costs and price', [later((TRIAL_DAYS + 1) * 24), 'Price this cake']),
+);
+
+/** Only what looks different with no records, and then a first order until the trial ends. */
 export const EMPTY_BAKERY = [
   tab('Home', screen('OrderEditor', ['New order'], sheet('Add recipe', ['Add recipe']))),
   tab('Orders', screen('Calendar', ['Calendar'])),
@@ -198,6 +231,7 @@ export const EMPTY_BAKERY = [
     screen('BookingSettings', ['Booking form']),
     screen('Settings', ['Settings'], screen('Upgrade', ['Your plan'])),
   ),
+  FIRST_ORDER,
 ];
 
 /** For a signed-out phone. The first sync is held up, or it would pass too quickly to see. */
