@@ -12,7 +12,7 @@ interface CustomerUses {
 }
 
 /** What uses a customer, and what deleting them does to it. */
-export function describeDeletion({ orders, documents, owed }: CustomerUses): string {
+export function describeCustomerDeletion({ orders, documents, owed }: CustomerUses): string {
   const open = orders.filter(({ status }) => isOpen(status)).length;
   const stillOpen = open > 0 ? ` (${open} still open)` : '';
   const uses = [

@@ -1,7 +1,5 @@
-import { minorUnitsOf } from '../money/minorUnits';
 import { roundMoney } from '../money/money';
-import { dec, type Decimal } from '../numbers/decimal';
-import { totalPaid } from '../orders/balance';
+import { isPaidUp } from '../orders/balance';
 import { isEnquiry } from '../orders/filters';
 import { isOpen } from '../orders/status';
 import type { OrderDocument } from '../records/document';
@@ -18,11 +16,13 @@ export type Chased = (typeof CHASED)[number];
 export type Standing =
   Chased | 'draft' | 'unconfirmed' | 'accepted' | 'paid' | 'replaced' | 'cancelled';
 
-export interface Circumstances {
+interface Circumstances {
   order: Order;
   paperwork: Paperwork;
   payments: readonly Payment[];
   today: PlainDate;
+  /** The business's currency today. */
+  currency: string;
 }
 
 export const isChased = (standing: Standing): standing is Chased =>
@@ -31,28 +31,21 @@ export const isChased = (standing: Standing): standing is Chased =>
 export const isOwing = (standing: Standing): boolean =>
   standing === 'unpaid' || standing === 'overdue';
 
-/** Below zero when the customer has paid more than the invoice asks. */
-export const leftToPay = (
-  { total }: Pick<OrderDocument, 'total'>,
-  payments: readonly Payment[],
-): Decimal => dec(total).minus(totalPaid(payments));
-
-/** Counts in minor units, because a list asks this of every invoice ever sent. */
-function isCovered({ total, content }: OrderDocument, payments: readonly Payment[]): boolean {
-  if (!content) return leftToPay({ total }, payments).lte(0);
-  const units = minorUnitsOf(content.currency);
-  return payments.reduce((left, { amount }) => left - units.count(amount), units.count(total)) <= 0;
-}
+/** A sent document keeps the currency that it was sent in. */
+export const currencyOn = ({ content }: OrderDocument, businessCurrency: string): string =>
+  content?.currency ?? businessCurrency;
 
 /** Worked out and never stored, so that a payment or a refund on any phone shows at once. */
 export function standingOf(
   document: OrderDocument,
-  { order, paperwork, payments, today }: Circumstances,
+  { order, paperwork, payments, today, currency }: Circumstances,
 ): Standing {
-  const { kind, dueDate } = document;
+  const { kind, total, dueDate } = document;
   if (!isSent(document)) return document.content ? 'unconfirmed' : 'draft';
   if (paperwork.sent[kind] !== document) return 'replaced';
-  if (kind === 'invoice' && isCovered(document, payments)) return 'paid';
+  if (kind === 'invoice' && isPaidUp(total, payments, currencyOn(document, currency))) {
+    return 'paid';
+  }
   if (order.status === 'cancelled' || order.deletedAt) return 'cancelled';
 
   const isLate = dueDate !== null && dueDate < today;
@@ -69,7 +62,7 @@ export function outOfDate(
 ): OrderDocument | undefined {
   const held = sent.invoice ?? sent.quote;
   if (!held || order.status === 'cancelled') return undefined;
-  const isSameCurrency = (held.content?.currency ?? currency) === currency;
+  const isSameCurrency = currencyOn(held, currency) === currency;
   return isSameCurrency && roundMoney(order.price ?? 0, currency).eq(held.total) ? undefined : held;
 }
 

@@ -1,10 +1,11 @@
 import type { Decimal } from '../numbers/decimal';
+import { balanceOf } from '../orders/balance';
 import type { Customer } from '../records/customer';
 import type { DocumentContent, OrderDocument } from '../records/document';
 import type { Order } from '../records/order';
 import { draftContent, type DraftSources } from './content';
 import type { Paperwork } from './paperwork';
-import { leftToPay, standingOf, type Standing } from './standing';
+import { standingOf, type Standing } from './standing';
 
 /** A document with all that a screen or a message says about it. */
 export interface DocumentView {
@@ -24,12 +25,16 @@ export function documentView(
   sources: DraftSources,
 ): DocumentView {
   const content = document.content ?? draftContent(document, sources);
-  const standing = standingOf(document, { ...sources, paperwork });
+  const standing = standingOf(document, {
+    ...sources,
+    paperwork,
+    currency: sources.business.currency,
+  });
   return {
     document,
     content,
     standing,
-    balance: leftToPay(content, sources.payments),
+    balance: balanceOf(content.total, sources.payments, content.currency),
     order: sources.order,
     customer: sources.customer,
     replacedBy: standing === 'replaced' ? paperwork.sent[document.kind] : undefined,

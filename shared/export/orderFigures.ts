@@ -1,5 +1,6 @@
 import { totalCost } from '../insights/earnings';
 import { currencyOf } from '../money/currency';
+import { unitsLeftToPay } from '../orders/balance';
 import type { CostPart } from '../orders/figures';
 import { canOwe } from '../orders/owing';
 import type { Instant } from '../records/fields';
@@ -21,12 +22,13 @@ export const inMajorUnits = (units: number, currency: string): number =>
 export function orderFigures(order: Order, books: Books): OrderFigures {
   const { sale, costs, profit } = books.earning(order);
   const paid = books.paid(order.id);
+  const left = unitsLeftToPay(order.price, paid, books.currency);
   const major = (units: number): number => inMajorUnits(units, books.currency);
   const isPriced = order.price !== null;
   return {
     money: {
       paid: major(paid),
-      balance: isPriced && canOwe(order.status) ? major(sale.revenue - paid) : null,
+      balance: isPriced && canOwe(order.status) ? major(left) : null,
       ingredients: major(costs.ingredients),
       supplies: major(costs.supplies),
       extra: major(costs.extra),

@@ -10,8 +10,7 @@ import * as field from '../records/fields';
 import type { Order } from '../records/order';
 import { atTime, dayOf, daysBetween } from '../time/days';
 import { NO_DUE_DATE, type DueValues } from './orderForm';
-import { orBlank, typedCount, typedDecimal, typedText } from './typed';
-import { typedCharge } from './typedCharge';
+import { orBlank, typedCharge, typedCount, typedDecimal, typedText } from './typed';
 
 interface NeededValues extends DueValues {
   title: string;

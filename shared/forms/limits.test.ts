@@ -6,12 +6,13 @@ import { checkPush } from '../sync/checkPush';
 import { PAYMENT_FORM, PRICING_FORM, PROFILE_FORM, TERMS_FORM } from './businessForms';
 import { customerForm, customerValues } from './customerForm';
 import { draftChoicesForm, neededDetailsForm } from './documentForms';
+import { ingredientForm, newIngredientValues } from './ingredientForm';
 import { MESSAGES_FORM } from './messagesForm';
 import { BLANK_ORDER, dueForm, orderForm } from './orderForm';
-import { ingredientForm, newIngredientValues, newSupplyValues, supplyForm } from './pantryForms';
 import { newPaymentValues, paymentForm } from './paymentForm';
 import { recipeForm, recipeValues } from './recipeForm';
 import { adjustmentForm } from './stockForms';
+import { newSupplyValues, supplyForm } from './supplyForm';
 
 const locale = 'en-GB';
 const style = { currency: 'GBP', locale };

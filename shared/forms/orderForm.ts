@@ -19,8 +19,7 @@ import {
 } from '../records/order';
 import { atTime, dayOf } from '../time/days';
 import { formatTime } from '../time/wording';
-import { orBlank, typedCount, typedDecimal, typedText, type Typed } from './typed';
-import { typedCharge } from './typedCharge';
+import { orBlank, typedCharge, typedCount, typedDecimal, typedText, type Typed } from './typed';
 
 export interface DueValues {
   dueOn: string;

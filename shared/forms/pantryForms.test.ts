@@ -5,16 +5,10 @@ import { unpricedIngredient } from '../pantry/itemRules';
 import { asPantryItem } from '../pantry/items';
 import { formatPrices } from '../pantry/prices';
 import { costLine } from '../recipes/cost';
-import {
-  changedFields,
-  ingredientForm,
-  ingredientValues,
-  newIngredientValues,
-  newSupplyValues,
-  supplyForm,
-  supplyValues,
-} from './pantryForms';
+import { changedFields } from '../records/changedFields';
+import { ingredientForm, ingredientValues, newIngredientValues } from './ingredientForm';
 import { amountForPack, readStockTake } from './stockForms';
+import { newSupplyValues, supplyForm, supplyValues } from './supplyForm';
 
 const NO_CHECKS = { name: () => null, unit: () => null };
 const BRITISH = { currency: 'GBP', locale: 'en-GB' };

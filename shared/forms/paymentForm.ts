@@ -10,7 +10,7 @@ import {
 import * as field from '../records/fields';
 import type { PlainDate } from '../records/fields';
 import { PAYMENT_METHODS, type Payment, type PaymentMethod } from '../records/order';
-import { typedCharge } from './typedCharge';
+import { typedCharge } from './typed';
 
 export interface PaymentValues {
   direction: 'payment' | 'refund';

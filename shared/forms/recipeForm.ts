@@ -34,7 +34,7 @@ const entryOf = ({ id, ingredientId, qty, unit }: RecipeLine): LineEntry => ({
   qty,
 });
 
-export const detailsOf = (
+export const recipeDetailsOf = (
   { name, yieldServings, method }: Recipe,
   lines: readonly RecipeLine[],
 ): RecipeDetails => ({ name, yieldServings, method, lines: lines.map(entryOf) });

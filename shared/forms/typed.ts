@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toMoneyText, type MoneyStyle } from '../money/money';
 import { toDecimalText } from '../numbers/decimal';
 import { readNumber } from '../numbers/readNumber';
 import type { DecimalText } from '../records/fields';
@@ -56,3 +57,12 @@ export const orBlank = <Stored, Blank>(rule: Typed<Stored>, blank: Blank): Typed
 
 export const typedQuantity = (locale: string): Typed<number> =>
   typedCount(locale, field.wholeNumber(1));
+
+/** Money that changes hands, so it is kept to the currency's minor unit. */
+export const typedCharge = (
+  { currency, locale }: MoneyStyle,
+  rule: Typed<DecimalText> = field.decimal,
+): Typed<DecimalText> =>
+  typedDecimal(locale)
+    .transform(amount => toMoneyText(amount, currency))
+    .pipe(rule);

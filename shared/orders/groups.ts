@@ -4,7 +4,7 @@ import type { Order } from '../records/order';
 import { compareText } from '../text';
 import { addDays, dayOf, daysBetween, startOfDay } from '../time/days';
 import { firstOfMonth, shiftMonth } from '../time/months';
-import { formatMonth, formatNearDay } from '../time/wording';
+import { DAYS_KNOWN_BY_NAME, formatMonth, formatNearDay } from '../time/wording';
 import type { OrderFilter } from './filters';
 import { isActive, isOpen, STATUS_NAMES } from './status';
 import { URGENCY_NAMES } from './urgency';
@@ -19,8 +19,6 @@ type Dating = (order: Order) => Instant | null;
 
 /** Takes orders soonest due first, with those that have no date last. */
 type Grouping = (orders: readonly Order[], today: PlainDate, whenDelivered: Dating) => OrderGroup[];
-
-const DAYS_NAMED = 7;
 
 const whenDue: Dating = ({ dueAt }) => dueAt;
 
@@ -38,7 +36,7 @@ function runsOf(orders: readonly Order[], titleOf: (order: Order) => string): Or
 
 const byDay: Grouping = (orders, today) => {
   const todayStarts = startOfDay(today);
-  const laterStarts = startOfDay(addDays(today, DAYS_NAMED));
+  const laterStarts = startOfDay(addDays(today, DAYS_KNOWN_BY_NAME));
   return runsOf(orders, ({ dueAt }) => {
     if (!dueAt) return 'No date yet';
     if (dueAt < todayStarts) return URGENCY_NAMES.overdue;

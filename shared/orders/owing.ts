@@ -6,27 +6,19 @@ import { isActive } from './status';
 /** What is left to pay, in minor units, by the id of each order that has any. */
 export type Debts = ReadonlyMap<string, number>;
 
-/** Totals to carry on from, and the payments in them that have since changed or gone. */
-interface Earlier {
-  paid: ReadonlyMap<string, number>;
-  gone: readonly Payment[];
-}
-
-/** Less refunds, in minor units, by order id. */
-export function paidByOrder(
-  payments: readonly Payment[],
+/** Brings up to date what each order has been paid, in minor units by the order's id. */
+export function withPaymentChanges(
+  before: ReadonlyMap<string, number>,
+  { gone, arrived }: Record<'gone' | 'arrived', readonly Payment[]>,
   currency: string,
-  earlier?: Earlier,
 ): Map<string, number> {
   const { count } = minorUnitsOf(currency);
-  const paid = new Map(earlier?.paid);
-  const adding =
-    (sign: number) =>
-    ({ orderId, amount, deletedAt }: Payment) => {
-      if (!deletedAt) paid.set(orderId, (paid.get(orderId) ?? 0) + sign * count(amount));
-    };
-  earlier?.gone.forEach(adding(-1));
-  payments.forEach(adding(1));
+  const paid = new Map(before);
+  function add({ orderId, amount, deletedAt }: Payment, sign: 1 | -1): void {
+    if (!deletedAt) paid.set(orderId, (paid.get(orderId) ?? 0) + sign * count(amount));
+  }
+  gone.forEach(payment => add(payment, -1));
+  arrived.forEach(payment => add(payment, 1));
   return paid;
 }
 

@@ -6,7 +6,7 @@ import { rememberPerObject } from '../remember';
 import { fold, listOf } from '../text';
 import { findCommonIngredient } from './commonItems';
 import type { PantryItem } from './items';
-import type { ItemUses } from './prices';
+import type { ItemUses } from './priceImpact';
 
 const MOST_NAMED = 3;
 export const MEASURED_BY: Record<BaseUnit, string> = {
@@ -57,7 +57,7 @@ export function unitRefusal(
 }
 
 /** What the baker is told before deleting an item. */
-export function describeDeletion({ recipes, openOrders }: ItemUses): string {
+export function describeItemDeletion({ recipes, openOrders }: ItemUses): string {
   const names = (kind: string, all: string[]): string[] =>
     all.length > 0 ? [`the ${kind}${all.length > 1 ? 's' : ''} ${listOf(all, MOST_NAMED)}`] : [];
   const users = [

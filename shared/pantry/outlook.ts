@@ -48,7 +48,7 @@ export function shortfall(needed: Decimal, stock: Decimal, { unit }: PantryItem)
 export const packsFor = (qty: Decimal, item: PantryItem): Decimal =>
   qty.minus(NEGLIGIBLE_QTY).div(item.packSize).ceil();
 
-export const totalOf = (demands: readonly Demand[]): Decimal =>
+export const totalDemand = (demands: readonly Demand[]): Decimal =>
   demands.at(-1)?.runningTotal ?? ZERO;
 
 /** `orders` come soonest due first. */
@@ -60,7 +60,7 @@ export function demandsByItem(
   for (const order of orders) {
     for (const { itemId, qty } of needsOf(order)) {
       const demands = byItem.get(itemId) ?? [];
-      demands.push({ order, qty, runningTotal: totalOf(demands).plus(qty) });
+      demands.push({ order, qty, runningTotal: totalDemand(demands).plus(qty) });
       byItem.set(itemId, demands);
     }
   }
@@ -77,14 +77,14 @@ export function outlookOf(
   demands: readonly Demand[],
   horizon: Instant,
 ): Outlook {
-  const needed = totalOf(demands);
+  const needed = totalDemand(demands);
   const upcoming = demands.filter(({ order }) => order.dueAt && order.dueAt < horizon);
   const firstUnmet = needed.gt(stock)
     ? demands.find(({ runningTotal }) => !shortfall(runningTotal, stock, item).isZero())
     : undefined;
   const short = firstUnmet
     ? shortfall(
-        upcoming.includes(firstUnmet) ? totalOf(upcoming) : firstUnmet.runningTotal,
+        upcoming.includes(firstUnmet) ? totalDemand(upcoming) : firstUnmet.runningTotal,
         stock,
         item,
       )

@@ -1,7 +1,7 @@
 import { dec, sum, type Decimal } from '../numbers/decimal';
 import type { ShoppingTick } from '../records/pantry';
 import { unitPriceOf, type PantryItem } from './items';
-import { packsFor, shortfall, totalOf, type Demand, type Outlook } from './outlook';
+import { packsFor, shortfall, totalDemand, type Demand, type Outlook } from './outlook';
 
 export interface ShoppingLine {
   /** Unchanged by ticking the line. */
@@ -53,7 +53,7 @@ export function shoppingLinesFor(outlook: Outlook, ...ticks: ShoppingTick[]): Sh
     tick,
   }));
 
-  const needed = totalOf(demands);
+  const needed = totalDemand(demands);
   const short = shortfall(needed, outlook.stock, item);
   if (short.isZero() && (!outlook.isLow || ticks.length > 0)) return lines;
   const packs = packsToBuy(outlook, needed, short);

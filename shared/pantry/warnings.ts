@@ -1,11 +1,12 @@
 import pluralize from 'pluralize';
+import type { Decimal } from '../numbers/decimal';
 import type { PlainDate } from '../records/fields';
 import { listOf } from '../text';
-import { dayOf, daysBetween } from '../time/days';
-import { formatNearDay } from '../time/wording';
+import { dayOf } from '../time/days';
+import { formatDayInSentence } from '../time/wording';
 import { formatStock } from './amounts';
 import type { PantryItem } from './items';
-import type { Outlook, Shortage } from './outlook';
+import { shortfall, type Outlook, type Shortage } from './outlook';
 
 const MOST_NAMED = 2;
 
@@ -36,10 +37,19 @@ export function describeWhenShort({ firstUnmet, upcoming }: Outlook, today: Plai
   if (!dueAt) return '';
   const day = dayOf(dueAt) < today ? today : dayOf(dueAt);
   const grows = dayOf(upcoming.at(-1)?.order.dueAt ?? dueAt) > day;
-  const when = formatNearDay(day, today);
-  return `${grows ? 'from' : 'for'} ${daysBetween(today, day) <= 1 ? when.toLowerCase() : when}`;
+  return `${grows ? 'from' : 'for'} ${formatDayInSentence(day, today)}`;
 }
 
 /** "750 g short for Tuesday". */
 export const describeShortfall = (outlook: Outlook, today: PlainDate, locale: string): string =>
   `${formatStock(outlook.short, outlook.item, locale)} short ${describeWhenShort(outlook, today)}`.trim();
+
+/** "Only 500 g in stock", or null when the stock covers what is needed. */
+export function describeTooLittle(
+  { item, stock }: Pick<Outlook, 'item' | 'stock'>,
+  needed: Decimal,
+  locale: string,
+): string | null {
+  if (item.deletedAt || shortfall(needed, stock, item).isZero()) return null;
+  return stock.isZero() ? 'None in stock' : `Only ${formatStock(stock, item, locale)} in stock`;
+}

@@ -1,13 +1,15 @@
 import { derivedId } from '../../shared/derivedId';
 import type { DraftChoices } from '../../shared/documents/content';
 import { isOpenDraft, isSent } from '../../shared/documents/paperwork';
-import { leftToPay } from '../../shared/documents/standing';
+import { currencyOn } from '../../shared/documents/standing';
 import { toDecimalText } from '../../shared/numbers/decimal';
+import { balanceOf } from '../../shared/orders/balance';
 import type { OrderDocument } from '../../shared/records/document';
 import type { Payment, PaymentMethod } from '../../shared/records/order';
+import { selectCurrency } from '../selectors/account';
 import { selectLastTemplate, selectPaperwork } from '../selectors/documents';
+import { selectOrderPayments } from '../selectors/orderDetail';
 import { selectToday } from '../selectors/phone';
-import { selectPaymentsByOrder } from '../selectors/relations';
 import { freezeCopy, requireOpenDraft, recordAsSent, removeDrafts } from '../steps/documents';
 import { liveOrder } from '../steps/orderStatus';
 import { defineAction } from '../writing/defineAction';
@@ -70,8 +72,9 @@ export const markPaid = defineAction((draft, invoiceId: string, method: PaymentM
   draft.requireEveryRecord();
   const invoice = draft.get('documents', invoiceId);
   const { orderId } = invoice;
-  const payments = selectPaymentsByOrder(draft.state).of(orderId);
-  const amount = leftToPay(invoice, payments);
+  const payments = selectOrderPayments(draft.state, orderId);
+  const currency = currencyOn(invoice, selectCurrency(draft.state));
+  const amount = balanceOf(invoice.total, payments, currency);
   if (amount.lte(0)) throw new RuleError('This invoice is already paid.');
 
   // Two phones that each mark it paid make one payment.

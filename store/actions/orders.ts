@@ -1,12 +1,12 @@
-import isEqual from 'fast-deep-equal';
 import { derivedId } from '../../shared/derivedId';
 import { toDecimalText } from '../../shared/numbers/decimal';
 import { totalPaid } from '../../shared/orders/balance';
 import type { OrderDetails, OrderFields } from '../../shared/orders/details';
+import { changedFields } from '../../shared/records/changedFields';
 import type { Instant } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
+import { selectOrderPayments } from '../selectors/orderDetail';
 import { selectToday } from '../selectors/phone';
-import { selectPaymentsByOrder } from '../selectors/relations';
 import { writeOrderLines } from '../steps/orderLines';
 import { changeOrder, liveOrder, moveOrder, moveOrderBack } from '../steps/orderStatus';
 import { writeOrderReminders } from '../steps/reminders';
@@ -29,13 +29,9 @@ export const createOrder = defineAction(
 export const editOrder = defineAction(
   (draft, orderId: string, details: OrderDetails, opened: OrderDetails): Order => {
     const { recipes, supplies, ...fields } = details;
-    const before = new Map(Object.entries(opened));
-    const edited = Object.entries(fields).filter(
-      ([key, value]) => !isEqual(value, before.get(key)),
-    );
     draft.update('orders', orderId, { deletedAt: null });
     writeOrderLines(draft, orderId, { recipes, supplies }, opened);
-    return changeOrder(draft, orderId, Object.fromEntries(edited));
+    return changeOrder(draft, orderId, changedFields(opened, fields));
   },
 );
 
@@ -58,7 +54,7 @@ export const advanceOrder = defineAction(
 export const cancelOrder = defineAction(
   (draft, orderId: string, money: 'keep' | 'refund'): Order => {
     if (money === 'refund') draft.requireEveryRecord();
-    const payments = selectPaymentsByOrder(draft.state).of(orderId);
+    const payments = selectOrderPayments(draft.state, orderId);
     const paid = totalPaid(payments);
     if (money === 'refund' && paid.gt(0)) {
       draft.create('payments', {

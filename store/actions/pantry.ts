@@ -1,4 +1,5 @@
-import type { IngredientFields, SupplyFields } from '../../shared/forms/pantryForms';
+import type { IngredientFields } from '../../shared/forms/ingredientForm';
+import type { SupplyFields } from '../../shared/forms/supplyForm';
 import type { CommonIngredient } from '../../shared/pantry/commonIngredients';
 import { unpricedIngredient } from '../../shared/pantry/itemRules';
 import type { PantryItem } from '../../shared/pantry/items';

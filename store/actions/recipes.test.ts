@@ -12,7 +12,12 @@ import {
   aRecipeLine,
 } from '../../test/support/records';
 import { selectOrderPricing, selectPriceBook } from '../selectors/costs';
-import { selectFoundRecipes, selectOrdersUsing, selectRecipeDetails } from '../selectors/recipes';
+import {
+  selectFoundRecipes,
+  selectOrdersUsing,
+  selectRecipeDetails,
+  selectStockWarnings,
+} from '../selectors/recipes';
 import { selectIngredients, selectLinesByRecipe, selectRecipes } from '../selectors/relations';
 import { createRecipe, deleteRecipe, duplicateRecipe, editRecipe } from './recipes';
 
@@ -202,4 +207,23 @@ test('search finds a recipe by an ingredient, after those that it finds by name'
     'Whipped buttercream',
     'Vanilla sponge',
   ]);
+});
+
+test('thirds that add up to the stock are not called short', async () => {
+  const eggs = anIngredient({ name: 'Eggs', unit: 'each', stockQty: '2' });
+  const twoThirds = aRecipeLine({
+    recipeId: sponge.id,
+    ingredientId: eggs.id,
+    qty: '0.66666667',
+    unit: 'each',
+  });
+  const { phone } = await openTestBakery({
+    ingredients: [eggs],
+    recipes: [sponge],
+    recipeLines: [twoThirds],
+  });
+  expect(selectStockWarnings(phone.state, sponge.id, '3')).toEqual({});
+  expect(selectStockWarnings(phone.state, sponge.id, '4')).toEqual({
+    [eggs.id]: 'Only 2 in stock',
+  });
 });

@@ -1,6 +1,6 @@
-import { changedFields } from '../../shared/forms/pantryForms';
 import type { RecipeDetails } from '../../shared/forms/recipeForm';
 import { nameForCopy } from '../../shared/recipes/library';
+import { changedFields } from '../../shared/records/changedFields';
 import type { Ingredient } from '../../shared/records/pantry';
 import type { Recipe } from '../../shared/records/recipe';
 import { selectLinesByRecipe, selectRecipes } from '../selectors/relations';

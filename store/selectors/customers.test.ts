@@ -1,4 +1,4 @@
-import { describeDeletion } from '../../shared/customers/deletion';
+import { describeCustomerDeletion } from '../../shared/customers/deletion';
 import { countOrders } from '../../shared/orders/countOrders';
 import { openTestBakery } from '../../test/support/phone';
 import { aCustomer, aDocument, anOrder, aPayment } from '../../test/support/records';
@@ -66,7 +66,7 @@ test('a customer’s orders, documents and debt are her own, and deleting her na
 
   expect(countOrders(orders)).toBe('2 orders, 1 enquiry');
   expect(selectOwedBy(phone.state, emile.id).toFixed()).toBe('42.5');
-  expect(describeDeletion({ orders, documents, owed: '£42.50' })).toContain(
+  expect(describeCustomerDeletion({ orders, documents, owed: '£42.50' })).toContain(
     'They have 4 orders (2 still open) and 1 invoice, which will stay on record. They still owe £42.50.',
   );
 });

@@ -1,5 +1,5 @@
-import { minorUnitsOf } from '../../shared/money/minorUnits';
-import { canOwe, paidByOrder, type Debts } from '../../shared/orders/owing';
+import { unitsLeftToPay } from '../../shared/orders/balance';
+import { canOwe, withPaymentChanges, type Debts } from '../../shared/orders/owing';
 import { statusOf } from '../../shared/orders/status';
 import { remember } from '../../shared/remember';
 import type { RootState } from '../state';
@@ -8,19 +8,19 @@ import { perOrder } from '../tables/perOrder';
 import { selectCurrency } from './account';
 import { selectDeliveriesByOrder } from './relations';
 
+// Minor units depend on the currency, so each currency has its own pair of selectors.
 const paidIn = remember((currency: string) =>
-  following('payments', new Map<string, number>(), (paid, { gone, arrived }) =>
-    paidByOrder(arrived, currency, { paid, gone }),
+  following('payments', new Map<string, number>(), (paid, changes) =>
+    withPaymentChanges(paid, changes, currency),
   ),
 );
 
 const debtsIn = remember((currency: string) =>
   perOrder(['deliveries', 'payments'], state => {
-    const units = minorUnitsOf(currency);
     const paid = paidIn(currency)(state);
     const deliveries = selectDeliveriesByOrder(state);
     return order => {
-      const left = order.price === null ? 0 : units.count(order.price) - (paid.get(order.id) ?? 0);
+      const left = unitsLeftToPay(order.price, paid.get(order.id) ?? 0, currency);
       return left > 0 && canOwe(statusOf(order, deliveries.of(order.id))) ? left : null;
     };
   }),

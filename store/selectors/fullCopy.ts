@@ -24,7 +24,9 @@ function withStanding(state: RootState, document: OrderDocument, books: Books): 
   if (!order || !paperwork.listed.includes(document)) return [];
 
   const payments = selectPaymentsByOrder(state).of(orderId);
-  const standing = standingOf(document, { order, paperwork, payments, today: selectToday(state) });
+  const today = selectToday(state);
+  const { currency } = books;
+  const standing = standingOf(document, { order, paperwork, payments, today, currency });
   // A draft follows its order, so the total that it stores may be stale.
   const { total } = content ?? selectDocumentView(state, id)?.content ?? document;
   return [{ ...document, total, standing }];

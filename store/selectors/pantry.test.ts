@@ -1,7 +1,7 @@
 import { dec } from '../../shared/numbers/decimal';
 import { starterIngredients } from '../../shared/pantry/commonItems';
-import { describeDeletion } from '../../shared/pantry/itemRules';
-import { priceImpactOf } from '../../shared/pantry/prices';
+import { describeItemDeletion } from '../../shared/pantry/itemRules';
+import { priceImpactOf } from '../../shared/pantry/priceImpact';
 import { shelvesFor } from '../../shared/pantry/shelves';
 import { ordersUsing } from '../../test/support/pantry';
 import { openTestBakery } from '../../test/support/phone';
@@ -65,7 +65,7 @@ test('once the unit has changed, old grams never come back as pieces', async () 
 test('a deleted item leaves the lists, stays in costs, and can be put back', async () => {
   const records = ordersUsing(butter, [{ qty: '500' }]);
   const { phone } = await openTestBakery(records);
-  expect(describeDeletion(selectItemUses(phone.state, butter.id))).toContain(
+  expect(describeItemDeletion(selectItemUses(phone.state, butter.id))).toContain(
     'the recipe Vanilla sponge, and in the open order Lemon drizzle',
   );
 

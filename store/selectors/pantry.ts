@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { sum, ZERO } from '../../shared/numbers/decimal';
 import { nameRefusal, unitRefusal } from '../../shared/pantry/itemRules';
 import type { Outlook } from '../../shared/pantry/outlook';
-import type { ItemUses } from '../../shared/pantry/prices';
+import type { ItemUses } from '../../shared/pantry/priceImpact';
 import type { BaseUnit } from '../../shared/records/pantry';
 import type { RootState } from '../state';
 import { selectOrderNeeds, selectOrderPricing, selectPriceBook } from './costs';

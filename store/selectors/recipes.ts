@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { detailsOf, type RecipeDetails } from '../../shared/forms/recipeForm';
+import { recipeDetailsOf, type RecipeDetails } from '../../shared/forms/recipeForm';
 import { stockNeeds } from '../../shared/orders/materials';
-import { formatStock } from '../../shared/pantry/amounts';
+import { describeTooLittle } from '../../shared/pantry/warnings';
 import type { Pantry } from '../../shared/recipes/plan';
 import type { DecimalText } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
@@ -73,10 +73,8 @@ export function selectStockWarnings(
   for (const { itemId, qty } of selectRecipeNeeds(state, recipeId, scale)) {
     const item = selectPantryItem(state, itemId);
     const stock = selectStock(state, itemId);
-    if (!item || item.deletedAt || stock.gte(qty)) continue;
-    warnings[itemId] = stock.isZero()
-      ? 'None in stock'
-      : `Only ${formatStock(stock, item, selectLocale(state))} in stock`;
+    const warning = item && describeTooLittle({ item, stock }, qty, selectLocale(state));
+    if (warning) warnings[itemId] = warning;
   }
   return warnings;
 }
@@ -84,5 +82,5 @@ export function selectStockWarnings(
 /** Not memoised: ask once, when the editor opens. */
 export function selectRecipeDetails(state: RootState, recipeId: string): RecipeDetails | undefined {
   const recipe = findIn(state.tables.recipes, recipeId);
-  return recipe && detailsOf(recipe, selectLinesByRecipe(state).of(recipeId));
+  return recipe && recipeDetailsOf(recipe, selectLinesByRecipe(state).of(recipeId));
 }

@@ -1,5 +1,5 @@
-import isEqual from 'fast-deep-equal';
 import { isReadOnly } from '../../shared/account/access';
+import { changedFields } from '../../shared/records/changedFields';
 import type { Instant } from '../../shared/records/fields';
 import type { Change } from '../../shared/sync/changes';
 import { enqueue } from '../persistence/enqueue';
@@ -77,12 +77,7 @@ export function defineAction<Args extends unknown[], Value>(
 const revert = defineAction((draft, changes: readonly Change[], before: RootState): void => {
   for (const { table, record } of changes) {
     const previous = selectRecord(before, table, record.id);
-    if (!previous) {
-      draft.remove(table, record.id);
-      continue;
-    }
-    const saved: Record<string, unknown> = record;
-    const altered = Object.entries(previous).filter(([key, value]) => !isEqual(value, saved[key]));
-    draft.update(table, record.id, Object.fromEntries(altered));
+    if (previous) draft.update(table, record.id, changedFields(record, previous));
+    else draft.remove(table, record.id);
   }
 });

@@ -6,7 +6,7 @@ import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
-import { describeDeletion } from '../../../shared/customers/deletion';
+import { describeCustomerDeletion } from '../../../shared/customers/deletion';
 import type { Customer } from '../../../shared/records/customer';
 import { deleteCustomer } from '../../../store/actions/customers';
 import { selectCustomerDocuments, selectOwedBy } from '../../../store/selectors/customerDetail';
@@ -29,7 +29,11 @@ export function DeleteCustomerButton({
   async function askToDelete(): Promise<void> {
     const agreed = await confirm({
       title: `Delete ${name}?`,
-      message: describeDeletion({ orders, documents, owed: owed.gt(0) ? money(owed) : null }),
+      message: describeCustomerDeletion({
+        orders,
+        documents,
+        owed: owed.gt(0) ? money(owed) : null,
+      }),
       confirmLabel: 'Delete customer',
       cancelLabel: 'Keep them',
       danger: true,

@@ -3,10 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { List } from '../../../components/lists/List';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  selectOutstandingDocuments,
-  type OutstandingGroup,
-} from '../../../store/selectors/documentLists';
+import type { OutstandingGroup } from '../../../shared/documents/outstanding';
+import { selectOutstandingDocuments } from '../../../store/selectors/documentLists';
 import { syncNow } from '../../../store/sync/syncNow';
 import { DocumentRow } from '../DocumentRow';
 import { NoDocuments } from './NoDocuments';

@@ -9,7 +9,7 @@ import {
 } from '../../../components/fields/formFields';
 import { Section } from '../../../components/layout/Section';
 import { useAppSelector } from '../../../hooks/useStore';
-import { readUnitPrice } from '../../../shared/forms/pantryForms';
+import { readUnitPrice } from '../../../shared/forms/ingredientForm';
 import { formatMoney } from '../../../shared/money/money';
 import { suggestSupplies, type CommonSupply } from '../../../shared/pantry/commonItems';
 import { CATEGORY_NAMES } from '../../../shared/pantry/items';

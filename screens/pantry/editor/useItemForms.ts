@@ -5,21 +5,23 @@ import type { z } from 'zod';
 import { useAct } from '../../../hooks/useAct';
 import { useAppStore } from '../../../hooks/useStore';
 import {
-  changedFields,
   ingredientForm,
   ingredientValues,
   newIngredientValues,
+  type IngredientFields,
+  type IngredientValues,
+} from '../../../shared/forms/ingredientForm';
+import type { ItemChecks } from '../../../shared/forms/itemChecks';
+import {
   newSupplyValues,
   supplyForm,
   supplyValues,
-  type IngredientFields,
-  type IngredientValues,
-  type ItemChecks,
   type SupplyFields,
   type SupplyValues,
-} from '../../../shared/forms/pantryForms';
+} from '../../../shared/forms/supplyForm';
 import type { MoneyStyle } from '../../../shared/money/money';
 import { baseUnitOf } from '../../../shared/pantry/units';
+import { changedFields } from '../../../shared/records/changedFields';
 import {
   addIngredient,
   addSupply,

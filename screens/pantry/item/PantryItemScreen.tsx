@@ -9,7 +9,7 @@ import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useAct, useWhenWritable } from '../../../hooks/useAct';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
-import { describeDeletion } from '../../../shared/pantry/itemRules';
+import { describeItemDeletion } from '../../../shared/pantry/itemRules';
 import { historyOf } from '../../../shared/pantry/ledger';
 import { deletePantryItem } from '../../../store/actions/pantry';
 import { selectLedger } from '../../../store/selectors/ledgers';
@@ -50,7 +50,7 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
   async function askToDelete(): Promise<void> {
     const agreed = await confirm({
       title: `Delete ${item.name}?`,
-      message: describeDeletion(selectItemUses(store.getState(), itemId)),
+      message: describeItemDeletion(selectItemUses(store.getState(), itemId)),
       confirmLabel: `Delete ${item.kind}`,
       cancelLabel: 'Keep it',
       danger: true,

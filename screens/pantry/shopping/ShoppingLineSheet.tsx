@@ -4,7 +4,7 @@ import { GroupCaption } from '../../../components/lists/GroupCaption';
 import { useAct } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
-import { totalOf } from '../../../shared/pantry/outlook';
+import { totalDemand } from '../../../shared/pantry/outlook';
 import type { ShoppingLine } from '../../../shared/pantry/shopping';
 import { tickOff } from '../../../store/actions/stock';
 import { selectLocale } from '../../../store/selectors/phone';
@@ -40,7 +40,10 @@ export function ShoppingLineSheet({
     >
       {demands.length > 0 && (
         <View>
-          <GroupCaption title="Needed for" aside={formatStock(totalOf(demands), item, locale)} />
+          <GroupCaption
+            title="Needed for"
+            aside={formatStock(totalDemand(demands), item, locale)}
+          />
           <DemandRows item={item} demands={demands} />
         </View>
       )}

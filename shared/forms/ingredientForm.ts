@@ -4,22 +4,15 @@ import { dec, toDecimalText, type Decimal } from '../numbers/decimal';
 import { numberForEditing } from '../numbers/formatNumber';
 import { readNumber } from '../numbers/readNumber';
 import { shelvedAs } from '../pantry/amounts';
-import { likelyCategory, usualPackUnit } from '../pantry/commonItems';
+import { usualPackUnit } from '../pantry/commonItems';
 import { assumedPackSize } from '../pantry/itemRules';
-import { asPantryItem } from '../pantry/items';
 import { baseUnitOf, toBaseUnit } from '../pantry/units';
 import * as field from '../records/fields';
 import type { DecimalText } from '../records/fields';
-import {
-  SUPPLY_CATEGORIES,
-  UNITS,
-  type Ingredient,
-  type Supply,
-  type SupplyCategory,
-  type Unit,
-} from '../records/pantry';
+import { UNITS, type Ingredient, type Unit } from '../records/pantry';
+import { itemName, refusing, type ItemChecks } from './itemChecks';
 import { amountForEditing, amountIn, typedAmountOrBlank, type TypedAmount } from './stockForms';
-import { orBlank, typedCount, typedDecimal, typedText, type Typed } from './typed';
+import { orBlank, typedDecimal } from './typed';
 
 export interface IngredientValues {
   name: string;
@@ -31,34 +24,8 @@ export interface IngredientValues {
   gramsPerCup: string;
 }
 
-export interface SupplyValues {
-  name: string;
-  category: SupplyCategory;
-  packSize: string;
-  packPrice: string;
-  stockQty: string;
-  lowStockAt: string;
-}
-
 /** `stockQty` is what the baker says is in stock now. */
 export type IngredientFields = Pick<Ingredient, keyof IngredientValues | 'unit' | 'needsPrice'>;
-export type SupplyFields = Pick<Supply, Exclude<keyof SupplyValues, 'packPrice'> | 'unitCost'>;
-
-/** What the rest of the pantry has against a name or a unit, if anything. */
-export interface ItemChecks {
-  name: (name: string) => string | null;
-  unit: (unit: Unit) => string | null;
-}
-
-const refusing =
-  <Value>(refusalOf: (value: Value) => string | null) =>
-  (value: Value, context: z.RefinementCtx): void => {
-    const refusal = refusalOf(value);
-    if (refusal) context.addIssue(refusal);
-  };
-
-const itemName = (checks: ItemChecks): Typed<string> =>
-  typedText(field.name.superRefine(refusing(checks.name)));
 
 function storedPack(
   size: DecimalText | null,
@@ -102,24 +69,6 @@ export const ingredientForm = (
       when: ({ issues }) => issues.length === 0,
     });
 
-export const supplyForm = (
-  locale: string,
-  checks: ItemChecks,
-): z.ZodType<SupplyFields, SupplyValues> =>
-  z
-    .object({
-      name: itemName(checks),
-      category: z.enum(SUPPLY_CATEGORIES),
-      packSize: orBlank(typedCount(locale, field.wholeNumber(1)), 1),
-      packPrice: typedDecimal(locale),
-      stockQty: orBlank(typedCount(locale), 0),
-      lowStockAt: orBlank(typedCount(locale), null),
-    })
-    .transform(({ packPrice, ...typed }) => ({
-      ...typed,
-      unitCost: toDecimalText(dec(packPrice).div(typed.packSize)),
-    }));
-
 export type TypedPack = Pick<IngredientValues, 'packSize' | 'packUnit' | 'packPrice'>;
 
 /** The price of one gram, millilitre or piece, or null while the pack is half typed. */
@@ -143,15 +92,6 @@ export function newIngredientValues(name: string, locale: string): IngredientVal
     gramsPerCup: '',
   };
 }
-
-export const newSupplyValues = (name: string): SupplyValues => ({
-  name,
-  category: likelyCategory(name),
-  packSize: '1',
-  packPrice: '',
-  stockQty: '',
-  lowStockAt: '',
-});
 
 /** A size that was only assumed is left blank, or the price of a dozen eggs would buy one. */
 function packForEditing(
@@ -182,21 +122,3 @@ export function ingredientValues(
     gramsPerCup: numberForEditing(ingredient.gramsPerCup, locale),
   };
 }
-
-export const supplyValues = (supply: Supply, stock: Decimal, style: MoneyStyle): SupplyValues => ({
-  name: supply.name,
-  category: supply.category,
-  packSize: String(supply.packSize),
-  packPrice: moneyForEditing(asPantryItem(supply).packPrice, style),
-  stockQty: stock.isZero() ? '' : stock.toFixed(0),
-  lowStockAt: numberForEditing(supply.lowStockAt, style.locale),
-});
-
-/** Only what the baker changed, so that saving never rounds a figure or recounts the stock. */
-export const changedFields = <Fields extends object>(
-  before: Fields | undefined,
-  after: Fields,
-): Partial<Fields> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([key, value]) => before?.[key as keyof Fields] !== value),
-  ) as Partial<Fields>;
