@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useToast } from '../../contexts/ToastContext';
 import { useExplainRefusal, useWhenWritable } from '../../hooks/useAct';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useAppStore } from '../../hooks/useStore';
 import { missingDetails } from '../../shared/documents/content';
 import type { DocumentKind } from '../../shared/records/document';
@@ -9,7 +10,6 @@ import type { Order } from '../../shared/records/order';
 import { findOrMakeDraft } from '../../store/flows/documents';
 import { selectOrder } from '../../store/selectors/orders';
 import { MissingDetailsSheet } from './MissingDetailsSheet';
-import { useOneAtATime } from './useOneAtATime';
 import { usePreparedDrawing } from './usePreparedDrawing';
 
 const NOTICEABLE_WAIT_MS = 600;

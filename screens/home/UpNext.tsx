@@ -6,7 +6,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Rows } from '../../components/lists/Rows';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUpNext } from '../../store/selectors/dashboard';
-import { OrderRow } from '../orders/list/OrderRow';
+import { OrderRow } from '../orders/OrderRow';
 import { useShowOrders } from './useShowOrders';
 
 export function UpNext(): ReactElement {

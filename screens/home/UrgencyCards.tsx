@@ -14,7 +14,7 @@ import { TONES } from '../../components/tones';
 import { useAppSelector } from '../../hooks/useStore';
 import { URGENCY_NAMES, type Urgency } from '../../shared/orders/urgency';
 import { FIGURES, selectCount } from '../../store/selectors/dashboard';
-import { URGENCY_TONES } from '../orders/list/orderChips';
+import { URGENCY_TONES } from '../orders/orderChips';
 import { useShowOrders } from './useShowOrders';
 
 const ICONS = { overdue: CircleAlert, today: Clock, tomorrow: Sunrise };

@@ -5,7 +5,7 @@ import { Card } from '../../components/surfaces/Card';
 import { useMoney } from '../../hooks/useMoney';
 import type { Summary } from '../../shared/insights/summary';
 import { formatMinutes } from '../../shared/time/wording';
-import { CostParts } from '../orders/price/CostParts';
+import { CostParts } from '../orders/CostParts';
 
 export function MoneyFlow({ summary }: { summary: Summary }): ReactElement {
   const profit = useMoney()(summary.profit);

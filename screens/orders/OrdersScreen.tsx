@@ -7,11 +7,11 @@ import { FilterPills } from '../../components/buttons/FilterPills';
 import { IconButton } from '../../components/buttons/IconButton';
 import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { useNewOrder } from '../../hooks/useNewOrder';
 import type { TabParams } from '../../navigation/params';
 import { NarrowedStrip } from './list/NarrowedStrip';
 import { OrderList } from './list/OrderList';
 import { useListChoices } from './list/useListChoices';
-import { useNewOrder } from './useNewOrder';
 
 const FILTERS = [
   { value: 'all', label: 'All' },

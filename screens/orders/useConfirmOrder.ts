@@ -1,11 +1,11 @@
 import { useAct } from '../../hooks/useAct';
+import { useAskForNotifications } from '../../hooks/useAskForNotifications';
 import { useAppStore } from '../../hooks/useStore';
 import { describeShortages } from '../../shared/pantry/warnings';
 import type { Instant } from '../../shared/records/fields';
 import { confirmOrder, undoMove } from '../../store/actions/orders';
 import { selectLocale } from '../../store/selectors/phone';
 import { selectOrderShortages } from '../../store/selectors/stock';
-import { useAskForNotifications } from '../reminders/useAskForNotifications';
 
 /** Confirms the order and names what the pantry lacks for it. Says whether it was confirmed. */
 export function useConfirmOrder(orderId: string): (dueAt?: Instant) => boolean {

@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAskForNotifications } from './useAskForNotifications';
+import { useAskForNotifications } from '../../hooks/useAskForNotifications';
 
 export function PermissionBanner({ isDenied }: { isDenied: boolean }): ReactElement {
   const { device } = useServices();

@@ -9,6 +9,7 @@ import { FieldRow } from '../../components/fields/FieldRow';
 import { FormDate, FormText, FormTime } from '../../components/fields/formFields';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useAct } from '../../hooks/useAct';
+import { useOpenSubject } from '../../hooks/useOpenSubject';
 import { useAppSelector } from '../../hooks/useStore';
 import { reminderForm, reminderValues } from '../../shared/forms/reminderForm';
 import { isGreeting, subjectOf } from '../../shared/reminders/cues';
@@ -17,7 +18,6 @@ import { formatMoment } from '../../shared/time/wording';
 import { editReminder } from '../../store/actions/reminders';
 import { selectLocale, selectMinute, selectToday } from '../../store/selectors/phone';
 import { selectReminderWords } from '../../store/selectors/reminders';
-import { useOpenSubject } from './useOpenSubject';
 
 interface ReminderSheetProps {
   reminder: PlannedReminder;

@@ -6,10 +6,10 @@ import {
   TERMS_FORM,
 } from '../../shared/forms/businessForms';
 import type { Business } from '../../shared/records/business';
-import { PaymentFields } from './PaymentFields';
-import { PricingFields } from './PricingFields';
+import { PaymentFields } from '../business/PaymentFields';
+import { PricingFields } from '../business/PricingFields';
+import { TermsFields } from '../business/TermsFields';
 import { ProfileFields } from './ProfileFields';
-import { TermsFields } from './TermsFields';
 import { useDraftedForm } from './useDraftedForm';
 
 interface SetupStep {

@@ -8,12 +8,12 @@ import { IconTile } from '../../components/graphics/IconTile';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { Text } from '../../components/text/Text';
 import { useToast } from '../../contexts/ToastContext';
-import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../navigation/params';
 import { RefusedError } from '../../services/api';
 import { describeFailure } from '../../services/describeFailure';
 import { CODE_LENGTH } from '../../shared/account/signInCode';
 import { CodeField } from './CodeField';
+import { useRequestCode, useVerifyCode } from './useSignIn';
 
 interface Trouble {
   withCode?: string;

@@ -15,12 +15,12 @@ import { Footer } from '../../components/layout/Footer';
 import { Page } from '../../components/layout/Page';
 import { PageBody } from '../../components/layout/PageBody';
 import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
-import { useRequestCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../navigation/params';
 import { describeFailure } from '../../services/describeFailure';
 import { TRIAL_DAYS } from '../../shared/account/access';
 import { typedEmail } from '../../shared/forms/typed';
 import { ClosedNotice } from './ClosedNotice';
+import { useRequestCode } from './useSignIn';
 
 const EMAIL_FORM = z.object({ email: typedEmail });
 

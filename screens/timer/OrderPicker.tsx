@@ -6,7 +6,7 @@ import { nameOnOrder, titleOf } from '../../shared/orders/details';
 import { dayOf } from '../../shared/time/days';
 import { selectCustomer } from '../../store/selectors/customers';
 import { selectOrdersToTime } from '../../store/selectors/timer';
-import { statusChip } from '../orders/list/orderChips';
+import { statusChip } from '../orders/orderChips';
 
 interface OrderPickerProps {
   value: string;

@@ -8,7 +8,7 @@ import { selectCustomerDocuments } from '../../../store/selectors/customerDetail
 import { selectCustomerOrders } from '../../../store/selectors/customers';
 import { selectToday } from '../../../store/selectors/phone';
 import { DocumentRow } from '../../documents/DocumentRow';
-import { OrderRow } from '../../orders/list/OrderRow';
+import { OrderRow } from '../../orders/OrderRow';
 import { CustomerReminders } from '../../reminders/ReminderSections';
 
 /** The orders, documents and reminders that are linked to a customer. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { ChoiceGrid } from '../../../components/fields/ChoiceGrid';
 import { bind, FormText } from '../../../components/fields/formFields';
 import { PickerField } from '../../../components/fields/PickerField';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -17,7 +18,6 @@ import type { PlainDate } from '../../../shared/records/fields';
 import { twoDigits } from '../../../shared/time/days';
 import { daysInMonth, MONTH_NAMES } from '../../../shared/time/months';
 import { OCCASION_ICONS } from '../occasionIcons';
-import { ChoiceGrid } from './ChoiceGrid';
 
 const FormGrid = bind(ChoiceGrid);
 

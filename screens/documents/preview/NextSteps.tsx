@@ -8,7 +8,7 @@ import { isOwing } from '../../../shared/documents/standing';
 import type { DocumentView } from '../../../shared/documents/view';
 import { formatMoney } from '../../../shared/money/money';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
-import { METHOD_OPTIONS } from '../../orders/payments/methodOptions';
+import { METHOD_OPTIONS } from '../../orders/paymentMethods';
 import { useConfirmOrder } from '../../orders/useConfirmOrder';
 import { KINDS } from '../documentLook';
 

@@ -6,7 +6,7 @@ import { Tappable } from '../../../components/buttons/Tappable';
 import { Field } from '../../../components/fields/Field';
 import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
-import { OrderPhoto } from '../../orders/detail/OrderPhoto';
+import { OrderPhoto } from '../../orders/OrderPhoto';
 
 interface PhotoChoiceProps {
   urls: readonly string[];

@@ -3,6 +3,7 @@ import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAct } from '../../../hooks/useAct';
+import { useOneAtATime } from '../../../hooks/useOneAtATime';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ShareOutcome, ShareTarget } from '../../../services/sharing';
 import { whatsAppNumber } from '../../../shared/customers/contact';
@@ -15,7 +16,6 @@ import { listOf } from '../../../shared/text';
 import { freezeForSharing } from '../../../store/flows/documents';
 import { drawPdf, findAbsentImages } from '../../../store/flows/pdfs';
 import { selectPhoneCountry } from '../../../store/selectors/customers';
-import { useOneAtATime } from '../useOneAtATime';
 import { useSettleShare } from '../useSettleShare';
 
 export type SendingApp = ShareTarget['app'];

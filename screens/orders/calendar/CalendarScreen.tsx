@@ -13,14 +13,14 @@ import { Section } from '../../../components/layout/Section';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Rows } from '../../../components/lists/Rows';
 import { Text } from '../../../components/text/Text';
+import { useNewOrder } from '../../../hooks/useNewOrder';
 import { useAppSelector } from '../../../hooks/useStore';
 import { countOrders } from '../../../shared/orders/countOrders';
 import { firstOfMonth, shiftMonth } from '../../../shared/time/months';
 import { formatDay, formatMonth } from '../../../shared/time/wording';
 import { selectOrdersDueBetween, selectOrdersDueOn } from '../../../store/selectors/orderLists';
 import { selectToday } from '../../../store/selectors/phone';
-import { OrderRow } from '../list/OrderRow';
-import { useNewOrder } from '../useNewOrder';
+import { OrderRow } from '../OrderRow';
 import { MonthGrid } from './MonthGrid';
 
 export function CalendarScreen(): ReactElement {

@@ -6,13 +6,13 @@ import { Tappable } from '../../../components/buttons/Tappable';
 import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
 import { TONES } from '../../../components/tones';
 import { useAppSelector } from '../../../hooks/useStore';
-import { isEnquiry } from '../../../shared/orders/filters';
 import { countOrders } from '../../../shared/orders/countOrders';
+import { isEnquiry } from '../../../shared/orders/filters';
 import type { PlainDate } from '../../../shared/records/fields';
 import { formatDay } from '../../../shared/time/wording';
 import { selectOrdersDueOn, selectUrgency } from '../../../store/selectors/orderLists';
 import { selectToday } from '../../../store/selectors/phone';
-import { URGENCY_TONES } from '../list/orderChips';
+import { URGENCY_TONES } from '../orderChips';
 import { LoadDot } from './LoadDot';
 
 const MOST_DOTS = 3;

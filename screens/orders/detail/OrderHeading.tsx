@@ -12,7 +12,7 @@ import type { Order } from '../../../shared/records/order';
 import { formatMoment } from '../../../shared/time/wording';
 import { selectDelivery } from '../../../store/selectors/orders';
 import { selectLocale, selectToday } from '../../../store/selectors/phone';
-import { UrgencyChip } from '../list/UrgencyChip';
+import { UrgencyChip } from './UrgencyChip';
 
 export function OrderHeading({ order }: { order: Order }): ReactElement {
   const today = useAppSelector(selectToday);

@@ -13,7 +13,7 @@ import { usePhotoAccess } from '../../../hooks/usePhotoAccess';
 import { LIMITS } from '../../../shared/limits';
 import type { Order } from '../../../shared/records/order';
 import { addOrderPhotos, removeOrderPhoto } from '../../../store/actions/orders';
-import { OrderPhoto } from './OrderPhoto';
+import { OrderPhoto } from '../OrderPhoto';
 import { PhotoViewer } from './PhotoViewer';
 
 const TILE = 'h-20 w-20 overflow-hidden rounded-field';

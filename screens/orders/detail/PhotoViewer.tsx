@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { useBottomMargin } from '../../../components/layout/clearance';
 import { Text } from '../../../components/text/Text';
-import { OrderPhoto } from './OrderPhoto';
+import { OrderPhoto } from '../OrderPhoto';
 
 const MOST_ZOOM = 4;
 

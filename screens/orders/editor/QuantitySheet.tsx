@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
+import { NudgedField } from '../../../components/fields/NudgedField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAppSelector } from '../../../hooks/useStore';
 import { typedQuantity } from '../../../shared/forms/typed';
 import { selectLocale } from '../../../store/selectors/phone';
-import { NudgedField } from './NudgedField';
 
 interface QuantitySheetProps {
   name: string;

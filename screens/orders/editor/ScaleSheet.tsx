@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
+import { NudgedField } from '../../../components/fields/NudgedField';
 import { Segmented } from '../../../components/fields/Segmented';
 import { Hairline } from '../../../components/lists/Hairline';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -15,8 +16,7 @@ import { servingsAt, type Tin } from '../../../shared/orders/scaling';
 import type { DecimalText } from '../../../shared/records/fields';
 import type { Recipe } from '../../../shared/records/recipe';
 import { selectLocale } from '../../../store/selectors/phone';
-import { NudgedField } from './NudgedField';
-import { TinField } from './TinField';
+import { TinField } from '../../recipes/TinField';
 
 const WAYS = [
   { value: 'number', label: 'By number' },

@@ -9,10 +9,10 @@ import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { Tone } from '../../../components/tones';
+import { useNewOrder } from '../../../hooks/useNewOrder';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Narrowing, OrderFilter, OrderView } from '../../../shared/orders/filters';
 import { selectCount, selectHasAny } from '../../../store/selectors/dashboard';
-import { useNewOrder } from '../useNewOrder';
 import type { ListChoices } from './useListChoices';
 
 const ENQUIRIES: OrderView = { filter: 'enquiry' };

@@ -14,8 +14,8 @@ import { FIGURES } from '../../../store/selectors/dashboard';
 import { selectDebts } from '../../../store/selectors/debts';
 import { selectOrderGroups, selectOrdersIn } from '../../../store/selectors/orderLists';
 import { syncNow } from '../../../store/sync/syncNow';
+import { OrderRow } from '../OrderRow';
 import { EmptyOrders } from './EmptyOrders';
-import { OrderRow } from './OrderRow';
 import { UnpaidNotice } from './UnpaidNotice';
 import type { ListChoices } from './useListChoices';
 

@@ -12,7 +12,7 @@ import type { Payment } from '../../../shared/records/order';
 import { formatDay } from '../../../shared/time/wording';
 import { selectOrderPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
-import { METHOD_ICONS } from './methodOptions';
+import { METHOD_ICONS } from '../paymentMethods';
 import { PaymentSheet } from './PaymentSheet';
 
 export function OrderPayments({ orderId }: { orderId: string }): ReactElement | null {

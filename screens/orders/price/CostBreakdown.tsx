@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useMoney } from '../../../hooks/useMoney';
 import type { Pricing } from '../../../shared/orders/pricing';
 import { formatMinutes } from '../../../shared/time/wording';
-import { CostParts } from './CostParts';
+import { CostParts } from '../CostParts';
 import { usePriceFigures } from './usePriceFigures';
 
 export function CostBreakdown({ pricing }: { pricing: Pricing }): ReactElement {

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/graphics/Icon';
 import { Text } from '../../../components/text/Text';
 import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBusinessForm';
 import { PAYMENT_FORM, type PaymentField } from '../../../shared/forms/businessForms';
-import { PaymentFields } from '../../setup/PaymentFields';
+import { PaymentFields } from '../../business/PaymentFields';
 import { BusinessPage } from './BusinessPage';
 import { Preview } from './Preview';
 

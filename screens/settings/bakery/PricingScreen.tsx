@@ -13,8 +13,8 @@ import { currencyOf } from '../../../shared/money/currency';
 import { formatMoney } from '../../../shared/money/money';
 import { selectBusiness, selectIsReadOnly } from '../../../store/selectors/account';
 import { selectLocale } from '../../../store/selectors/phone';
-import { PriceExample } from '../../setup/PriceExample';
-import { PricingFields } from '../../setup/PricingFields';
+import { PriceExample } from '../../business/PriceExample';
+import { PricingFields } from '../../business/PricingFields';
 import { percentText } from '../summaries';
 import { BusinessPage } from './BusinessPage';
 

@@ -13,7 +13,7 @@ import { addDays } from '../../../shared/time/days';
 import { formatDay } from '../../../shared/time/wording';
 import { selectBusiness } from '../../../store/selectors/account';
 import { selectLocale, selectToday } from '../../../store/selectors/phone';
-import { TermsFields } from '../../setup/TermsFields';
+import { TermsFields } from '../../business/TermsFields';
 import { percentText } from '../summaries';
 import { BusinessPage } from './BusinessPage';
 import { Preview } from './Preview';

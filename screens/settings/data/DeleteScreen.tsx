@@ -7,11 +7,11 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Checkbox } from '../../../components/fields/Checkbox';
 import { IconTile } from '../../../components/graphics/IconTile';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { Headline } from '../../../components/text/Headline';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { describeFailure } from '../../../services/describeFailure';
 import { selectSubscription } from '../../../store/selectors/account';
-import { Headline } from '../Headline';
 import { BakeryContents } from './BakeryContents';
 import { useDeleteAccount } from './useDeleteAccount';
 

@@ -13,12 +13,12 @@ import { GroupCaption } from '../../../components/lists/GroupCaption';
 import { MenuRow } from '../../../components/lists/MenuRow';
 import { Rows } from '../../../components/lists/Rows';
 import { Card } from '../../../components/surfaces/Card';
+import { Headline } from '../../../components/text/Headline';
 import { Text } from '../../../components/text/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { makeExport, type ExportKind } from '../../../store/flows/exportData';
-import { Headline } from '../Headline';
 import { useCount } from './useCount';
 
 const NOT_SHARED = 'Couldn’t share that file. Check that this phone has some space, and try again.';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { RootParams, ScreenProps } from '../../navigation/params';
+import type { RootParams, ScreenProps } from '../navigation/params';
 
 /** Opens an order or customer on top of whatever is showing, so that no unsaved form is lost. */
 export function useOpenSubject(): (subject: RootParams['Order' | 'Customer']) => void {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/text/Text';
+import { Text } from './Text';
 
 interface HeadlineProps {
   picture: ReactNode;

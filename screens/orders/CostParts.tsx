@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Fill } from '../../../components/graphics/fills';
-import { StackedBar } from '../../../components/graphics/StackedBar';
-import { Hairline } from '../../../components/lists/Hairline';
-import { ValueRow } from '../../../components/lists/ValueRow';
-import { useMoney } from '../../../hooks/useMoney';
-import type { CostPart, PriceFigures } from '../../../shared/orders/figures';
+import type { Fill } from '../../components/graphics/fills';
+import { StackedBar } from '../../components/graphics/StackedBar';
+import { Hairline } from '../../components/lists/Hairline';
+import { ValueRow } from '../../components/lists/ValueRow';
+import { useMoney } from '../../hooks/useMoney';
+import type { CostPart, PriceFigures } from '../../shared/orders/figures';
 
 const PARTS: Record<CostPart, { label: string; fill: Fill }> = {
   ingredients: { label: 'Ingredients', fill: 'brand' },

@@ -2,14 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/buttons/IconButton';
-import { AmountField } from '../../../components/fields/AmountField';
-import type { TextFieldProps } from '../../../components/fields/TextField';
-import { useAppSelector } from '../../../hooks/useStore';
-import { ZERO } from '../../../shared/numbers/decimal';
-import { numberForEditing } from '../../../shared/numbers/formatNumber';
-import { readNumber } from '../../../shared/numbers/readNumber';
-import { selectLocale } from '../../../store/selectors/phone';
+import { useServices } from '../../contexts/ServicesContext';
+import { ZERO } from '../../shared/numbers/decimal';
+import { numberForEditing } from '../../shared/numbers/formatNumber';
+import { readNumber } from '../../shared/numbers/readNumber';
+import { IconButton } from '../buttons/IconButton';
+import { AmountField } from './AmountField';
+import type { TextFieldProps } from './TextField';
 
 type NudgedFieldProps = Pick<
   TextFieldProps,
@@ -18,7 +17,7 @@ type NudgedFieldProps = Pick<
 
 /** A number above zero that can be typed, or tapped up and down without the keyboard. */
 export function NudgedField({ step, ...field }: NudgedFieldProps): ReactElement {
-  const locale = useAppSelector(selectLocale);
+  const locale = useServices().device.locale();
   const number = readNumber(field.value, locale)?.value ?? ZERO;
   const nudge = (by: number): void => field.onChange(numberForEditing(number.plus(by), locale));
   return (

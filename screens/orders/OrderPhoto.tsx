@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/graphics/Icon';
-import { Picture } from '../../../components/graphics/Picture';
-import { Text } from '../../../components/text/Text';
-import { usePhotoUri } from '../../../hooks/usePhotoUri';
+import { Icon } from '../../components/graphics/Icon';
+import { Picture } from '../../components/graphics/Picture';
+import { Text } from '../../components/text/Text';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 
 interface OrderPhotoProps {
   url: string;

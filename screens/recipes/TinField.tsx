@@ -2,9 +2,9 @@ import Circle from 'lucide-react-native/icons/circle';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Segmented } from '../../../components/fields/Segmented';
-import { Stepper } from '../../../components/fields/Stepper';
-import type { Tin } from '../../../shared/orders/scaling';
+import { Segmented } from '../../components/fields/Segmented';
+import { Stepper } from '../../components/fields/Stepper';
+import type { Tin } from '../../shared/orders/scaling';
 
 const SHAPES = [
   { value: 'round', label: 'Round', icon: Circle },

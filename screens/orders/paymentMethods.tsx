@@ -4,9 +4,9 @@ import Coins from 'lucide-react-native/icons/coins';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { IconTile } from '../../../components/graphics/IconTile';
-import { METHOD_NAMES } from '../../../shared/orders/payments';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../../shared/records/order';
+import { IconTile } from '../../components/graphics/IconTile';
+import { METHOD_NAMES } from '../../shared/orders/payments';
+import { PAYMENT_METHODS, type PaymentMethod } from '../../shared/records/order';
 
 export const METHOD_ICONS: Record<PaymentMethod, LucideIcon> = {
   bank_transfer: Landmark,

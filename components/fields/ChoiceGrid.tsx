@@ -1,10 +1,10 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '../../../components/buttons/Tappable';
-import { Field, type FieldProps } from '../../../components/fields/Field';
-import { useIsNarrow } from '../../../components/layout/useIsNarrow';
-import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
+import { Tappable } from '../buttons/Tappable';
+import { useIsNarrow } from '../layout/useIsNarrow';
+import { SNUG_TEXT_GROWTH, Text } from '../text/Text';
+import { Field, type FieldProps } from './Field';
 
 interface ChoiceGridProps extends FieldProps {
   options: readonly { value: string; label: string }[];

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useServices } from '../contexts/ServicesContext';
-import { signIn } from '../store/session';
-import { useAppDispatch } from './useStore';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppDispatch } from '../../hooks/useStore';
+import { signIn } from '../../store/session';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   const { api } = useServices();

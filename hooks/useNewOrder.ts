@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWhenWritable } from '../../hooks/useAct';
-import type { RootParams } from '../../navigation/params';
+import type { RootParams } from '../navigation/params';
+import { useWhenWritable } from './useAct';
 
 /** Opens the editor on a new order, or after the trial the upgrade prompt. */
 export function useNewOrder(): (start?: RootParams['OrderEditor']) => void {

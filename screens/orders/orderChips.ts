@@ -1,8 +1,8 @@
-import type { ChipProps } from '../../../components/surfaces/Chip';
-import type { Tone } from '../../../components/tones';
-import { STATUS_NAMES } from '../../../shared/orders/status';
-import { URGENCY_NAMES, type Urgency } from '../../../shared/orders/urgency';
-import type { OrderStatus } from '../../../shared/records/order';
+import type { ChipProps } from '../../components/surfaces/Chip';
+import type { Tone } from '../../components/tones';
+import { STATUS_NAMES } from '../../shared/orders/status';
+import { URGENCY_NAMES, type Urgency } from '../../shared/orders/urgency';
+import type { OrderStatus } from '../../shared/records/order';
 
 export const URGENCY_TONES: Record<Urgency, Tone> = {
   overdue: 'danger',
