@@ -23,7 +23,7 @@ import { deletePayment, savePayment } from '../../../store/actions/payments';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectLikelyPayments, selectOrderPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
-import { METHOD_OPTIONS } from './methodOptions';
+import { METHOD_OPTIONS } from '../paymentMethods';
 
 const DIRECTIONS = [
   { value: 'payment', label: 'Payment' },
