@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { priceFigures } from '../../shared/orders/figures';
 import { ORDER_STATUSES } from '../../shared/records/order';
 import { TABLE_NAMES } from '../../shared/records/tables';
 import { isClockAhead } from '../../shared/sync/clockAhead';
@@ -30,7 +31,9 @@ test.each([
     '10" cake box: 3',
   ]);
 
-  const losses = orders.filter(({ id }) => selectOrderPricing(state, id)?.profit?.isNegative());
+  const losses = orders.filter(
+    ({ id }) => priceFigures(selectOrderPricing(state, id)!, 'GBP').isLoss,
+  );
   expect(losses.map(order => order.title)).toContain('Fairy castle');
   expect(losses.length).toBeLessThan(orders.length / 10);
 });

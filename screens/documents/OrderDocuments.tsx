@@ -7,7 +7,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import { documentName } from '../../shared/documents/names';
 import type { Paperwork } from '../../shared/documents/paperwork';
-import { misdated, outOfDate } from '../../shared/documents/standing';
+import { sentWithOldDate, sentWithOldPrice } from '../../shared/documents/standing';
 import { formatMoney } from '../../shared/money/money';
 import { DOCUMENT_KINDS, type DocumentKind } from '../../shared/records/document';
 import { selectCurrency } from '../../store/selectors/account';
@@ -37,8 +37,8 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
   const [isChoosing, setIsChoosing] = useState(false);
   if (!order || paperwork.listed.length === 0) return null;
 
-  const held = outOfDate(paperwork, order, currency)?.content;
-  const moved = misdated(paperwork, order)?.content;
+  const held = sentWithOldPrice(paperwork, order, currency)?.content;
+  const moved = sentWithOldDate(paperwork, order)?.content;
   const offer = (kind: DocumentKind): MenuAction => ({
     ...offerOf(kind, paperwork),
     icon: KINDS[kind].icon,

@@ -1,7 +1,6 @@
 import { roundMoney } from '../money/money';
 import { isPaidUp } from '../orders/balance';
-import { isEnquiry } from '../orders/filters';
-import { isOpen } from '../orders/status';
+import { isEnquiry, isOpen } from '../orders/status';
 import type { OrderDocument } from '../records/document';
 import type { PlainDate } from '../records/fields';
 import type { Order, Payment } from '../records/order';
@@ -55,7 +54,7 @@ export function standingOf(
 }
 
 /** The invoice that the customer holds, or else the quote, if the price has changed since. */
-export function outOfDate(
+export function sentWithOldPrice(
   { sent }: Paperwork,
   order: Order,
   currency: string,
@@ -67,7 +66,7 @@ export function outOfDate(
 }
 
 /** The invoice, or else the unanswered quote, that names a day from which the order has moved. */
-export function misdated({ sent }: Paperwork, order: Order): OrderDocument | undefined {
+export function sentWithOldDate({ sent }: Paperwork, order: Order): OrderDocument | undefined {
   const held = sent.invoice ?? (isEnquiry(order) ? sent.quote : undefined);
   if (!held?.content || !order.dueAt || !isOpen(order.status)) return undefined;
   return held.content.order.when.startsWith(formatDay(dayOf(order.dueAt), 'weekday'))

@@ -1,6 +1,6 @@
 import type { Order } from '../records/order';
 import { countsInWords } from '../text';
-import { isEnquiry } from './filters';
+import { isEnquiry } from './status';
 
 /** "2 orders, 1 enquiry", leaving out cancelled ones. Null if that leaves none. */
 export function countOrders(orders: readonly Order[]): string | null {

@@ -1,18 +1,23 @@
 import { roundMoney } from '../money/money';
 import { roundTogether } from '../money/roundTogether';
-import type { Decimal } from '../numbers/decimal';
+import type { Decimal, Numeric } from '../numbers/decimal';
 import type { Materials } from './materials';
 import { marginOf, type Pricing } from './pricing';
 
 export const COST_PARTS = ['ingredients', 'supplies', 'extra', 'labour'] as const;
 export type CostPart = (typeof COST_PARTS)[number];
 
-export interface PriceFigures {
-  parts: { part: CostPart; amount: Decimal }[];
+interface ProfitFigures {
   cost: Decimal;
+  /** Null without a price. */
   profit: Decimal | null;
+  /** Null without a price, and on a price of zero. */
   marginPct: Decimal | null;
   isLoss: boolean;
+}
+
+export interface PriceFigures extends ProfitFigures {
+  parts: { part: CostPart; amount: Decimal }[];
 }
 
 /** The parts of a cost, rounded so that they add up to the rounded whole. */
@@ -28,17 +33,24 @@ export function roundedParts(
   );
 }
 
-/** A pricing as it is shown: the parts add up to the cost, and cost and profit to the price. */
-export function priceFigures(pricing: Pricing, currency: string): PriceFigures {
-  const { materials, labour, terms } = pricing;
-  const cost = roundMoney(pricing.cost, currency);
-  const price = terms.price === null ? null : roundMoney(terms.price, currency);
-  const profit = price && price.minus(cost);
-  return {
-    parts: roundedParts(materials, labour, currency),
-    cost,
-    profit,
-    marginPct: price && profit && marginOf(profit, price),
-    isLoss: profit?.lt(0) ?? false,
-  };
+/** Rounds before it subtracts, so that the cost and the profit as shown add up to the price. */
+export function profitFigures(
+  price: Numeric | null,
+  exactCost: Decimal,
+  currency: string,
+): ProfitFigures {
+  const cost = roundMoney(exactCost, currency);
+  if (price === null) return { cost, profit: null, marginPct: null, isLoss: false };
+  const charged = roundMoney(price, currency);
+  const profit = charged.minus(cost);
+  return { cost, profit, marginPct: marginOf(profit, charged), isLoss: profit.lt(0) };
 }
+
+/** A pricing as it is shown. */
+export const priceFigures = (
+  { materials, labour, cost, terms }: Pricing,
+  currency: string,
+): PriceFigures => ({
+  ...profitFigures(terms.price, cost, currency),
+  parts: roundedParts(materials, labour, currency),
+});

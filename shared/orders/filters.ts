@@ -1,5 +1,5 @@
 import type { Order } from '../records/order';
-import { isActive } from './status';
+import { isActive, isEnquiry } from './status';
 import type { Urgency } from './urgency';
 
 export type OrderFilter = 'all' | 'enquiry' | 'active' | 'overdue' | 'complete';
@@ -15,10 +15,6 @@ interface OrderFacts {
   urgencyOf(order: Order): Urgency | null;
   isOwing(order: Order): boolean;
 }
-
-/** Not yet agreed, whether or not a quote has gone. */
-export const isEnquiry = ({ status }: Order): boolean =>
-  status === 'enquiry' || status === 'quoted';
 
 const HOLDS: Record<OrderFilter | Narrowing, (order: Order, facts: OrderFacts) => boolean> = {
   all: () => true,

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { formatMoney } from '../money/money';
 import { dec, round, ZERO } from '../numbers/decimal';
-import { priceOrder } from './pricing';
+import { priceFigures } from './figures';
+import { marginOf, priceOrder } from './pricing';
 
 const price = (cost, terms = {}) =>
   priceOrder(
@@ -36,7 +37,7 @@ test('tracked time replaces the estimate, which is still priced while it is the 
 });
 
 test('a price of zero has a loss and no margin', () => {
-  const { profit, marginPct } = price('20', { price: '0' });
+  const { profit, marginPct } = priceFigures(price('20', { price: '0' }), 'GBP');
   expect([profit.toFixed(), marginPct]).toEqual(['-50', null]);
 });
 
@@ -50,7 +51,7 @@ test('charging the suggested price earns the target margin', () => {
     fc.property(fc.nat(1e6), fc.nat(90), (cost, targetMarginPct) => {
       const { suggestedPrice } = price(cost, { targetMarginPct });
       expect(
-        round(price(cost, { price: suggestedPrice }).marginPct, 8)
+        round(marginOf(suggestedPrice.minus(price(cost).cost), suggestedPrice), 8)
           .abs()
           .toNumber(),
       ).toBe(targetMarginPct);

@@ -29,10 +29,6 @@ export interface Pricing {
   suggestedPrice: Decimal;
   /** Set while some time is tracked, but less than was estimated. */
   suggestedOnEstimate: Decimal | null;
-  /** Null without a price. */
-  profit: Decimal | null;
-  /** Null without a price, and on a price of zero. */
-  marginPct: Decimal | null;
   gaps: CostGap[];
 }
 
@@ -65,12 +61,11 @@ export const priceAtMargin = (cost: Decimal, marginPct: Numeric): Decimal =>
   cost.times(100).div(dec(100).minus(marginPct));
 
 export function priceOrder(materials: Materials, terms: PricingTerms): Pricing {
-  const { hourlyRate, targetMarginPct, price } = terms;
+  const { hourlyRate, targetMarginPct } = terms;
   const materialCost = materials.ingredients.plus(materials.supplies).plus(materials.extra);
   const labour = costLabour(terms, hourlyRate);
   const estimate = costLabour({ ...terms, trackedMinutes: 0 }, hourlyRate);
   const cost = materialCost.plus(labour.cost);
-  const profit = price === null ? null : dec(price).minus(cost);
 
   return {
     materials,
@@ -82,8 +77,6 @@ export function priceOrder(materials: Materials, terms: PricingTerms): Pricing {
     suggestedOnEstimate: labour.minutes.lt(estimate.minutes)
       ? priceAtMargin(materialCost.plus(estimate.cost), targetMarginPct)
       : null,
-    profit,
-    marginPct: profit && marginOf(profit, price ?? 0),
     gaps: labour.lacksRate ? [...materials.gaps, { kind: 'noHourlyRate' }] : materials.gaps,
   };
 }

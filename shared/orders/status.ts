@@ -34,3 +34,7 @@ export function statusOf(order: Order, deliveries: readonly Delivery[]): OrderSt
   if (countedDelivery(deliveries)) return 'delivered';
   return order.status === 'delivered' && deliveries.length > 0 ? 'ready' : order.status;
 }
+
+/** Not yet agreed, whether or not a quote has gone. */
+export const isEnquiry = ({ status }: Order): boolean =>
+  status === 'enquiry' || status === 'quoted';

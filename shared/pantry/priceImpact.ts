@@ -1,5 +1,6 @@
 import { dec, type Decimal } from '../numbers/decimal';
-import { marginOf, type Pricing } from '../orders/pricing';
+import { profitFigures } from '../orders/figures';
+import type { Pricing } from '../orders/pricing';
 import type { Order } from '../records/order';
 import type { Recipe } from '../records/recipe';
 
@@ -26,7 +27,7 @@ interface PriceImpact {
 }
 
 /** What moves when one gram, millilitre or piece of an item costs `rise` more. */
-export function priceImpactOf(uses: ItemUses, rise: Decimal): PriceImpact {
+export function priceImpactOf(uses: ItemUses, rise: Decimal, currency: string): PriceImpact {
   const recipes = uses.recipes
     .filter(({ qty }) => !qty.isZero())
     .map(({ recipe, qty, batchCost }) => ({
@@ -36,15 +37,16 @@ export function priceImpactOf(uses: ItemUses, rise: Decimal): PriceImpact {
     }));
   const orders = uses.openOrders.map(({ order, qty, pricing }): RepricedOrder => {
     const extraCost = qty.times(rise);
-    const marginAfter =
-      pricing.profit && marginOf(pricing.profit.minus(extraCost), order.price ?? 0);
+    const marginAt = (cost: Decimal): Decimal | null =>
+      profitFigures(order.price, cost, currency).marginPct;
+    const marginAfter = marginAt(pricing.cost.plus(extraCost));
     const targetPct = dec(pricing.terms.targetMarginPct);
     // As it is shown, so that 29.98% is never called "30%, under 30%".
     const isUnderTarget = marginAfter?.toDecimalPlaces(1).lt(targetPct) ?? false;
     return {
       order,
       extraCost,
-      marginBefore: pricing.marginPct,
+      marginBefore: marginAt(pricing.cost),
       marginAfter,
       targetPct,
       isUnderTarget,

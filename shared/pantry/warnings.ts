@@ -32,7 +32,7 @@ export function describeWarnings(low: number, short: number): string {
 }
 
 /** "for Tuesday", or "from Tuesday" if later days add to the amount. Empty without a day. */
-export function describeWhenShort({ firstUnmet, upcoming }: Outlook, today: PlainDate): string {
+function describeWhenShort({ firstUnmet, upcoming }: Outlook, today: PlainDate): string {
   const dueAt = firstUnmet?.order.dueAt;
   if (!dueAt) return '';
   const day = dayOf(dueAt) < today ? today : dayOf(dueAt);

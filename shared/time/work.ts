@@ -1,5 +1,4 @@
-import { isEnquiry } from '../orders/filters';
-import { isActive, isOpen } from '../orders/status';
+import { isActive, isEnquiry, isOpen } from '../orders/status';
 import type { PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
 import type { TimeSession } from '../records/time';

@@ -1,3 +1,4 @@
+import { priceFigures } from '../../shared/orders/figures';
 import { openTestBakery, TEST_MORNING, TestPhone } from '../../test/support/phone';
 import {
   anIngredient,
@@ -43,7 +44,7 @@ const openBakery = () =>
 const change = defineAction((draft, work: (draft: Draft) => unknown) => work(draft));
 const raiseButter = change(draft => draft.update('ingredients', butter.id, { packPrice: '3' }));
 const profits = ({ state }: TestPhone) =>
-  orders.map(order => selectOrderPricing(state, order.id)?.profit?.toFixed());
+  orders.map(order => priceFigures(selectOrderPricing(state, order.id)!, 'GBP').profit?.toFixed());
 const stocks = ({ state }: TestPhone) =>
   [butter, box].map(item => selectStock(state, item.id).toFixed());
 

@@ -1,4 +1,4 @@
-import { misdated, outOfDate } from '../../shared/documents/standing';
+import { sentWithOldDate, sentWithOldPrice } from '../../shared/documents/standing';
 import { DAY_MS } from '../../shared/time/days';
 import {
   listedOn,
@@ -134,8 +134,11 @@ test('a sent invoice draws the same on another device, whatever has changed sinc
 test('the order knows when its price or currency differs from what was last sent', async () => {
   const { phone, order } = await openBakeryWithEnquiries();
   const stale = (currency = 'GBP') =>
-    outOfDate(selectPaperwork(phone.state, order.id), selectOrder(phone.state, order.id)!, currency)
-      ?.number;
+    sentWithOldPrice(
+      selectPaperwork(phone.state, order.id),
+      selectOrder(phone.state, order.id)!,
+      currency,
+    )?.number;
   await sendDocument(phone, order.id, 'quote');
   expect([stale(), stale('EUR')]).toEqual([undefined, 'Q-0001']);
   phone.act(updateOrder(order.id, { price: '250' }));
@@ -149,8 +152,10 @@ test('the order knows when it has moved to another day than was sent', async () 
   await sendDocument(phone, order.id, 'invoice');
   const staleIfDue = (dueAt: string) => {
     phone.act(updateOrder(order.id, { dueAt }));
-    return misdated(selectPaperwork(phone.state, order.id), selectOrder(phone.state, order.id)!)
-      ?.number;
+    return sentWithOldDate(
+      selectPaperwork(phone.state, order.id),
+      selectOrder(phone.state, order.id)!,
+    )?.number;
   };
   expect(staleIfDue('2027-01-16T15:00:00.000Z')).toBeUndefined();
   expect(staleIfDue('2027-01-23T14:00:00.000Z')).toBe('INV-0001');

@@ -1,4 +1,5 @@
 import { dec } from '../../shared/numbers/decimal';
+import { priceFigures } from '../../shared/orders/figures';
 import { starterIngredients } from '../../shared/pantry/commonItems';
 import { describeItemDeletion } from '../../shared/pantry/itemRules';
 import { priceImpactOf } from '../../shared/pantry/priceImpact';
@@ -88,6 +89,7 @@ test('the preview of a price gives the margins that saving it does, those under 
   const { orders, recipes } = priceImpactOf(
     selectItemUses(phone.state, butter.id),
     dec(1).div(250),
+    'GBP',
   );
   expect([recipes[0].before.toFixed(), recipes[0].after.toFixed()]).toEqual(['4', '6']);
   expect(
@@ -99,7 +101,9 @@ test('the preview of a price gives the margins that saving it does, those under 
 
   phone.act(editIngredient(butter.id, { packPrice: '3' }));
   expect(
-    orders.map(({ order }) => selectOrderPricing(phone.state, order.id).marginPct.toFixed()),
+    orders.map(({ order }) =>
+      priceFigures(selectOrderPricing(phone.state, order.id), 'GBP').marginPct.toFixed(),
+    ),
   ).toEqual(['20', '94']);
 });
 

@@ -7,7 +7,7 @@ import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
 import { TONES } from '../../../components/tones';
 import { useAppSelector } from '../../../hooks/useStore';
 import { countOrders } from '../../../shared/orders/countOrders';
-import { isEnquiry } from '../../../shared/orders/filters';
+import { isEnquiry } from '../../../shared/orders/status';
 import type { PlainDate } from '../../../shared/records/fields';
 import { formatDay } from '../../../shared/time/wording';
 import { selectOrdersDueOn, selectUrgency } from '../../../store/selectors/orderLists';

@@ -14,7 +14,7 @@ import { titleOf } from '../../../shared/orders/details';
 import { unitPriceOf } from '../../../shared/pantry/items';
 import { priceImpactOf, type RepricedOrder } from '../../../shared/pantry/priceImpact';
 import { listOf } from '../../../shared/text';
-import { selectMoneyStyle } from '../../../store/selectors/account';
+import { selectCurrency, selectMoneyStyle } from '../../../store/selectors/account';
 import { selectItemUses } from '../../../store/selectors/pantry';
 import { selectLocale } from '../../../store/selectors/phone';
 import { selectPantryItem } from '../../../store/selectors/stock';
@@ -41,8 +41,9 @@ function RepricedOrderRow({ moved }: { moved: RepricedOrder }): ReactElement {
 function Impact({ itemId, rise }: { itemId: string; rise: Decimal }): ReactElement | null {
   const store = useAppStore();
   const money = useMoney();
+  const currency = useAppSelector(selectCurrency);
   const [uses] = useState(() => selectItemUses(store.getState(), itemId));
-  const { recipes, orders } = priceImpactOf(uses, rise);
+  const { recipes, orders } = priceImpactOf(uses, rise, currency);
   const moved = [
     recipes.length > 0 ? pluralize('recipe', recipes.length, true) : [],
     orders.length > 0 ? pluralize('open order', orders.length, true) : [],
