@@ -1,10 +1,8 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useToast } from '../contexts/ToastContext';
-import type { RootParams } from '../navigation/params';
-import { selectIsReadOnly } from '../store/selectors/account';
 import type { Action, Refusal, Saved } from '../store/writing/defineAction';
-import { useAppDispatch, useAppStore } from './useStore';
+import { useAppDispatch } from './useStore';
 
 interface Confirmation<Value> {
   /** The brief message that confirms the action. */
@@ -14,13 +12,10 @@ interface Confirmation<Value> {
 }
 
 /** Null when nothing was saved; the baker has then been told why. */
-export type Act = <Value>(
-  action: Action<Value>,
-  confirm?: Confirmation<Value>,
-) => Saved<Value> | null;
+type Act = <Value>(action: Action<Value>, confirm?: Confirmation<Value>) => Saved<Value> | null;
 
 export function useExplainRefusal(): (refusal: Refusal) => void {
-  const navigation = useNavigation<NavigationProp<RootParams>>();
+  const navigation = useNavigation();
   const toast = useToast();
   return useCallback(
     ({ reason, message }) => {
@@ -56,12 +51,4 @@ export function useAct(): Act {
   );
 }
 
-/** Opens a form or sheet, or after the trial the upgrade prompt, so that nobody types in vain. */
-export function useWhenWritable(): (open: () => void) => void {
-  const store = useAppStore();
-  const navigation = useNavigation<NavigationProp<RootParams>>();
-  return useCallback(
-    open => (selectIsReadOnly(store.getState()) ? navigation.navigate('Upgrade') : open()),
-    [navigation, store],
-  );
-}
+export { useWhenWritable } from './useWhenWritable';

@@ -7,17 +7,17 @@ import { NoResults } from '../../components/feedback/NoResults';
 import { SearchField } from '../../components/fields/SearchField';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { List } from '../../components/lists/List';
-import { useWhenWritable } from '../../hooks/useAct';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { ScreenProps } from '../../navigation/params';
 import { selectDirectory } from '../../store/selectors/customers';
-import { syncNow } from '../../store/sync/syncNow';
 import { ComingOccasions } from './ComingOccasions';
 import { CustomerRow } from './CustomerRow';
 
 export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const whenWritable = useWhenWritable();
+  const syncNow = useSyncNow();
+  const openEditor = useOpenEditor();
   const [query, setQuery] = useState('');
   const groups = useAppSelector(state => selectDirectory(state, query));
   const isSearching = query.trim() !== '';
@@ -27,7 +27,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   const add = {
     label: 'New customer',
     icon: Plus,
-    onPress: () => whenWritable(() => navigation.navigate('CustomerEditor', { searchedFor })),
+    onPress: () => openEditor('CustomerEditor', { searchedFor }),
   };
 
   return (
@@ -46,7 +46,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
         groups={groups}
         keyOf={({ id }) => id}
         renderItem={customer => <CustomerRow customer={customer} />}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={syncNow}
         header={!isSearching && <ComingOccasions />}
         empty={
           isSearching ? (

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useToast } from '../../contexts/ToastContext';
-import { useExplainRefusal, useWhenWritable } from '../../hooks/useAct';
+import { useExplainRefusal } from '../../hooks/useAct';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useAppStore } from '../../hooks/useStore';
+import { useWhenWritable } from '../../hooks/useWhenWritable';
 import { missingDetails } from '../../shared/documents/content';
 import type { DocumentKind } from '../../shared/records/document';
 import type { Order } from '../../shared/records/order';

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useNewOrder } from '../../hooks/useNewOrder';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { formatDay } from '../../shared/time/wording';
 import { selectBusiness, selectTrialDaysLeft } from '../../store/selectors/account';
 import { selectHasAny } from '../../store/selectors/dashboard';
 import { selectToday } from '../../store/selectors/phone';
-import { syncNow } from '../../store/sync/syncNow';
 import { TrialNotice } from '../business/TrialNotice';
 import { LowStockCard } from '../pantry/LowStockCard';
 import { RunningTimerCard } from '../timer/RunningTimerCard';
@@ -22,7 +22,7 @@ import { UrgencyCards } from './UrgencyCards';
 const TRIAL_WARNING_DAYS = 2;
 
 export function DashboardScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const newOrder = useNewOrder();
   const today = useAppSelector(selectToday);
   const name = useAppSelector(state => selectBusiness(state).name);
@@ -36,7 +36,7 @@ export function DashboardScreen(): ReactElement {
       title={name || 'Your bakery'}
       eyebrow={formatDay(today, 'long', today)}
       actions={<IconButton icon={Plus} label="New order" variant="primary" onPress={newOrder} />}
-      onRefresh={() => dispatch(syncNow())}
+      onRefresh={syncNow}
     >
       {trialDaysLeft <= TRIAL_WARNING_DAYS && <TrialNotice />}
       {hasOrders ? (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Cake from 'lucide-react-native/icons/cake';
 import Check from 'lucide-react-native/icons/check';
@@ -11,7 +10,7 @@ import { StepBar } from '../../components/graphics/StepBar';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { Rows } from '../../components/lists/Rows';
 import { Text } from '../../components/text/Text';
-import { useWhenWritable } from '../../hooks/useAct';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectHasAny } from '../../store/selectors/dashboard';
 
@@ -41,8 +40,7 @@ const STEPS = [
 
 /** The Dashboard until the first order. */
 export function FirstSteps(): ReactElement {
-  const navigation = useNavigation();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const done = useAppSelector(
     state => STEPS.filter(({ table }) => selectHasAny(state, table)),
     shallowEqual,
@@ -75,7 +73,7 @@ export function FirstSteps(): ReactElement {
             {...(done.includes(step)
               ? { icon: Check, tone: 'success', subtitle: 'Done' }
               : { icon: step.icon, subtitle: step.subtitle })}
-            onPress={() => whenWritable(() => navigation.navigate(step.route))}
+            onPress={() => openEditor(step.route)}
           />
         ))}
       </Rows>

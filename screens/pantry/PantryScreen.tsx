@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
@@ -11,13 +10,13 @@ import { NoResults } from '../../components/feedback/NoResults';
 import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { List } from '../../components/lists/List';
-import { useWhenWritable } from '../../hooks/useAct';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { TabParams } from '../../navigation/params';
 import { shelvesFor, type PantryFilter } from '../../shared/pantry/shelves';
 import { selectUnpriced } from '../../store/selectors/pantry';
 import { selectLowCount, selectOutlooks } from '../../store/selectors/stock';
-import { syncNow } from '../../store/sync/syncNow';
 import { EmptyShelf } from './list/EmptyShelf';
 import { PantryRow } from './list/PantryRow';
 import { ShoppingBanner } from './list/ShoppingBanner';
@@ -26,9 +25,8 @@ export function PantryScreen({
   route,
   navigation: tab,
 }: BottomTabScreenProps<TabParams, 'Pantry'>): ReactElement {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const whenWritable = useWhenWritable();
+  const syncNow = useSyncNow();
+  const openEditor = useOpenEditor();
   const outlooks = useAppSelector(selectOutlooks);
   const lowCount = useAppSelector(selectLowCount);
   const unpricedCount = useAppSelector(state => selectUnpriced(state).length);
@@ -45,11 +43,9 @@ export function PantryScreen({
     filters.find(({ value }) => value === route.params?.filter)?.value ?? 'ingredients';
 
   const add = (): void =>
-    whenWritable(() =>
-      navigation.navigate('PantryItemEditor', {
-        itemKind: filter === 'supplies' ? 'supply' : 'ingredient',
-      }),
-    );
+    openEditor('PantryItemEditor', {
+      itemKind: filter === 'supplies' ? 'supply' : 'ingredient',
+    });
   const isStocked = outlooks.length > 0;
 
   return (
@@ -62,7 +58,7 @@ export function PantryScreen({
             <IconButton
               icon={ClipboardCheck}
               label="Stock take"
-              onPress={() => whenWritable(() => navigation.navigate('StockTake'))}
+              onPress={() => openEditor('StockTake')}
             />
           )}
           <IconButton
@@ -91,7 +87,7 @@ export function PantryScreen({
         groups={shelvesFor(outlooks, filter, query)}
         keyOf={({ item }) => item.id}
         renderItem={outlook => <PantryRow outlook={outlook} />}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={syncNow}
         header={
           filter === 'needsPrice' && (
             <Button
@@ -99,7 +95,7 @@ export function PantryScreen({
               icon={Tag}
               variant="soft"
               size="small"
-              onPress={() => whenWritable(() => navigation.navigate('MissingPrices'))}
+              onPress={() => openEditor('MissingPrices')}
             />
           )
         }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -10,23 +9,22 @@ import { Notice } from '../../components/feedback/Notice';
 import { SearchField } from '../../components/fields/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { List } from '../../components/lists/List';
-import { useWhenWritable } from '../../hooks/useAct';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { selectFoundRecipes } from '../../store/selectors/recipes';
 import { selectRecipes } from '../../store/selectors/relations';
-import { syncNow } from '../../store/sync/syncNow';
 import { RecipeRow } from './RecipeRow';
 
 export function RecipesScreen(): ReactElement {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const whenWritable = useWhenWritable();
+  const syncNow = useSyncNow();
+  const openEditor = useOpenEditor();
   const [query, setQuery] = useState('');
   const recipes = useAppSelector(state =>
     query ? selectFoundRecipes(state, query) : selectRecipes(state),
   );
-  const write = (): void => whenWritable(() => navigation.navigate('RecipeEditor'));
-  const paste = (): void => whenWritable(() => navigation.navigate('RecipeImport'));
+  const write = (): void => openEditor('RecipeEditor');
+  const paste = (): void => openEditor('RecipeImport');
 
   return (
     <TabScreen
@@ -52,7 +50,7 @@ export function RecipesScreen(): ReactElement {
         items={recipes}
         keyOf={({ id }) => id}
         renderItem={recipe => <RecipeRow recipe={recipe} />}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={syncNow}
         empty={
           query ? (
             <NoResults query={query} onClear={() => setQuery('')} />

@@ -7,11 +7,11 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { List } from '../../components/lists/List';
 import { useNewOrder } from '../../hooks/useNewOrder';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { ScreenProps } from '../../navigation/params';
 import { keyOfCue } from '../../shared/reminders/cues';
 import { selectReminderGroups, type ReminderFilter } from '../../store/selectors/reminderList';
-import { syncNow } from '../../store/sync/syncNow';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderRow } from './ReminderRow';
 import { useReminderSheet } from './useReminderSheet';
@@ -23,7 +23,7 @@ const FILTERS: { value: ReminderFilter; label: string }[] = [
 ];
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const newOrder = useNewOrder();
   const [filter, setFilter] = useState<ReminderFilter>('all');
   const groups = useAppSelector(state => selectReminderGroups(state, filter));
@@ -63,7 +63,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
           permission !== 'granted' && <PermissionBanner isDenied={permission === 'denied'} />
         }
         empty={empty}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={syncNow}
       />
       {sheet}
     </InnerScreen>

@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { useWhenWritable } from '../../hooks/useAct';
+import type { ReactElement } from 'react';
+import { useEditSheet } from '../../hooks/useEditSheet';
 import type { PlannedReminder } from '../../shared/reminders/plan';
 import { ReminderSheet } from './ReminderSheet';
 
@@ -10,16 +10,11 @@ interface ReminderEditing {
 
 /** `subjectId` is the order or customer whose screen this is, if any. */
 export function useReminderSheet(subjectId?: string): ReminderEditing {
-  const whenWritable = useWhenWritable();
-  const [editing, setEditing] = useState<PlannedReminder | null>(null);
+  const [editing, edit, close] = useEditSheet<PlannedReminder>();
   return {
-    edit: useCallback(reminder => whenWritable(() => setEditing(reminder)), [whenWritable]),
+    edit,
     sheet: editing && (
-      <ReminderSheet
-        reminder={editing}
-        leadsOn={editing.subjectId !== subjectId}
-        onClose={() => setEditing(null)}
-      />
+      <ReminderSheet reminder={editing} leadsOn={editing.subjectId !== subjectId} onClose={close} />
     ),
   };
 }

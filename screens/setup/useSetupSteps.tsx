@@ -8,8 +8,8 @@ import {
 import type { Business } from '../../shared/records/business';
 import { PaymentFields } from '../business/PaymentFields';
 import { PricingFields } from '../business/PricingFields';
+import { ProfileFields } from '../business/ProfileFields';
 import { TermsFields } from '../business/TermsFields';
-import { ProfileFields } from './ProfileFields';
 import { useDraftedForm } from './useDraftedForm';
 
 interface SetupStep {

@@ -10,10 +10,10 @@ import { Page } from '../../components/layout/Page';
 import { PageBody } from '../../components/layout/PageBody';
 import { Text } from '../../components/text/Text';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { UNREACHABLE, VAULT_LOCKED } from '../../services/describeFailure';
 import type { SyncProblem } from '../../store/slices/sync';
-import { syncNow } from '../../store/sync/syncNow';
 
 const TITLE = 'Getting your bakery ready';
 const JUST_BEGUN = 0.06;
@@ -26,7 +26,7 @@ const PROBLEMS: Record<SyncProblem, string> = {
 };
 
 export function FirstSyncScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const { signOut, isSigningOut } = useSignOut();
   const { progress, isRunning } = useAppSelector(state => state.sync);
   const problem = useAppSelector(({ phone, sync }) =>
@@ -61,7 +61,7 @@ export function FirstSyncScreen(): ReactElement {
         {problem && (
           <>
             <Notice tone="danger" title={PROBLEMS[problem]} />
-            <Button label="Try again" busy={isRunning} onPress={() => dispatch(syncNow())} />
+            <Button label="Try again" busy={isRunning} onPress={syncNow} />
           </>
         )}
         <TextButton label="Sign out" disabled={isSigningOut} onPress={signOut} />

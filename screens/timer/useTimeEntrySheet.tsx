@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useWhenWritable } from '../../hooks/useAct';
+import type { ReactElement } from 'react';
+import { useEditSheet } from '../../hooks/useEditSheet';
 import { TimeEntrySheet, type EntryToEdit } from './TimeEntrySheet';
 
 interface TimeEntryEditing {
@@ -8,10 +8,6 @@ interface TimeEntryEditing {
 }
 
 export function useTimeEntrySheet(): TimeEntryEditing {
-  const whenWritable = useWhenWritable();
-  const [entry, setEntry] = useState<EntryToEdit | null>(null);
-  return {
-    edit: next => whenWritable(() => setEntry(next)),
-    sheet: entry && <TimeEntrySheet entry={entry} onClose={() => setEntry(null)} />,
-  };
+  const [entry, edit, close] = useEditSheet<EntryToEdit>();
+  return { edit, sheet: entry && <TimeEntrySheet entry={entry} onClose={close} /> };
 }

@@ -4,8 +4,9 @@ import Square from 'lucide-react-native/icons/square';
 import type { Action } from '../../components/action';
 import { useChoose } from '../../contexts/ConfirmContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAct, useWhenWritable } from '../../hooks/useAct';
+import { useAct } from '../../hooks/useAct';
 import { useAppStore } from '../../hooks/useStore';
+import { useWhenWritable } from '../../hooks/useWhenWritable';
 import type { TimeSession } from '../../shared/records/time';
 import {
   endedAt,

@@ -8,8 +8,9 @@ import { TextButton } from '../../../components/buttons/TextButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
 import { useNewOrder } from '../../../hooks/useNewOrder';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { occasionToGreet, type OccasionKind } from '../../../shared/customers/occasions';
@@ -27,7 +28,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
   const { customerId, greet } = route.params;
   const act = useAct();
   const newOrder = useNewOrder();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const today = useAppSelector(selectToday);
   const customer = useAppSelector(state => selectCustomer(state, customerId));
 
@@ -44,8 +45,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
   }
 
   const isArchived = customer.deletedAt !== null;
-  const edit = (): void =>
-    whenWritable(() => navigation.navigate('CustomerEditor', { customerId }));
+  const edit = (): void => openEditor('CustomerEditor', { customerId });
   const setGreeting = (kind?: OccasionKind): void => navigation.setParams({ greet: kind });
 
   return (

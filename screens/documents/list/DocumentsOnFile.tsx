@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { NoResults } from '../../../components/feedback/NoResults';
 import { List } from '../../../components/lists/List';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { DocumentKind } from '../../../shared/records/document';
 import { selectDocumentSearch } from '../../../store/selectors/documentLists';
-import { syncNow } from '../../../store/sync/syncNow';
 import { KINDS } from '../documentLook';
 import { DocumentRow } from '../DocumentRow';
 import { NoDocuments } from './NoDocuments';
@@ -21,7 +21,7 @@ interface DocumentsOnFileProps {
 }
 
 export function DocumentsOnFile({ kind, query, onClear }: DocumentsOnFileProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const search = useAppSelector(selectDocumentSearch);
   const documents = useMemo(() => search(kind, query), [kind, query, search]);
   return (
@@ -29,7 +29,7 @@ export function DocumentsOnFile({ kind, query, onClear }: DocumentsOnFileProps):
       items={documents}
       keyOf={({ id }) => id}
       renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer />}
-      onRefresh={() => dispatch(syncNow())}
+      onRefresh={syncNow}
       empty={
         query ? (
           <NoResults query={query} onClear={onClear} />

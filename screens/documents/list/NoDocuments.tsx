@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useNewOrder } from '../../../hooks/useNewOrder';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectOrders } from '../../../store/selectors/orders';
 
@@ -16,7 +16,7 @@ interface NoDocumentsProps {
 /** Every document starts from an order, so that is where an empty list leads. */
 export function NoDocuments(props: NoDocumentsProps): ReactElement {
   const navigation = useNavigation();
-  const whenWritable = useWhenWritable();
+  const newOrder = useNewOrder();
   const hasOrders = useAppSelector(state => selectOrders(state).length > 0);
   const choose = {
     label: 'Choose an order',
@@ -25,7 +25,7 @@ export function NoDocuments(props: NoDocumentsProps): ReactElement {
   const create = {
     label: 'New order',
     icon: Plus,
-    onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
+    onPress: newOrder,
   };
   return <EmptyState {...props} action={hasOrders ? choose : create} />;
 }

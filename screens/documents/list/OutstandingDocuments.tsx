@@ -2,10 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactElement } from 'react';
 import { List } from '../../../components/lists/List';
 import { useMoney } from '../../../hooks/useMoney';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { OutstandingGroup } from '../../../shared/documents/outstanding';
 import { selectOutstandingDocuments } from '../../../store/selectors/documentLists';
-import { syncNow } from '../../../store/sync/syncNow';
 import { DocumentRow } from '../DocumentRow';
 import { NoDocuments } from './NoDocuments';
 
@@ -19,7 +19,7 @@ const CAPTIONS: Record<OutstandingGroup['standing'], string> = {
 };
 
 export function OutstandingDocuments(): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const money = useMoney();
   const outstanding = useAppSelector(selectOutstandingDocuments);
   const groups = useMemo(
@@ -37,7 +37,7 @@ export function OutstandingDocuments(): ReactElement {
       groups={groups}
       keyOf={({ id }) => id}
       renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer chases />}
-      onRefresh={() => dispatch(syncNow())}
+      onRefresh={syncNow}
       empty={
         <NoDocuments
           icon={CircleCheck}

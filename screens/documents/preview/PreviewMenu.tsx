@@ -6,7 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '../../../components/overlays/ActionMenu';
 import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import { documentName } from '../../../shared/documents/names';
 import type { DocumentView } from '../../../shared/documents/view';
 import { titleOf } from '../../../shared/orders/details';
@@ -64,7 +65,7 @@ export function PreviewMenu({ view, onEdit, onClose }: PreviewMenuProps): ReactE
           label: 'Mark as sent',
           hint: 'It reached the customer another way',
           icon: Check,
-          onPress: () => whenWritable(() => void askToMarkSent()),
+          onPress: () => whenWritable(askToMarkSent),
         },
         isDraft && {
           label: 'Discard draft',

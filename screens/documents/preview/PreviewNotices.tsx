@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/feedback/Notice';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { DocumentView } from '../../../shared/documents/view';
 import { listOf } from '../../../shared/text';
@@ -23,7 +23,7 @@ export function PreviewNotices({
 }: PreviewNoticesProps): ReactElement {
   const { document, content, replacedBy } = view;
   const navigation = useNavigation();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const sharesNumber = useAppSelector(state => selectSharesNumber(state, document.id));
   const isDraft = view.standing === 'draft';
   const asksForMoney = isDraft && document.kind === 'invoice' && view.balance.gt(0);
@@ -64,7 +64,7 @@ export function PreviewNotices({
       {asksForMoney && !saysHowToPay && (
         <Notice
           title="Add a way for customers to pay"
-          onPress={() => whenWritable(() => navigation.navigate('PaymentSettings'))}
+          onPress={() => openEditor('PaymentSettings')}
         />
       )}
     </>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import type { OrderTask } from '../../../navigation/params';
 import type { Pricing } from '../../../shared/orders/pricing';
 import type { Order } from '../../../shared/records/order';
@@ -38,13 +38,13 @@ interface OrderDetailProps {
 }
 
 export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): ReactElement {
-  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
   const whenWritable = useWhenWritable();
   const [sheet, setSheet] = useState<OrderSheet | null>(null);
   const open = (name: OrderSheet): void => whenWritable(() => setSheet(name));
   const close = (): void => setSheet(null);
   const edit = (picksRecipe = false): void =>
-    whenWritable(() => navigation.navigate('OrderEditor', { orderId: order.id, picksRecipe }));
+    openEditor('OrderEditor', { orderId: order.id, picksRecipe });
   const moves = useOrderMoves(order, open);
   const { start, sheets } = useOrderTasks(order, arrivalTask, open);
   // What the customer asked for is the first thing to read, until it has been answered.

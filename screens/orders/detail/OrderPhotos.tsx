@@ -8,8 +8,9 @@ import { PhotosDenied } from '../../../components/feedback/PhotosDenied';
 import { Icon } from '../../../components/graphics/Icon';
 import { Section } from '../../../components/layout/Section';
 import { Text } from '../../../components/text/Text';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
 import { usePhotoAccess } from '../../../hooks/usePhotoAccess';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import { LIMITS } from '../../../shared/limits';
 import type { Order } from '../../../shared/records/order';
 import { addOrderPhotos, removeOrderPhoto } from '../../../store/actions/orders';
@@ -54,7 +55,7 @@ export function OrderPhotos({ order }: { order: Order }): ReactElement {
         ))}
         {room > 0 && !isDenied && (
           <Tappable
-            onPress={() => whenWritable(() => void pick())}
+            onPress={() => whenWritable(pick)}
             className={clsx(
               TILE,
               'items-center justify-center gap-1 border border-dashed border-brand-mid px-3',

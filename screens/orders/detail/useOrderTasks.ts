@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import type { OrderTask, ScreenProps } from '../../../navigation/params';
 import type { Order } from '../../../shared/records/order';
 import { useOpenDocument } from '../../documents/useOpenDocument';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { LinesSection } from '../../../components/lists/LinesSection';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
@@ -12,9 +13,8 @@ import { selectPriceBook } from '../../../store/selectors/costs';
 import { selectRecipes } from '../../../store/selectors/relations';
 import { findIn } from '../../../store/tables/table';
 import { RecipeTile } from '../../recipes/RecipeTile';
+import { ScaleSheet } from '../../recipes/ScaleSheet';
 import { LineRow } from './LineRow';
-import { LinesSection } from './LinesSection';
-import { ScaleSheet } from './ScaleSheet';
 import { ServingsNotice } from './ServingsNotice';
 import type { OrderControl } from './useOrderEditor';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { LinesSection } from '../../../components/lists/LinesSection';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { nameOnOrder } from '../../../shared/orders/details';
 import { supplyLineCost } from '../../../shared/orders/materials';
 import { selectPriceBook } from '../../../store/selectors/costs';
 import { LineRow } from './LineRow';
-import { LinesSection } from './LinesSection';
 import { QuantitySheet } from './QuantitySheet';
 import { SupplyPicker } from './SupplyPicker';
 import type { OrderControl } from './useOrderEditor';

@@ -5,7 +5,8 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NoResults } from '../../../components/feedback/NoResults';
 import { List } from '../../../components/lists/List';
 import { useMoney } from '../../../hooks/useMoney';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { OrderView } from '../../../shared/orders/filters';
 import { owedOn, totalPrice } from '../../../shared/orders/owing';
 import type { Order } from '../../../shared/records/order';
@@ -13,7 +14,6 @@ import { selectCurrency } from '../../../store/selectors/account';
 import { FIGURES } from '../../../store/selectors/dashboard';
 import { selectDebts } from '../../../store/selectors/debts';
 import { selectOrderGroups, selectOrdersIn } from '../../../store/selectors/orderLists';
-import { syncNow } from '../../../store/sync/syncNow';
 import { OrderRow } from '../OrderRow';
 import { EmptyOrders } from './EmptyOrders';
 import { UnpaidNotice } from './UnpaidNotice';
@@ -22,7 +22,7 @@ import type { ListChoices } from './useListChoices';
 const EVERYTHING: OrderView = { filter: 'all' };
 
 export function OrderList({ view, setView, query, setQuery }: ListChoices): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const money = useMoney();
   const isSearching = query.trim() !== '';
   const isComplete = view.filter === 'complete';
@@ -66,7 +66,7 @@ export function OrderList({ view, setView, query, setQuery }: ListChoices): Reac
       groups={totalled}
       keyOf={({ id }) => id}
       renderItem={order => <OrderRow order={order} showsBalance={debts !== null} />}
-      onRefresh={() => dispatch(syncNow())}
+      onRefresh={syncNow}
       header={
         isComplete &&
         !debts &&

@@ -1,10 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconTile } from '../../../components/graphics/IconTile';
 import { Section } from '../../../components/layout/Section';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Rows } from '../../../components/lists/Rows';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useEditSheet } from '../../../hooks/useEditSheet';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { isRefund, METHOD_NAMES } from '../../../shared/orders/payments';
@@ -17,10 +17,9 @@ import { PaymentSheet } from './PaymentSheet';
 
 export function OrderPayments({ orderId }: { orderId: string }): ReactElement | null {
   const money = useMoney();
-  const whenWritable = useWhenWritable();
   const today = useAppSelector(selectToday);
   const payments = useAppSelector(state => selectOrderPayments(state, orderId));
-  const [correcting, setCorrecting] = useState<Payment | null>(null);
+  const [correcting, correct, close] = useEditSheet<Payment>();
   if (payments.length === 0 && !correcting) return null;
 
   return (
@@ -39,13 +38,11 @@ export function OrderPayments({ orderId }: { orderId: string }): ReactElement | 
             title={isRefund(payment) ? 'Refund' : 'Payment'}
             subtitle={`${formatDay(payment.date, 'short', today)} · ${METHOD_NAMES[payment.method]}`}
             value={money(payment.amount)}
-            onPress={() => whenWritable(() => setCorrecting(payment))}
+            onPress={() => correct(payment)}
           />
         ))}
       </Rows>
-      {correcting && (
-        <PaymentSheet orderId={orderId} payment={correcting} onClose={() => setCorrecting(null)} />
-      )}
+      {correcting && <PaymentSheet orderId={orderId} payment={correcting} onClose={close} />}
     </Section>
   );
 }

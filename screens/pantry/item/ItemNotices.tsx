@@ -4,7 +4,8 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/feedback/Notice';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useAppSelector } from '../../../hooks/useStore';
 import { titleOf } from '../../../shared/orders/details';
 import { formatStock } from '../../../shared/pantry/amounts';
@@ -17,7 +18,7 @@ import { selectLocale, selectToday } from '../../../store/selectors/phone';
 export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
   const navigation = useNavigation();
   const act = useAct();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   const { item, firstUnmet } = outlook;
@@ -56,11 +57,7 @@ export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
           icon={Tag}
           title="Needs price"
           message="Costs that use it are incomplete until it has one."
-          onPress={() =>
-            whenWritable(() =>
-              navigation.navigate('PantryItemEditor', { itemId: item.id, itemKind: item.kind }),
-            )
-          }
+          onPress={() => openEditor('PantryItemEditor', { itemId: item.id, itemKind: item.kind })}
         />
       )}
     </>

@@ -5,15 +5,11 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Section } from '../../../components/layout/Section';
 import { List } from '../../../components/lists/List';
-import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
-import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
-import { describeItemDeletion } from '../../../shared/pantry/itemRules';
 import { historyOf } from '../../../shared/pantry/ledger';
-import { deletePantryItem } from '../../../store/actions/pantry';
 import { selectLedger } from '../../../store/selectors/ledgers';
-import { selectItemUses } from '../../../store/selectors/pantry';
 import { selectOutlook } from '../../../store/selectors/stock';
 import { DemandRows } from '../DemandRows';
 import { HistoryRow } from './HistoryRow';
@@ -25,10 +21,7 @@ import { StockCard } from './StockCard';
 
 export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'>): ReactElement {
   const { itemId, itemKind } = route.params;
-  const store = useAppStore();
-  const act = useAct();
-  const confirm = useConfirm();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const outlook = useAppSelector(state => selectOutlook(state, itemId));
   const ledger = useAppSelector(state => selectLedger(state, itemId));
   const history = useMemo(() => historyOf(ledger), [ledger]);
@@ -47,30 +40,13 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
   }
   const { item } = outlook;
 
-  async function askToDelete(): Promise<void> {
-    const agreed = await confirm({
-      title: `Delete ${item.name}?`,
-      message: describeItemDeletion(selectItemUses(store.getState(), itemId)),
-      confirmLabel: `Delete ${item.kind}`,
-      cancelLabel: 'Keep it',
-      danger: true,
-    });
-    if (agreed && act(deletePantryItem(item), { done: `${item.name} deleted`, undo: true }))
-      navigation.goBack();
-  }
-
   return (
     <InnerScreen
       title={title}
       scroll={false}
       action={
         !item.deletedAt && (
-          <TextButton
-            label="Edit"
-            onPress={() =>
-              whenWritable(() => navigation.navigate('PantryItemEditor', route.params))
-            }
-          />
+          <TextButton label="Edit" onPress={() => openEditor('PantryItemEditor', route.params)} />
         )
       }
       footer={!item.deletedAt && <StockActions outlook={outlook} />}
@@ -81,7 +57,7 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
         renderItem={entry => <HistoryRow entry={entry} item={item} />}
         header={
           <>
-            <ItemHeading item={item} onDelete={() => whenWritable(() => void askToDelete())} />
+            <ItemHeading item={item} />
             <ItemNotices outlook={outlook} />
             <StockCard outlook={outlook} />
             {outlook.demands.length > 0 && (

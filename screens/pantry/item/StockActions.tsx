@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
+import { useEditSheet } from '../../../hooks/useEditSheet';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
 import type { Outlook } from '../../../shared/pantry/outlook';
@@ -29,10 +30,8 @@ const WORDING = {
 export function StockActions({ outlook: { item, stock } }: { outlook: Outlook }): ReactElement {
   const act = useAct();
   const store = useAppStore();
-  const whenWritable = useWhenWritable();
   const locale = useAppSelector(selectLocale);
-  const [reason, setReason] = useState<Reason | null>(null);
-  const opening = (chosen: Reason) => () => whenWritable(() => setReason(chosen));
+  const [reason, open, close] = useEditSheet<Reason>();
   const usualAmounts = { bought: item.packSize, returned: 1, count: null, waste: null };
   const done = (): string =>
     `${formatStock(selectStock(store.getState(), item.id), item, locale)} in stock now`;
@@ -40,12 +39,12 @@ export function StockActions({ outlook: { item, stock } }: { outlook: Outlook })
   return (
     <>
       <ButtonRow>
-        <Button label="Count" variant="outline" onPress={opening('count')} />
-        <Button label="Waste" variant="outline" onPress={opening('waste')} />
+        <Button label="Count" variant="outline" onPress={() => open('count')} />
+        <Button label="Waste" variant="outline" onPress={() => open('waste')} />
         {item.category === 'equipment' && (
-          <Button label="Returned" variant="outline" onPress={opening('returned')} />
+          <Button label="Returned" variant="outline" onPress={() => open('returned')} />
         )}
-        <Button label="Bought" icon={Plus} onPress={opening('bought')} />
+        <Button label="Bought" icon={Plus} onPress={() => open('bought')} />
       </ButtonRow>
       {reason ? (
         <AmountSheet
@@ -54,10 +53,10 @@ export function StockActions({ outlook: { item, stock } }: { outlook: Outlook })
           reason={reason}
           subtitle={`${item.name} · ${formatStock(stock, item, locale)} in stock`}
           initial={usualAmounts[reason]}
-          onClose={() => setReason(null)}
+          onClose={close}
           onSave={saved => {
             if (act(adjustStock({ ...saved, itemId: item.id, reason }), { done, undo: true }))
-              setReason(null);
+              close();
           }}
         />
       ) : null}

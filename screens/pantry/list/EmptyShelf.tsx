@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Box from 'lucide-react-native/icons/box';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useWhenWritable } from '../../../hooks/useAct';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import type { PantryFilter } from '../../../shared/pantry/shelves';
 
 interface EmptyShelfProps {
@@ -14,8 +13,7 @@ interface EmptyShelfProps {
 }
 
 export function EmptyShelf({ filter, onAdd }: EmptyShelfProps): ReactElement {
-  const navigation = useNavigation();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
 
   if (filter === 'low') {
     return (
@@ -44,7 +42,7 @@ export function EmptyShelf({ filter, onAdd }: EmptyShelfProps): ReactElement {
       hint="Add what you bake with, and every recipe gets its real cost."
       action={{
         label: 'Start with the basics',
-        onPress: () => whenWritable(() => navigation.navigate('StarterPantry')),
+        onPress: () => openEditor('StarterPantry'),
       }}
       secondaryAction={{ label: 'Add an ingredient', icon: Plus, onPress: onAdd }}
     />

@@ -1,35 +1,36 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { List } from '../../../components/lists/List';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { useWhenWritable } from '../../../hooks/useAct';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useEditSheet } from '../../../hooks/useEditSheet';
+import { useNewOrder } from '../../../hooks/useNewOrder';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { ScreenProps } from '../../../navigation/params';
 import type { ShoppingLine } from '../../../shared/pantry/shopping';
 import { describeDays, shoppingText } from '../../../shared/pantry/shoppingText';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectShoppingList } from '../../../store/selectors/shopping';
 import { selectShoppingDays } from '../../../store/selectors/stock';
-import { syncNow } from '../../../store/sync/syncNow';
 import { ShoppingLineSheet } from './ShoppingLineSheet';
 import { ShoppingRow } from './ShoppingRow';
 import { ShoppingSummary } from './ShoppingSummary';
 
 export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const toast = useToast();
-  const whenWritable = useWhenWritable();
+  const newOrder = useNewOrder();
   const { sharing } = useServices();
   const list = useAppSelector(selectShoppingList);
   const days = useAppSelector(selectShoppingDays);
   const style = useAppSelector(selectMoneyStyle);
-  const [opened, setOpened] = useState<ShoppingLine | null>(null);
+  const [opened, open, close] = useEditSheet<ShoppingLine>();
 
   const share = (): Promise<unknown> =>
     sharing
@@ -45,10 +46,8 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
       <List
         groups={list.groups}
         keyOf={line => line.key}
-        renderItem={line => (
-          <ShoppingRow line={line} onOpen={() => whenWritable(() => setOpened(line))} />
-        )}
-        onRefresh={() => dispatch(syncNow())}
+        renderItem={line => <ShoppingRow line={line} onOpen={() => open(line)} />}
+        onRefresh={syncNow}
         header={<ShoppingSummary list={list} />}
         empty={
           <EmptyState
@@ -59,12 +58,12 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
             action={{
               label: 'New order',
               icon: Plus,
-              onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
+              onPress: newOrder,
             }}
           />
         }
       />
-      {opened && <ShoppingLineSheet line={opened} onClose={() => setOpened(null)} />}
+      {opened && <ShoppingLineSheet line={opened} onClose={close} />}
     </InnerScreen>
   );
 }

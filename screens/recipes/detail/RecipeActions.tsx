@@ -4,9 +4,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
-import { useAppStore } from '../../../hooks/useStore';
+import { useAct } from '../../../hooks/useAct';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import type { ScreenProps } from '../../../navigation/params';
 import { describeRecipeDeletion } from '../../../shared/recipes/library';
 import type { Recipe } from '../../../shared/records/recipe';
@@ -15,10 +14,8 @@ import { selectOrdersUsing } from '../../../store/selectors/recipes';
 
 export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
   const navigation = useNavigation<ScreenProps<'Recipe'>['navigation']>();
-  const store = useAppStore();
   const act = useAct();
-  const confirm = useConfirm();
-  const whenWritable = useWhenWritable();
+  const deleteRecord = useDeleteRecord();
 
   function duplicate(): void {
     // A second tap, while the screen slides away, must not make a second copy.
@@ -27,28 +24,19 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
     if (saved) navigation.replace('Recipe', { recipeId: saved.value.id });
   }
 
-  async function askToDelete(): Promise<void> {
-    const agreed = await confirm({
-      title: `Delete ${recipe.name}?`,
-      message: describeRecipeDeletion(selectOrdersUsing(store.getState(), recipe.id)),
-      confirmLabel: 'Delete recipe',
-      cancelLabel: 'Keep it',
-      danger: true,
+  const askToDelete = (): void =>
+    deleteRecord({
+      name: recipe.name,
+      noun: 'recipe',
+      describe: state => describeRecipeDeletion(selectOrdersUsing(state, recipe.id)),
+      action: deleteRecipe(recipe.id),
+      done: 'Recipe deleted',
     });
-    if (agreed && act(deleteRecipe(recipe.id), { done: 'Recipe deleted', undo: true })) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <View className="flex-row flex-wrap justify-center gap-x-10">
       <TextButton label="Duplicate" icon={Copy} onPress={duplicate} />
-      <TextButton
-        label="Delete recipe"
-        icon={Trash2}
-        colour="danger"
-        onPress={() => whenWritable(() => void askToDelete())}
-      />
+      <TextButton label="Delete recipe" icon={Trash2} colour="danger" onPress={askToDelete} />
     </View>
   );
 }

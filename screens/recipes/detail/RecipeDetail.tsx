@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Scaling from 'lucide-react-native/icons/scaling';
 import pluralize from 'pluralize';
 import { useState, type ReactElement } from 'react';
@@ -10,8 +9,9 @@ import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { StatTile } from '../../../components/surfaces/StatTile';
 import { NameHeading } from '../../../components/text/NameHeading';
 import { Text } from '../../../components/text/Text';
-import { useAct, useWhenWritable } from '../../../hooks/useAct';
+import { useAct } from '../../../hooks/useAct';
 import { useMoney } from '../../../hooks/useMoney';
+import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatTimes } from '../../../shared/orders/details';
 import { costMaterials } from '../../../shared/orders/materials';
@@ -23,8 +23,8 @@ import { restoreRecipe } from '../../../store/actions/recipes';
 import { selectPriceBook } from '../../../store/selectors/costs';
 import { selectLocale } from '../../../store/selectors/phone';
 import { CostGapNotice } from '../../orders/CostGapNotice';
-import { ScaleSheet } from '../../orders/editor/ScaleSheet';
 import { RecipeTile } from '../RecipeTile';
+import { ScaleSheet } from '../ScaleSheet';
 import { CostShares } from './CostShares';
 import { MethodSteps } from './MethodSteps';
 import { RecipeActions } from './RecipeActions';
@@ -40,9 +40,8 @@ interface RecipeDetailProps {
 
 export function RecipeDetail({ recipe, cost, orderScale }: RecipeDetailProps): ReactElement {
   const { id: recipeId, yieldServings } = recipe;
-  const navigation = useNavigation();
   const act = useAct();
-  const whenWritable = useWhenWritable();
+  const openEditor = useOpenEditor();
   const money = useMoney();
   const locale = useAppSelector(selectLocale);
   const book = useAppSelector(selectPriceBook);
@@ -54,7 +53,7 @@ export function RecipeDetail({ recipe, cost, orderScale }: RecipeDetailProps): R
     0,
     book,
   );
-  const edit = (): void => whenWritable(() => navigation.navigate('RecipeEditor', { recipeId }));
+  const edit = (): void => openEditor('RecipeEditor', { recipeId });
   const facts = [
     `Serves ${servingsAt(scale, yieldServings)}`,
     scale === orderScale

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { LinesSection } from '../../../components/lists/LinesSection';
 import {
   newEntry,
   withLineAt,
@@ -6,7 +7,6 @@ import {
   type PlannedLine,
 } from '../../../shared/recipes/plan';
 import { decidedAs } from '../../../shared/recipes/review';
-import { LinesSection } from '../../orders/editor/LinesSection';
 import { IngredientLine } from './IngredientLine';
 import { IngredientPicker } from './IngredientPicker';
 import { LineSheet } from './LineSheet';

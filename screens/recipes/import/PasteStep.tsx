@@ -11,9 +11,9 @@ import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Text } from '../../../components/text/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { useWhenWritable } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import {
   describePasteLength,
   pasteRefusal,

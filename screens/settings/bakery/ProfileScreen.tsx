@@ -11,7 +11,7 @@ import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBus
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
 import countryNames from '../../../shared/customers/countryNames.json';
 import { PROFILE_FORM, type ProfileField } from '../../../shared/forms/businessForms';
-import { ProfileFields } from '../../setup/ProfileFields';
+import { ProfileFields } from '../../business/ProfileFields';
 import { BusinessPage } from './BusinessPage';
 import { Preview } from './Preview';
 

@@ -6,8 +6,9 @@ import { MenuRow } from '../../../components/lists/MenuRow';
 import { ActionMenu } from '../../../components/overlays/ActionMenu';
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { useExplainRefusal, useWhenWritable } from '../../../hooks/useAct';
+import { useExplainRefusal } from '../../../hooks/useAct';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import { dropPhoto } from '../../../store/flows/unsent';
 import { mediaUrlOf } from '../../../store/media';
 import type { Upload } from '../../../store/persistence/storedShapes';
@@ -57,7 +58,7 @@ export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
               icon: Trash2,
               label: 'Remove photo',
               danger: true,
-              onPress: () => whenWritable(() => void drop()),
+              onPress: () => whenWritable(drop),
             },
           ]}
         />

@@ -10,24 +10,24 @@ import { LevelBar } from '../../../components/graphics/LevelBar';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { StatTile } from '../../../components/surfaces/StatTile';
 import { Headline } from '../../../components/text/Headline';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { ScreenProps } from '../../../navigation/params';
 import { selectSyncStanding, selectUnsentCount } from '../../../store/selectors/sync';
 import { selectLastSynced } from '../../../store/selectors/syncDetail';
-import { syncNow } from '../../../store/sync/syncNow';
 import { BakeryContents } from '../data/BakeryContents';
 import { RefusedChanges } from './RefusedChanges';
 import { STANDINGS } from './standings';
 import { WaitingChanges } from './WaitingChanges';
 
 export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const standing = useAppSelector(selectSyncStanding);
   const lastSynced = useAppSelector(selectLastSynced);
   const unsent = useAppSelector(selectUnsentCount);
   const isRepairing = useAppSelector(state => state.sync.bookmark.isRepairing);
   const progress = useAppSelector(state => state.sync.progress);
-  const round = useMutation({ mutationFn: () => dispatch(syncNow()) });
+  const round = useMutation({ mutationFn: syncNow });
   const { icon, tone, ...words } = STANDINGS[standing];
 
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormText } from '../../components/fields/formFields';
 import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
 import type { ProfileField } from '../../shared/forms/businessForms';
-import { LogoField } from '../business/LogoField';
+import { LogoField } from './LogoField';
 
 export function ProfileFields({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
   return (

@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/buttons/Button';
-import { NudgedField } from '../../../components/fields/NudgedField';
-import { Segmented } from '../../../components/fields/Segmented';
-import { Hairline } from '../../../components/lists/Hairline';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { Card } from '../../../components/surfaces/Card';
-import { Figure } from '../../../components/text/Figure';
-import { Text } from '../../../components/text/Text';
-import { useAppSelector } from '../../../hooks/useStore';
-import { readScale, type ScaleValues } from '../../../shared/forms/orderLineForms';
-import { dec } from '../../../shared/numbers/decimal';
-import { numberForEditing } from '../../../shared/numbers/formatNumber';
-import { formatTimes } from '../../../shared/orders/details';
-import { servingsAt, type Tin } from '../../../shared/orders/scaling';
-import type { DecimalText } from '../../../shared/records/fields';
-import type { Recipe } from '../../../shared/records/recipe';
-import { selectLocale } from '../../../store/selectors/phone';
-import { TinField } from '../../recipes/TinField';
+import { Button } from '../../components/buttons/Button';
+import { NudgedField } from '../../components/fields/NudgedField';
+import { Segmented } from '../../components/fields/Segmented';
+import { Hairline } from '../../components/lists/Hairline';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Card } from '../../components/surfaces/Card';
+import { Figure } from '../../components/text/Figure';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { readScale, type ScaleValues } from '../../shared/forms/orderLineForms';
+import { dec } from '../../shared/numbers/decimal';
+import { numberForEditing } from '../../shared/numbers/formatNumber';
+import { formatTimes } from '../../shared/orders/details';
+import { servingsAt, type Tin } from '../../shared/orders/scaling';
+import type { DecimalText } from '../../shared/records/fields';
+import type { Recipe } from '../../shared/records/recipe';
+import { selectLocale } from '../../store/selectors/phone';
+import { TinField } from './TinField';
 
 const WAYS = [
   { value: 'number', label: 'By number' },

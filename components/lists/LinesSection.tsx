@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { Section } from '../../../components/layout/Section';
-import { MenuRow } from '../../../components/lists/MenuRow';
-import { Rows } from '../../../components/lists/Rows';
+import { Section } from '../layout/Section';
+import { MenuRow } from './MenuRow';
+import { Rows } from './Rows';
 
 interface LinesSectionProps {
   title: string;

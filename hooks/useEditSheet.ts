@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+import { useWhenWritable } from './useWhenWritable';
+
+/** What a sheet is changing, or null while it is closed. After the trial, the upgrade prompt opens instead. */
+export function useEditSheet<Subject>(): [
+  subject: Subject | null,
+  open: (subject: Subject) => void,
+  close: () => void,
+] {
+  const whenWritable = useWhenWritable();
+  const [subject, setSubject] = useState<Subject | null>(null);
+  const open = useCallback(
+    (opened: Subject) => whenWritable(() => setSubject(opened)),
+    [whenWritable],
+  );
+  return [subject, open, () => setSubject(null)];
+}
