@@ -84,7 +84,7 @@ function byMonth(orders: readonly Order[], whenOf: Dating): OrderGroup[] {
   return [...newestFirst, { title: 'No date', items: undated }];
 }
 
-const byStage: Grouping = (orders, today) => {
+const byStage: Grouping = orders => {
   const open: Order[] = [];
   const closed: Order[] = [];
   orders.forEach(order => (isOpen(order.status) ? open : closed).push(order));

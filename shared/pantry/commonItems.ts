@@ -48,13 +48,20 @@ const isAmerican = (locale: string): boolean => countryOf(locale) === 'US';
 export const usualPackUnit = (unit: BaseUnit, locale: string): Unit =>
   isAmerican(locale) ? AMERICAN_PACK_UNITS[unit] : unit;
 
-const namedFor = (locale: string, items: CommonIngredient[]): CommonIngredient[] =>
+const namedFor = (
+  locale: string,
+  items: readonly CommonIngredient[],
+): readonly CommonIngredient[] =>
   isAmerican(locale)
-    ? items.map(item => ({ ...item, name: AMERICAN_NAMES[item.name] ?? item.name }))
+    ? items.map(item => ({
+        ...item,
+        name: AMERICAN_NAMES[item.name] ?? item.name,
+        otherNames: [item.name, ...item.otherNames],
+      }))
     : items;
 
 /** The dozen that an empty pantry offers. */
-export function starterIngredients(locale: string): CommonIngredient[] {
+export function starterIngredients(locale: string): readonly CommonIngredient[] {
   const sugar = isAmerican(locale) ? 'Granulated sugar' : 'Caster sugar';
   return namedFor(
     locale,
@@ -142,7 +149,7 @@ function suggest<Item extends { name: string; otherNames?: string[] }>(
 
 /** The best few for what has been typed so far, by the start of any word of any of their names. */
 export function suggestIngredients(typed: string, locale: string): CommonIngredient[] {
-  return namedFor(locale, suggest(COMMON_INGREDIENTS, typed));
+  return suggest(namedFor(locale, COMMON_INGREDIENTS), typed);
 }
 
 export function suggestSupplies(typed: string): CommonSupply[] {
