@@ -9,7 +9,8 @@ import { readProse, type Found } from './page/prose';
 import { findRegion } from './page/region';
 import { joinSplitAmounts } from './page/split-amounts';
 import { readRows } from './page/tables';
-import { findTitle } from './page/title';
+import { findTitle, titleText } from './page/title';
+import { joinWrappedLines } from './page/wrapped';
 import { findYield } from './page/yield';
 import { clip } from './words';
 
@@ -36,7 +37,7 @@ function findIngredients(page: PageLine[], list: PageLine[], findMeasures: FindM
 }
 
 export function extractRecipe(paste: string): ExtractedRecipe {
-  const pastedLines = joinSplitAmounts(readRows(splitRows(paste)));
+  const pastedLines = joinWrappedLines(joinSplitAmounts(readRows(splitRows(paste))));
   const findMeasures = measureFinder(findRegion(pastedLines));
   const page = classify(pastedLines, findMeasures);
   const title = findTitle(page);
@@ -47,7 +48,7 @@ export function extractRecipe(paste: string): ExtractedRecipe {
   if (lines.length === 0) return { lines };
   return {
     lines,
-    title: clip(title?.text.replace(/:$/, '') ?? '', LIMITS.nameLength) || undefined,
+    title: clip(title ? titleText(title) : '', LIMITS.nameLength) || undefined,
     yieldServings: findYield(page),
     method: clip(findMethod(body, list), LIMITS.textLength) || undefined,
   };

@@ -10,7 +10,7 @@ const OTHER_FOODS = `agar agave amaretto anise applesauce arrowroot avocado baco
   paprika parmesan parsley pastry peach peanut pear pectin pepper petal pineapple plum potato prune
   rhubarb rosemary saffron sherry spray starter stevia stout suet sweetener tahini tapioca tea thyme
   toffee tofu tomato vinegar vodka wafer wash wheat whiskey whisky wine yogurt coloring flavoring
-  gelatin zucchini`;
+  gelatin zucchini biscoff stork`;
 const TOO_GENERAL = ['halves', 'pieces', 'sheets', 'melts', 'meal', 'spread'];
 
 const stem = (word: string): string => word.replace(/(?:ies|es|ie|[esy])$/, '');

@@ -32,13 +32,13 @@ const REMARK_OPENER =
   anyOf(`for to(?!_roll) plus at such_as like preferably ideally if as from in into
   about approx(?:imately)? optional enough depending which that but(?!_firm) i you see per e\\.?g
   i\\.e or_(?:more|less|so|to|as|\\d+) and_(?:extra|more|a|\\d+) with_(?:an?|the|\\d+)
-  mixed_(?:with|to|in|into) \\w+_removed`);
+  mixed_(?:with|to|in|into) \\w+_removed a_(?:little|few|handful|splash|dash|knob)`);
 const FULL_STOP = '(?<!\\b(?:dr|st|no|mrs?))[.!]+$|(?<!\\b(?:dr|st|no|mrs?))\\. ';
 const DASH = ' -|- (?!or|and)';
 const REMARK = pattern`[;:(?=]|${FULL_STOP}|${DASH}| ${REMARK_OPENER}(?![\w%'’-])`;
 
 const HOW_PREPARED = anyOf('and then with until or \\w+ly fine thin small up length\\w+');
-const TRAILING_PREPARATION = pattern` (?:and )?${PREPARATION}(?: ${HOW_PREPARED}\b.*)?$`;
+const TRAILING_PREPARATION = pattern` (?:and )?(?:${PREPARATION}|cold|(?:luke)?warm)(?: ${HOW_PREPARED}\b.*)?$`;
 
 const LENGTH_UNIT = '(?:(?:inch(?:es)?|in|cm|mm)\\b\\.?|["”])';
 const LENGTH = everyMatch(

@@ -7,8 +7,14 @@ const MEASURE = anyOf(`cups? c tsp tbsp teaspoo?ns? tablespoons? dessertspoons? 
   pints? quarts? litres? liters? kilos? sticks? pinch(?:es)? dash dozen`);
 const HEAPED = anyOf(`${SIZE} additional extra more full tiny us metric (?:\\w+ly_)?packed`);
 const COUNTED = anyOf(`${PACK} egg lemon lime orange apple banana`);
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const NUMBER_WORDS = `one two three four five six seven eight nine ten eleven twelve thirteen
+  fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const NUMBER_WORD = NUMBER_WORDS.join('|');
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const BELOW_100 = `(?:(?:${TENS.join('|')})(?:[ -](?:${NUMBER_WORD}))?)`;
+const LONG_NUMBER = everyMatch(
+  pattern`\b(?:(?:a|${NUMBER_WORD}) hundred(?:(?: and)? (?:${BELOW_100}|${NUMBER_WORD}))?|${BELOW_100})\b`,
+);
 const OF_A = '(?: of)?(?: an?\\b)?';
 
 const SYMBOLS: Rewrite[] = [
@@ -23,7 +29,8 @@ const PUNCTUATION: Rewrite[] = [
   [/[[{(] ?/g, '('],
   [/ ?[\]})]/g, ')'],
   [/\(e?s\)/g, ''],
-  [/\.{2,} ?(?=\d)/g, ': '],
+  [/\b([a-z])[./]([a-z])\.?(?= flour)/g, '$1$2'],
+  [/ ?\.{2,} ?(?=\d)/g, ': '],
   [/([a-z.)]) ?([/+=])(?=[\d.])/g, '$1 $2 '],
   // A comma before three digits groups thousands, unless they are kilos or litres.
   [/\b([1-9]\d?),(\d{3})(?!\d| ?(?:kg|kilo|l\b|lit))/g, '$1$2'],
@@ -67,8 +74,21 @@ const SPACING: Rewrite[] = [
   [everyMatch(pattern`(?<![\d/.])([1-9])[ .](\d{3})(?= (?:g|grams|ml)\b(?! ${PACK}\b))`), '$1$2'],
 ];
 
+const TRAILING_PRICE = /(?: [=@-])? \(?(?:[£$€] ?\d[\d.,]{0,8}|\d{1,2}p)\)?$/;
+
 function rewrite(text: string, rewrites: Rewrite[]): string {
   return rewrites.reduce((result, [from, to]) => result.replace(from, to), text);
+}
+
+/** "Two hundred and fifty", as dictation writes it. */
+function inDigits(words: string): string {
+  const total = words.split(/[ -]/).reduce((sum, word) => {
+    if (word === 'hundred') return (sum || 1) * 100;
+    return (
+      sum + (TENS.includes(word) ? (TENS.indexOf(word) + 2) * 10 : NUMBER_WORDS.indexOf(word) + 1)
+    );
+  }, 0);
+  return String(total);
 }
 
 function withPlainSymbols(text: string): string {
@@ -83,7 +103,8 @@ export function standardSpelling(line: string): string {
   let text = /[^ -~]/.test(line) ? withPlainSymbols(line) : line;
   // The one place where a capital matters: T is a tablespoon and t a teaspoon.
   text = text.replace(/(\d ?|\d [a-z]{4,10} )T\b(?!-)/g, '$1tbsp').toLowerCase();
-  if (/\d/.test(text)) text = rewrite(text, SPACING);
+  text = text.replace(LONG_NUMBER, inDigits);
+  if (/\d/.test(text)) text = rewrite(text.replace(TRAILING_PRICE, ''), SPACING);
   if (/[^\w ]/.test(text)) text = rewrite(text, PUNCTUATION);
   return AMOUNT_WORD.test(text) ? rewrite(text, WORDS_TO_DIGITS) : text;
 }

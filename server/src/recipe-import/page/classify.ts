@@ -24,7 +24,7 @@ export interface PageLine extends Line, Reading {
   section?: Section;
 }
 
-const HEADING_WITH_TEXT = /^([^:]{3,30}:) (.+)/;
+const HEADING_WITH_TEXT = /^([^:.–—-]{3,30})(?::? ?-|\.?[–—]|:) ?([^\s-].*)/;
 const ASKS_FOR = /^(?:.{0,60} need|need|(?:oh,? )?and|also|(?:i )?forgot(?: the)?),? (?=\d)/;
 const CONTINUES_A_STEP = /^[^,(]* (?:until|then|minutes)\b.*\.(?: |$)/;
 const SUGAR_OR_SALT = /^(?:(?:sugar|salt):? [\d.]+ g|[\d.]+ g (?:sugar|salt))$/;
@@ -52,7 +52,7 @@ function read(line: Line, findMeasures: FindMeasures): Reading {
 function splitHeading(line: Line): Line[] {
   const [, heading, rest] = HEADING_WITH_TEXT.exec(line.text) ?? [];
   if (!heading || !rest) return [line];
-  const section = sectionOpenedBy(heading.toLowerCase());
+  const section = sectionOpenedBy(heading.trim().toLowerCase());
   return section === 'ingredients' || section === 'method' ? [heading, rest].map(toLine) : [line];
 }
 

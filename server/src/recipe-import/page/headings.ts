@@ -18,8 +18,8 @@ const HEADINGS: [Section, RegExp][] = [
   ],
   [
     'method',
-    heading(`(?:\\w+_)?(?:method|directions?|instructions?|procedures?) preparation steps process
-      what_to_do how_to_make(?:_.+)? to_make`),
+    heading(`(?:\\w+_)?(?:method|directions?|instructions?|procedures?)(?:_steps)? preparation steps
+      process what_to_do how_to_make(?:_.+)? to_make`),
   ],
   ['equipment', heading('(?:\\w+_)?(?:equipment|tools|utensils)(?:_needed|_required)?')],
   [
@@ -35,12 +35,15 @@ const PART = anyOf(`(?:cup|cheese|pan)?cakes? sponges? base crust dough batter p
   (?:wet|dry)(?:_mix)? optional extras ingredients variation pastry_cream starter brownies cookies
   muffins scones pie tart bread loaf pudding`);
 const PART_NAME = pattern`(?:^| )${PART}(?: \d)?$`;
+const FOOD_OR_PART = pattern`^(?:\w+ )?${anyOf(`caramel chocolate cream jam jelly toffee fudge
+  praline marzipan marshmallow biscuits?`)}$`;
 const READY_MADE = pattern`\b${anyOf(`pie_crust puff filo phyllo flaky shortcrust sourdough_starter
   apple_sauce ready bought`)}\b`;
 
 export function sectionOpenedBy(spelled: string): Section | undefined {
-  if (spelled.length > LONGEST_HEADING || !/^[a-z]{2}/.test(spelled)) return;
-  const words = withoutBrackets(spelled).replace(/ ?[:.-]{1,3}$/, '');
+  const text = spelled.replace(/^\d{1,2} (?=method|direction)/, '');
+  if (text.length > LONGEST_HEADING || !/^[a-z]{2}/.test(text)) return;
+  const words = withoutBrackets(text).replace(/ ?[:.-]{1,3}$/, '');
   return HEADINGS.find(([, wording]) => wording.test(words))?.[0];
 }
 
@@ -53,3 +56,6 @@ export function introducesPart(spelled: string): boolean {
 export function namesPart(spelled: string): boolean {
   return PART_NAME.test(withoutBrackets(spelled)) && !READY_MADE.test(spelled);
 }
+
+/** "Caramel" may be bought, or made from the lines below it. */
+export const namesFoodOrPart = (spelled: string): boolean => FOOD_OR_PART.test(spelled);

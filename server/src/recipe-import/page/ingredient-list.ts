@@ -2,7 +2,8 @@ import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
 import { mentionsFood } from '../line/foods';
 import { anyOf, countWords, lastWord, pattern } from '../words';
 import type { PageLine } from './classify';
-import { namesPart } from './headings';
+import { namesFoodOrPart, namesPart } from './headings';
+import type { Found } from './prose';
 import { isInstruction } from './sentences';
 
 /** An unbroken stretch of lines that could each be an entry. */
@@ -15,7 +16,7 @@ interface Run {
 const PURPOSE = anyOf(`optional to_(?:taste|serve|decorate|garnish|dust|finish) for_\\w+ing
   (?:as|if)_(?:needed|desired|required)`);
 const A_LITTLE = anyOf('some a_few a_little (?:a_)?(?:handful|splash|dash|knob)');
-const AS_NEEDED = pattern`[ (]${PURPOSE}\b|^${A_LITTLE} `;
+const AS_NEEDED = pattern`[ (]${PURPOSE}\b|^${A_LITTLE} | ${A_LITTLE}$`;
 
 /** Sure to be an ingredient wherever in the list's area it stands. */
 function isCertain({ found: [item] }: PageLine): boolean {
@@ -29,7 +30,7 @@ function listHeadingAt(page: PageLine[]): number {
   const isListed = (line: PageLine): boolean => line.section === 'ingredients';
   let at = page.findIndex(line => isListed(line) && isCertain(line));
   if (at < 0 && !page.some(isCertain)) at = page.findIndex(line => isListed(line) && line.found[0]);
-  while (at > 0 && page[at - 1]?.section === 'ingredients') at -= 1;
+  while (at > 0 && page[at]?.kind !== 'heading') at -= 1;
   return at;
 }
 
@@ -73,6 +74,9 @@ const namesFood = (name: string): boolean => isName(name) && mentionsFood(lastWo
 
 const isName = (name: string): boolean => countWords(name) < 6 && !name.includes(' with ');
 
+const isWeighed = ({ name, amount }: Found): boolean =>
+  amount !== undefined && amount.unit !== 'each' && isName(name);
+
 /** A doubtful line is an entry if it is marked like the certain ones and reads like a name. */
 function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageLine[] {
   const certain = lines.map(isCertain);
@@ -86,11 +90,13 @@ function entriesIn({ lines, above, below }: Run, pageHasAmounts: boolean): PageL
   return lines.filter(({ marker, spelled, found: [item] }, at) => {
     if (certain[at]) return true;
     if (!item || marker !== listMarker || marker === 'heading') return false;
-    if (item.amountLeads) return true;
+    if (item.amountLeads || (first >= 0 && isWeighed(item))) return true;
     const mayBeSubheading =
       marker === 'bullet' ? at < last && !AS_NEEDED.test(spelled) : at < last || first < 0;
     if (mayBeSubheading && namesPart(item.name) && !findCommonIngredient(item.name)) return false;
     if (listMarker !== 'none' || AS_NEEDED.test(spelled)) return true;
+    // A list that opens with an unmarked sub-heading is likely to have more.
+    if (first > 0 && certain[at + 1] && namesFoodOrPart(spelled)) return false;
     const endsLikeRemark = /[.!]$/.test(spelled);
     if (namesFood(item.name)) return (first < at && at < last) || !endsLikeRemark;
     return at > first && (at < last || isEnclosed) && isName(item.name) && !endsLikeRemark;

@@ -11,7 +11,7 @@ export interface Line {
   marker: 'bullet' | 'number' | 'heading' | 'none';
 }
 
-const READ_LENGTH = 240;
+export const READ_LENGTH = 240;
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]|(?<=\s)(?=[•▢☐])/;
 const INVISIBLE = /(?!\t)[\p{Cc}\p{Cs}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;
 const CHAT_STAMP =
@@ -24,7 +24,7 @@ const LINK = /\[([^[\]]{1,200})\]\([^()\s]{1,300}\)/g;
 const DECORATION =
   /[*_`]+|={2,}|(?![®™©])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D/gu;
 const PLAIN_TEXT = /^(?!step |o )[a-z\d]+(?: [a-z\d]+)*$/i;
-const CODE_FENCE = /^\s*```\w*\s*$/;
+const CODE_FENCE_OR_PERCENTAGE = /^\s*(?:```\w*|[\d.]+%)\s*$/;
 
 const tidySpaces = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
@@ -33,7 +33,7 @@ export function splitRows(paste: string): string[] {
   return paste
     .normalize('NFC')
     .split(LINE_BREAK)
-    .filter(row => /[\p{L}\p{N}]/u.test(row) && !CODE_FENCE.test(row))
+    .filter(row => /[\p{L}\p{N}]/u.test(row) && !CODE_FENCE_OR_PERCENTAGE.test(row))
     .map(row => row.replace(INVISIBLE, ''));
 }
 
@@ -61,5 +61,14 @@ export function toLine(row: string): Line {
     text,
     spelled: spell(text),
     marker: text === pasted ? 'none' : markerOf(pasted),
+  };
+}
+
+export function join(first: Line, second: Line, separator: string): Line {
+  return {
+    pasted: `${first.pasted} ${second.pasted}`,
+    text: `${first.text} ${second.text}`,
+    spelled: clip(`${first.spelled.replace(/:$/, '')}${separator}${second.spelled}`, READ_LENGTH),
+    marker: first.marker,
   };
 }

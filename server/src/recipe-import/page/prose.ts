@@ -1,10 +1,11 @@
 import { findCommonIngredient } from '../../../../shared/pantry/commonItems';
 import { mentionsFood } from '../line/foods';
 import { readIngredient, type Ingredient } from '../line/ingredient';
-import type { FindMeasures } from '../line/measures';
+import { UNIT, type FindMeasures } from '../line/measures';
 import { anyOf, ignoringCase, lastWord, pattern } from '../words';
 import { isEquipment, isFact, isNutrient } from './asides';
 import { spell } from './lines';
+import { isInstruction } from './sentences';
 
 export interface Found extends Ingredient {
   /** The words that it was read from. */
@@ -15,14 +16,20 @@ const ABBREVIATION = anyOf('tsp tbsp tbs oz lbs? c t fl pkg approx');
 const SENTENCE_END = ignoringCase(pattern`(?<=[.!?])(?<!\b${ABBREVIATION}\.)\s`);
 
 const PAUSE = '(?:,(?!\\d)|(?<!\\d),|[;:\\n])(?: and| plus| then)? ?';
-const CONJUNCTION = anyOf('and(?!_a_half|_\\d/\\d|_juice|_zest) & \\+ plus with then into');
+const CONJUNCTION = anyOf(
+  '(?<!hundred_)and(?!_a_half|_\\d/\\d|_juice|_zest) & \\+ plus with then into',
+);
 const PHRASE_END = ignoringCase(
   pattern`(?:${PAUSE}| ${CONJUNCTION} |(?<=[a-z])\+)(?![^()]{0,60}\))`,
 );
 const SUM = /\b(cups?|tbsp|tablespoons?),? (plus|\+|and) (?=\d)/gi;
-const BEFORE_NUMBER = /(?<=[a-z]) (?=\d+(?![\d%]))/i;
+const BEFORE_NUMBER = /(?<=[a-z](?: \/)?) (?=\d+(?![\d%]))/i;
+const DUAL_UNIT = pattern`\b${UNIT} /$`;
 
-const AMOUNT_START = /(?<![^ ])(?:(?:zest|juice|rind) (?:and \w+ )?of )?(?:\d|pinch\b)/;
+const AMOUNT_START =
+  /(?<![^ ])(?:(?:zest|juice|rind) (?:and \w+ )?of )?(?:\d(?!\d?[ -]?(?:inch|cm|["”]))|pinch\b)/;
+/** "1 tsp each cinnamon and ginger" */
+export const SHARED_AMOUNT = /^([\d ./-]+[a-z.]+) (?:of )?each\b/;
 const LEAD_IN = /^(?:.* )?(?:some|an?|need|add) /;
 const AFTERTHOUGHT = pattern` ${anyOf(`together until over on through so is are was will too well
   first last lol x+ please`)}\b.*`;
@@ -36,8 +43,7 @@ function withoutLeadIn(spelled: string): string {
   return !mentionsFood(fromAmount) && findCommonIngredient(before) ? spelled : fromAmount;
 }
 
-function readPhrase(text: string, findMeasures: FindMeasures): Found | undefined {
-  const phrase = withoutLeadIn(spell(text));
+function readPhrase(phrase: string, findMeasures: FindMeasures): Ingredient | undefined {
   if (isFact(phrase) || isNutrient(phrase)) return;
   const found = readIngredient(phrase, findMeasures);
   if (!found || isEquipment(found.name)) return;
@@ -45,17 +51,20 @@ function readPhrase(text: string, findMeasures: FindMeasures): Found | undefined
   const { amount, amountLeads } = found;
   const name = found.name.replace(AFTERTHOUGHT, '');
   const isMeasured = amount && (amount.unit !== 'each' || mentionsFood(name));
-  return isMeasured || findCommonIngredient(name) ? { name, amount, amountLeads, text } : undefined;
+  return isMeasured || findCommonIngredient(name) ? { name, amount, amountLeads } : undefined;
 }
 
-/** In "6oz flour 3 eggs", a number after a food starts the next ingredient. */
+/** In "6oz flour 3 eggs", a number after a food or a slash starts the next ingredient. */
 function splitUnpunctuated(phrase: string): string[] {
   const parts: string[] = [];
   let part = '';
   for (const piece of phrase.split(BEFORE_NUMBER)) {
     part = part ? `${part} ${piece}` : piece;
-    if (/^\d/.test(piece) && mentionsFood(lastWord(piece))) {
-      parts.push(part);
+    const endsName = piece.endsWith('/')
+      ? !DUAL_UNIT.test(spell(piece))
+      : mentionsFood(lastWord(piece));
+    if (/^\d/.test(piece) && endsName) {
+      parts.push(part.replace(/ \/$/, ''));
       part = '';
     }
   }
@@ -71,12 +80,24 @@ function phrasesOf(sentence: string): string[] {
     .flatMap(phrase => splitUnpunctuated(phrase.replaceAll('\t', ' ').trim()));
 }
 
+function readSentence(sentence: string, findMeasures: FindMeasures): Found[] {
+  let shared = '';
+  return phrasesOf(sentence).flatMap(text => {
+    let phrase = withoutLeadIn(spell(text));
+    if (shared && !/\d/.test(phrase) && mentionsFood(phrase) && !isInstruction(phrase)) {
+      phrase = `${shared} ${phrase}`;
+    } else shared = SHARED_AMOUNT.exec(phrase)?.[1] ?? '';
+    const found = readPhrase(phrase, findMeasures);
+    return found ? [{ ...found, text }] : [];
+  });
+}
+
 /** The ingredients in running text: "Cream 200g butter with 200g sugar, then add 4 eggs." */
 export function readProse(text: string, findMeasures: FindMeasures): Found[] {
   const all: Found[] = [];
   const mentioned = new Set<string>();
   for (const sentence of text.split(SENTENCE_END)) {
-    const found = phrasesOf(sentence).flatMap(phrase => readPhrase(phrase, findMeasures) ?? []);
+    const found = readSentence(sentence, findMeasures);
     if (!found.some(item => item.amount)) continue;
     for (const item of found) {
       const refersBack = !item.amount && mentioned.has(lastWord(item.name));

@@ -6,7 +6,7 @@ const signsOf = (words: string): RegExp => everyMatch(pattern`\b${anyOf(words)}\
 
 const BRITISH = signsOf(`g kg ml litres? cast[eo]r icing_sugar plain_flour self.raising double_cream
   single_cream bicarb(?:onate)? cornflour sultanas golden_syrup gas_mark imperial
-  pints?_(?:of_)?(?:\\S+_)?(?:milk|water)`);
+  demerara treacle oz_(?:\\S+_)?(?:flour|sugar) pints?_(?:of_)?(?:\\S+_)?(?:milk|water)`);
 const AMERICAN =
   signsOf(`cups? sticks? quarts? all.purpose heavy confectioners? powdered baking_soda
   cornstarch kosher`);

@@ -28,6 +28,7 @@ const OPENER = anyOf(`(?:for|to)(?!_\\w+:) in_an? in_the once when while after b
   using with_an? on_an? this these that it its they there here i we you my hi hello hey thanks thank
   what how why`);
 const CHAT = pattern`^${OPENER}(?![\w-])`;
+const LATER_COMMAND = pattern`[,.] ${VERB} (?:the|it|them) `;
 const TIMED = /^[^,]* for (?:about )?[\d -]{1,8}(?:sec|min|hour|hr)/;
 const CLAUSE = pattern`\b${anyOf(`is are was were will should can_be may_be has have goes keeps
   until when then i we you my our minutes mins`)}\b`;
@@ -38,7 +39,7 @@ export const isInstruction = (spelled: string): boolean =>
 /** A step or a piece of chatter, as opposed to an entry in a list. */
 export function isSentence(spelled: string): boolean {
   const text = withoutBrackets(spelled);
-  if (INSTRUCTION.test(text) || CHAT.test(text) || TIMED.test(text)) return true;
+  if ([INSTRUCTION, LATER_COMMAND, CHAT, TIMED].some(sign => sign.test(text))) return true;
   const [opening = ''] = text.split(/[,;]| (?:for|to|if|or|such as|-) /, 1);
   return CLAUSE.test(opening) || countWords(opening) > LONGEST_NAME_WORDS;
 }

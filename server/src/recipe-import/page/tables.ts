@@ -1,6 +1,7 @@
 import { remember } from '../../../../shared/remember';
 import { UNIT } from '../line/measures';
 import { anyOf, hasWord, pattern } from '../words';
+import { isFact } from './asides';
 import { spell, toLine, withoutMarkup, type Line } from './lines';
 
 interface Table {
@@ -59,7 +60,7 @@ export function readRows(rows: string[]): Line[] {
     if (!hasWord(line.spelled) || line.marker === 'number') return line;
     const header = asHeader(row);
     table = header ?? table;
-    if (!table.border.test(row.trim())) return line;
+    if (!table.border.test(row.trim()) || (!header && isFact(line.spelled))) return line;
     const spelled = header ? 'ingredients' : asListLine(cellsOf(row, table.border), table.columns);
     return { ...line, spelled };
   });

@@ -2,7 +2,8 @@ import { ROUGHLY } from '../line/vocabulary';
 import { pattern } from '../words';
 import type { Line } from './lines';
 
-const NUMBER = `[:= -]{1,3}(?:${ROUGHLY}\\.? )?(\\d{1,4})\\b`;
+const NUMBER = `[:= -]{0,3}(?:${ROUGHLY}\\.? )?(\\d{1,4})\\b`;
+const LABEL_ALONE = /^(serves|servings|makes|yields?):?\n/gm;
 const A_SIZE = ' ?x |[ -]?(?:in\\b|inch|cm|"|cups?\\b|[./]\\d)';
 
 /** In order of trust: "makes 2" may be loaves, where "serves 16" is always people. */
@@ -14,7 +15,10 @@ const WORDINGS = [
 
 /** A range reads as its lower end, so that the cost of a serving isn't low. */
 export function findYield(page: Line[]): number | undefined {
-  const text = page.map(line => line.text.toLowerCase()).join('\n');
+  const text = page
+    .map(line => line.text.toLowerCase())
+    .join('\n')
+    .replace(LABEL_ALONE, '$1 ');
   for (const wording of WORDINGS) {
     const [, number, dozen] = wording.exec(text) ?? [];
     if (Number(number) > 0) return Number(number) * (dozen ? 12 : 1);
