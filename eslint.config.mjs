@@ -90,7 +90,6 @@ export default defineConfig(
   globalIgnores(['**/dist', '.cache', '.data', 'ios', 'android', 'test-results']),
   js.configs.recommended,
   { languageOptions: { globals: globals.node } },
-  { files: ['server/src/booking/assets/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommendedTypeChecked],

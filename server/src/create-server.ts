@@ -10,6 +10,7 @@ import sharp from 'sharp';
 import { LIMITS } from '../../shared/limits';
 import { AppModule } from './app.module';
 import { serveBookingAssets } from './booking/pages/assets';
+import { OperatorError } from './common/operator-error';
 import { withMigratedDatabase } from './database/migrated-database';
 import type { ServerOptions } from './settings/server-options';
 import type { Settings } from './settings/settings';
@@ -31,7 +32,7 @@ const PAGE_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-const isPush = ({ url }: IncomingMessage): boolean => url === '/sync/push';
+const isPush = ({ url = '' }: IncomingMessage): boolean => url.startsWith('/sync/push');
 
 const isPlainBooking = ({ url = '', headers }: IncomingMessage): boolean =>
   url.startsWith('/b/') &&
@@ -78,7 +79,10 @@ export async function serveUntilSignalled(
   { PORT, HOST }: Settings,
 ): Promise<void> {
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
-  const server = await app.listen(PORT, HOST);
+  const server = await app.listen(PORT, HOST).catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+    throw new OperatorError(`HOST and PORT must be free to listen on: ${error.message}`);
+  });
   // Closing ends only the connections that are idle at that moment. The rest would be kept alive.
   server.on('request', (_request, response: ServerResponse) => {
     response.once('close', () => server.listening || server.closeIdleConnections());

@@ -1,7 +1,7 @@
 import request from 'supertest';
 import type { RecordInput } from '../../shared/records/tables';
 import { aBusiness } from '../../test/support/records';
-import { type Phone, type Reachable, signIn } from './phone';
+import type { Phone } from './phone';
 
 export type Photos = Record<string, Buffer>;
 
@@ -22,8 +22,11 @@ export class BookingForm {
 
   constructor(readonly phone: Phone) {}
 
-  static async open(server: Reachable, business: Partial<RecordInput<'businesses'>> = {}) {
-    const form = new BookingForm(await signIn(server));
+  static async open(
+    server: { signIn(): Promise<Phone> },
+    business: Partial<RecordInput<'businesses'>> = {},
+  ) {
+    const form = new BookingForm(await server.signIn());
     await form.setUp(business);
     return form;
   }
@@ -61,8 +64,7 @@ export class BookingForm {
     return (await this.phone.pullAll()).orders ?? [];
   }
 
-  /** Those that have arrived, without the sign-in code. */
   get mails() {
-    return this.phone.server.mailbox.to(this.phone.account.email).slice(1);
+    return this.phone.server.mailbox.besidesCodesTo(this.phone.account.email);
   }
 }

@@ -3,7 +3,7 @@ import { findPostgres, withClient } from '../../dev/database';
 import { aCustomer } from '../../test/support/records';
 import { OutboxService } from '../src/mail/outbox.service';
 import { SmtpService } from '../src/mail/smtp.service';
-import { runCommand } from '../src/operator/commands';
+import { backUp } from './back-up';
 import { useServer } from './harness';
 import { holdAPush } from './held-push';
 import { newEmail, type Phone } from './phone';
@@ -82,10 +82,7 @@ describe('mail', () => {
       html: '.',
     });
   const subjectsFor = ({ account }: Phone) =>
-    server.mailbox
-      .to(account.email)
-      .slice(1)
-      .map(mail => mail.subject);
+    server.mailbox.to(account.email).map(mail => mail.subject);
 
   it('waits in the outbox while SMTP is down, and sign-in says to try again', async () => {
     const phone = await server.signIn();
@@ -126,22 +123,9 @@ describe('mail', () => {
 });
 
 describe('after a backup is restored', () => {
-  async function backUp() {
-    const tables = await server.tables();
-    const forEach = (statement: (table: string) => string) => tables.map(statement).join(';');
-    await server.sql(
-      `CREATE SCHEMA backup; ${forEach(table => `CREATE TABLE backup.${table} AS TABLE ${table}`)}`,
-    );
-    return async () => {
-      await server.sql(`${forEach(table => `DELETE FROM ${table}`)};
-        ${forEach(table => `INSERT INTO ${table} TABLE backup.${table}`)}; DROP SCHEMA backup CASCADE`);
-      await runCommand(server.app.get(EntityManager), ['new-epoch']);
-    };
-  }
-
   it('a phone stays signed in, learns of it, and puts back what was lost', async () => {
     const phone = await server.signIn();
-    const restore = await backUp();
+    const restore = await backUp(server);
     const invoice = aSentInvoice({ number: await phone.takeNumber('invoice') });
     await phone.push({ documents: [invoice] });
     await phone.refresh();
@@ -161,7 +145,7 @@ describe('after a backup is restored', () => {
   });
 
   it('an account and devices that the backup lacks come back as they were', async () => {
-    const restore = await backUp();
+    const restore = await backUp(server);
     const phone = await server.signIn();
     const tablet = await server.signIn(phone.account.email);
     await restore();

@@ -2,10 +2,11 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import request from 'supertest';
 import { acceptDevReceipt } from '../../dev/server/receipt-check';
 import { roomyLimits } from '../../dev/server/roomy-limits';
+import { DevicesService } from '../src/auth/devices.service';
 import { createServer } from '../src/create-server';
 import type { RateLimits } from '../src/rate-limit/rate-limits';
 import { readSettings } from '../src/settings/settings';
-import { type Phone, signIn } from './phone';
+import { newEmail, Phone } from './phone';
 import { Surroundings } from './surroundings';
 
 interface Options {
@@ -44,8 +45,10 @@ export class TestServer extends Surroundings {
     await super.remove();
   }
 
-  signIn(email?: string) {
-    return signIn(this, email);
+  /** Skips the mailed code, which is slow. `signIn` in phone.ts goes the whole way. */
+  async signIn(email = newEmail()) {
+    const { account, accessToken, refreshToken } = await this.app.get(DevicesService).signIn(email);
+    return new Phone(this, account, { accessToken, refreshToken });
   }
 
   async endTrial({ account }: Phone) {

@@ -43,6 +43,10 @@ export class Mailbox {
       .map(({ mail }) => mail);
   }
 
+  besidesCodesTo(address: string) {
+    return this.to(address).filter(({ subject }) => !subject?.endsWith('Crumbcoat code'));
+  }
+
   latestCode(address: string) {
     return /\d{6}/.exec(this.to(address).at(-1)!.text!)![0];
   }

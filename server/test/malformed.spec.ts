@@ -102,6 +102,13 @@ it('refuses a request with thousands of fields', async () => {
   expect(body.message).toBe('Send at most 100 values.');
 });
 
+it('refuses a body past 256 kB on every route but a push', async () => {
+  const body = { changes: {}, padding: 'x'.repeat(256 * 1024) };
+  for (const path of jsonRoutes()) {
+    await phone.post(`${path}?from=test`, body).expect(path === '/sync/push' ? 200 : 413);
+  }
+});
+
 it('answers any address and any token', async () => {
   const piece = fc.oneof(
     fc.webSegment(),
@@ -198,6 +205,22 @@ describe('the booking routes answer with a page', () => {
     ]) {
       for (const body of ['', '%', 'name=a&name=b&contact[x]=1', 'a='.padEnd(2 ** 21, 'a')]) {
         expectAPage(await form.post().type(type).send(body));
+      }
+    }
+  });
+
+  it('whatever a push put in the business’s record', async () => {
+    const own = await BookingForm.open(server);
+    const business = (await own.phone.pullAll()).businesses![0]!;
+    let edits = 1;
+    for (const field of ['name', 'timeZone', 'phoneCountry']) {
+      for (const value of ['', 'ZZ', '\u200D', '-23:59', 'Etc/GMT+12', 'x-99', '\0', 7]) {
+        const updatedAt = new Date(++edits).toISOString();
+        await own.phone.push({ businesses: [{ ...business, updatedAt, [field]: value }] });
+        const answers = { name: updatedAt, contact: '07700 900123', eventDate: '2999-12-31' };
+        expectAPage(await own.get());
+        expectAPage(await own.send(answers));
+        expectAPage(await own.send({ ...answers, eventDate: ANSWERS.eventDate }));
       }
     }
   });

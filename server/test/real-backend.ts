@@ -7,7 +7,8 @@ import type { Backend } from '../../test/support/backend';
 import { TestClock } from '../../test/support/phone';
 import { memoryFiles, memoryVault } from '../../test/support/standIns';
 import { runCommand } from '../src/operator/commands';
-import { type TestServer, useServer } from './harness';
+import { backUp } from './back-up';
+import { useServer } from './harness';
 import { newEmail } from './phone';
 
 const ALL_BUT_DATE = [
@@ -22,26 +23,6 @@ const ALL_BUT_DATE = [
   'setTimeout',
   'clearTimeout',
 ] as const;
-
-async function backUp(server: TestServer) {
-  const manager = server.app.get(EntityManager);
-  const tables = await server.tables();
-  const lists = tables.map(
-    table => `(SELECT json_agg(stored)::text FROM ${table} stored) AS ${table}`,
-  );
-  const [rows] = await manager.query(`SELECT ${lists.join()}`);
-
-  return async () => {
-    await manager.transaction(async transaction => {
-      await transaction.query(tables.map(table => `DELETE FROM ${table}`).join(';'));
-      for (const table of tables.filter(name => rows[name])) {
-        const saved = `json_populate_recordset(NULL::${table}, $1)`;
-        await transaction.query(`INSERT INTO ${table} SELECT * FROM ${saved}`, [rows[table]]);
-      }
-    });
-    await runCommand(manager, ['new-epoch']);
-  };
-}
 
 /** The real server and PostgreSQL, reached through the app's HTTP client, on the test's clock. */
 export function useRealBackend() {

@@ -45,10 +45,22 @@ it('asks for HTTPS only and no caching, and answers no other site’s pages', as
   expect(headers['access-control-allow-origin']).toBeUndefined();
 });
 
-it('ships the booking form, and takes a booking once when two instances get it', async () => {
+it('serves the booking form and all that it loads', async () => {
+  const { text } = await (await BookingForm.open(direct)).get().expect(200, /Send enquiry/);
+  const addresses = [...text.matchAll(/(?:href|src|og:image" content)="([^"#]+)"/g)];
+  expect(addresses.length).toBeGreaterThan(8);
+  for (const [, address] of addresses) {
+    const path = address!.replace('https://crumbcoat.example', '');
+    expect(path).toMatch(/^\/b\//);
+    await request(direct.url)
+      .get(path)
+      .expect(200)
+      .expect('Cache-Control', /max-age/);
+  }
+});
+
+it('takes a booking once when two instances get it', async () => {
   const form = await BookingForm.open(direct);
-  await form.get().expect(200, /Send enquiry/);
-  await request(direct.url).get('/b/assets/form.js').expect(200);
   const photos = { 'idea.jpg': await aJpeg() };
   const first = form.send({}, photos);
   form.phone.server = proxied;
@@ -105,17 +117,6 @@ it('killed in mid-push, keeps what it acknowledged and none of that push', async
   expect(await phone.pullAll()).toMatchObject({ customers: [{}, {}], payments: [{}] });
 });
 
-it('told to stop in mid-push, finishes it first', async () => {
-  const phone = await signIn(direct);
-  const push = await holdAPush(surroundings, phone);
-  const stopped = direct.stop('SIGTERM');
-  while (await phone.get('/health').catch(() => null));
-  await push.release();
-  expect(await push.outcome).toBe(200);
-  expect(await stopped).toBe(0);
-  await direct.start();
-});
-
 it('holds a rate limit across instances, and believes only the trusted proxy', async () => {
   const verify = (server: ServerProcess, forwardedFor: string) =>
     request(server.url).post('/auth/verify').set('X-Forwarded-For', forwardedFor).send({});
@@ -132,4 +133,14 @@ it('holds a rate limit across instances, and believes only the trusted proxy', a
   expect((await verify(proxied, '127.0.0.1').expect(429)).body.code).toBe('rate_limited');
   await verify(proxied, '192.0.2.200').expect(400);
   await surroundings.sql('DELETE FROM rate_counters');
+});
+
+it('told to stop in mid-push, finishes it first', async () => {
+  const phone = await signIn(direct);
+  const push = await holdAPush(surroundings, phone);
+  const stopped = direct.stop('SIGTERM');
+  while (await phone.get('/health').catch(() => null));
+  await push.release();
+  expect(await push.outcome).toBe(200);
+  expect(await stopped).toBe(0);
 });

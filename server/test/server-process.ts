@@ -2,6 +2,7 @@ import { type ChildProcessWithoutNullStreams, execFile, spawn } from 'node:child
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { signIn } from './phone';
 import type { Surroundings } from './surroundings';
 
 const SERVER = join(__dirname, '..');
@@ -27,6 +28,10 @@ export class ServerProcess {
 
   get mailbox() {
     return this.surroundings.mailbox;
+  }
+
+  signIn() {
+    return signIn(this);
   }
 
   async start() {

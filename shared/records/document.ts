@@ -21,7 +21,7 @@ const documentContentSchema = z.object({
   dueOn: field.optional(field.plainDate),
   business: z.object({
     name: field.shortText,
-    logoUrl: field.optional(field.mediaUrl),
+    logoUrl: field.optionalLink(field.mediaUrl),
     contactLines: z.array(field.lineOfText).max(3),
   }),
   customer: z.object({ name: field.shortText, contactLines: z.array(field.lineOfText).max(2) }),
@@ -34,7 +34,7 @@ const documentContentSchema = z.object({
     /** Already worded, so that it reads the same in every time zone. */
     when: field.shortText,
     deliveryAddress: field.lineOfText,
-    photoUrl: field.optional(field.mediaUrl),
+    photoUrl: field.optionalLink(field.mediaUrl),
   }),
   extras: z.array(orderExtraSchema).max(LIMITS.orderExtras),
   total: field.decimal,
@@ -43,8 +43,8 @@ const documentContentSchema = z.object({
     .array(z.object({ date: field.plainDate, amount: field.signedDecimal }))
     .max(LIMITS.listLength),
   /** The ways to pay are printed only on an invoice that payments do not yet cover. */
-  paymentLink: field.optional(field.httpsLink),
-  paypalLink: field.optional(field.httpsLink),
+  paymentLink: field.optionalLink(field.httpsLink),
+  paypalLink: field.optionalLink(field.httpsLink),
   bankDetails: field.longText,
   terms: field.longText,
 });
@@ -67,7 +67,7 @@ export const documentSchema = z.object({
   depositPct: field.optional(field.percent),
   validDays: field.optional(field.daysValid),
   terms: field.optional(field.longText),
-  photoUrl: field.optional(field.mediaUrl),
+  photoUrl: field.optionalLink(field.mediaUrl),
   /** Set on the copy made for sending. An open draft has none and follows its order. */
   content: field.optional(documentContentSchema),
   /** The draft that this copy replaced, which comes back if sharing is dismissed. */

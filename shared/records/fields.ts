@@ -62,12 +62,28 @@ export const httpsLink = text(LIMITS.linkLength).regex(
   /^https:\/\/[^\s/?#@.]+\.[^\s/?#@]+([/?#]\S*)?$/i,
   'Enter a link that starts with https://',
 );
-export const mediaUrl = z.string().regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+export const mediaUrl = z
+  .string()
+  .regex(
+    /^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+    'Use an uploaded photo’s address, /media/{id}',
+  );
 
 /** A field that may be left out, and then reads as null. */
 export const optional = <Field extends z.ZodType>(
   field: Field,
 ): z.ZodDefault<z.ZodNullable<Field>> => field.nullable().default(null);
+
+/** A link that may also be empty, which reads as null too. */
+export const optionalLink = (
+  link: z.ZodString,
+): z.ZodDefault<z.ZodNullable<z.ZodType<string | null, string>>> =>
+  optional(
+    z
+      .string()
+      .transform(value => value || null)
+      .pipe(link.nullable()),
+  );
 
 /** What every record carries. A deleted record keeps its fields. */
 export const stamped = { id, updatedAt: instant, deletedAt: optional(instant) };

@@ -41,7 +41,8 @@ export class AccountService {
       bookingSlug: newBookingSlug(),
       trialEndsAt: new Date(Date.now() + TRIAL_DAYS * DAY_MS).toISOString(),
     });
-    const account = await manager.findOneByOrFail(AccountEntity, { email });
+    const account = await manager.findOneBy(AccountEntity, { email });
+    if (!account) throw accountDeleted();
     const { businessId, ownerId, bookingSlug, trialEndsAt } = account;
     return { businessId, ownerId, email, bookingSlug, trialEndsAt: trialEndsAt.toISOString() };
   }

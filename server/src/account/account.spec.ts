@@ -26,6 +26,7 @@ async function aBusyBaker() {
   await phone.takeNumber('quote');
   await phone.upload(await aJpeg()).expect(201);
   await phone.post('/auth/code', { email }).expect(204);
+  await phone.post('/auth/verify', { email, code: 'wrong' }).expect(401);
   await server.app.get(EntityManager).transaction(async manager => {
     await server.app
       .get(OutboxService)

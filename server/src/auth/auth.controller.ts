@@ -1,6 +1,7 @@
 import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import type { SignInReply, Tokens } from '../../../shared/contract';
 import { RateLimited } from '../rate-limit/rate-limited.decorator';
+import { Visitor } from '../rate-limit/visitor.decorator';
 import { DevicesService } from './devices.service';
 import { DeviceTokenDto } from './dto/device-token.dto';
 import { RequestCodeDto } from './dto/request-code.dto';
@@ -19,15 +20,18 @@ export class AuthController {
   @Post('code')
   @HttpCode(HttpStatus.NO_CONTENT)
   @RateLimited('codeRequests')
-  requestCode(@Body() { email }: RequestCodeDto): Promise<void> {
-    return this.codes.send(email);
+  requestCode(@Body() { email }: RequestCodeDto, @Visitor() visitor: string): Promise<void> {
+    return this.codes.send(email, visitor);
   }
 
   @Post('verify')
   @HttpCode(HttpStatus.OK)
   @RateLimited('codeChecks')
-  async verify(@Body() { email, code }: VerifyCodeDto): Promise<SignInReply> {
-    await this.codes.redeem(email, code);
+  async verify(
+    @Body() { email, code }: VerifyCodeDto,
+    @Visitor() visitor: string,
+  ): Promise<SignInReply> {
+    await this.codes.redeem(email, code, visitor);
     return this.devices.signIn(email);
   }
 

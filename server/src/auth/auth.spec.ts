@@ -1,24 +1,30 @@
 import { DAY_MS } from '../../../shared/time/days';
 import { useServer } from '../../test/harness';
-import { newEmail, type Phone } from '../../test/phone';
+import { newEmail, type Phone, signIn } from '../../test/phone';
 import { STANDARD_RATE_LIMITS } from '../rate-limit/rate-limits';
 import { firstFreeLetter } from './device-letter';
 
-const { codesPerEmail, guessesPerEmail } = STANDARD_RATE_LIMITS;
-const server = useServer({ rateLimits: { codesPerEmail, guessesPerEmail } });
+const { codesPerVisitor, codesPerEmail, guessesPerVisitor, guessesPerEmail } = STANDARD_RATE_LIMITS;
+const server = useServer({
+  environment: { TRUST_PROXY: '1' },
+  rateLimits: { codesPerVisitor, codesPerEmail, guessesPerVisitor, guessesPerEmail },
+});
 
-const ask = (email: string) => server.http.post('/auth/code').send({ email });
-const verify = (email: string, code: string) =>
-  server.http.post('/auth/verify').send({ email, code });
+const HOME = '127.0.0.1';
+const stranger = (index: number) => `192.0.2.${index}`;
+const ask = (email: string, from = HOME) =>
+  server.http.post('/auth/code').set('X-Forwarded-For', from).send({ email });
+const verify = (email: string, code: string, from = HOME) =>
+  server.http.post('/auth/verify').set('X-Forwarded-For', from).send({ email, code });
 const refresh = (refreshToken: string) => server.http.post('/auth/refresh').send({ refreshToken });
 const times = <Result>(count: number, act: (index: number) => PromiseLike<Result>) =>
   Promise.all(Array.from({ length: count }, (_, index) => act(index)));
 
-async function newCode(email = newEmail()) {
-  await ask(email).expect(204);
+async function newCode(email = newEmail(), from = HOME) {
+  await ask(email, from).expect(204);
   const code = server.mailbox.latestCode(email);
   const wrong = (offset: number) => String((Number(code) + offset + 1) % 1e6).padStart(6, '0');
-  const guess = (count: number) => times(count, index => verify(email, wrong(index)));
+  const guess = (count: number) => times(count, index => verify(email, wrong(index), from));
   return { email, code, guess };
 }
 
@@ -36,7 +42,7 @@ describe('signing in', () => {
   });
 
   it('opens an account with a seven-day trial and a business waiting to be set up', async () => {
-    const phone = await server.signIn();
+    const phone = await signIn(server);
     const { account, serverTime, changes } = await phone.pull();
     expect(account).toEqual(phone.account);
     expect(account).toMatchObject({
@@ -50,7 +56,7 @@ describe('signing in', () => {
   });
 
   it('ignores case and spaces, and gives no second trial', async () => {
-    const { account } = await server.signIn('wren@example.com');
+    const { account } = await signIn(server, 'wren@example.com');
     await ask(' Wren@Example.COM ').expect(204);
     const typed = server.mailbox.latestCode(account.email).replace(/^.../, ' $& ');
     const { body } = await verify('WREN@example.com', typed).expect(200);
@@ -67,7 +73,7 @@ describe('signing in', () => {
   });
 
   it('stores neither codes nor tokens, nor the address of someone who never signs in', async () => {
-    const { tokens } = await server.signIn();
+    const { tokens } = await signIn(server);
     const { email, code } = await newCode();
     const rows = await server.everyRow();
     expect(rows.sign_in_codes!.join()).not.toContain(code);
@@ -102,24 +108,38 @@ describe('a code', () => {
     const { email, code, guess } = await newCode();
     await guess(guesses);
     await verify(email, code).expect(status);
-    await server.signIn(email);
+    await signIn(server, email);
   });
 
-  it('cannot be guessed by asking for new ones', async () => {
+  it('cannot be guessed by asking for new ones, from however many places', async () => {
     const email = newEmail();
     for (let guessed = 0; guessed < guessesPerEmail.limit; guessed += 5) {
-      await (await newCode(email)).guess(5);
+      await (await newCode(email, stranger(guessed))).guess(5);
     }
     const { body } = await verify(email, (await newCode(email)).code).expect(429);
     expect(body.message).toBe('Too many tries. Try again in 24 hours.');
 
     await server.sql('UPDATE rate_counters SET resets_at = now()');
-    await server.signIn(email);
+    await signIn(server, email);
+  });
+
+  it('still signs the baker in while a stranger uses up their own guesses and codes', async () => {
+    const [email, from] = [newEmail(), stranger(1)];
+    for (let guessed = 0; guessed < guessesPerVisitor.limit; guessed += 5) {
+      await (await newCode(email, from)).guess(5);
+    }
+    await times(codesPerVisitor.limit, () => ask(email, from));
+    expect(server.mailbox.to(email)).toHaveLength(codesPerVisitor.limit);
+
+    const { code } = await newCode(email);
+    await ask(email, from).expect(429);
+    await times(6, () => verify(email, code, from).expect(429));
+    await verify(email, code).expect(200);
   });
 
   it('cannot flood an inbox', async () => {
     const email = newEmail();
-    await times(codesPerEmail.limit + 5, () => ask(email));
+    await times(codesPerEmail.limit + 5, index => ask(email, stranger(index)));
     expect(server.mailbox.to(email)).toHaveLength(codesPerEmail.limit);
   });
 });

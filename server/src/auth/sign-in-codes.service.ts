@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../shared/time/days';
 import { ApiError } from '../common/api-error';
 import { mailTemplate } from '../mail/mail-template';
 import { SmtpService } from '../mail/smtp.service';
-import { RateCountersService } from '../rate-limit/rate-counters.service';
+import { type Allowance, RateCountersService } from '../rate-limit/rate-counters.service';
 import { Keyring } from '../settings/keyring';
 import { SignInCodeEntity } from './entities/sign-in-code.entity';
 
@@ -23,6 +23,16 @@ const wrongCode = (): ApiError =>
     'That code is wrong or has expired. Check it, or ask for a new one.',
   );
 
+const unusedCodes = (email: string, visitor: string): Allowance[] => [
+  ['codesPerVisitor', email, visitor],
+  ['codesPerEmail', email],
+];
+
+const wrongGuesses = (email: string, visitor: string): Allowance[] => [
+  ['guessesPerVisitor', email, visitor],
+  ['guessesPerEmail', email],
+];
+
 @Injectable()
 export class SignInCodesService {
   constructor(
@@ -33,13 +43,14 @@ export class SignInCodesService {
   ) {}
 
   /** Sent directly, since the outbox would hold the code unhashed, and could deliver it too late. */
-  async send(email: string): Promise<void> {
-    await this.counters.spend('codesPerEmail', email);
+  async send(email: string, visitor: string): Promise<void> {
     const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, '0');
     const expiresAt = new Date(Date.now() + LIFE_IN_MINUTES * MINUTE_MS);
-    await this.codes.upsert({ ...this.hashesOf(email, code), triesLeft: TRIES, expiresAt }, [
-      'emailHash',
-    ]);
+    const stored = { ...this.hashesOf(email, code), triesLeft: TRIES, expiresAt };
+    await this.codes.manager.transaction(async manager => {
+      await manager.upsert(SignInCodeEntity, stored, ['emailHash']);
+      await this.counters.spend(manager, unusedCodes(email, visitor));
+    });
 
     const outcome = await this.smtp.send({
       to: email,
@@ -53,23 +64,24 @@ export class SignInCodesService {
       );
     }
     if (outcome === 'failed') {
-      await this.counters.refund('codesPerEmail', email);
+      await this.counters.refund(unusedCodes(email, visitor));
       throw new ApiError('unavailable', 'We couldn’t send your code just now. Try again shortly.');
     }
   }
 
   /** A try is used up before the code is compared, so guesses made in parallel gain nothing. */
-  async redeem(email: string, code: string): Promise<void> {
+  async redeem(email: string, code: string, visitor: string): Promise<void> {
     const { emailHash, codeHash } = this.hashesOf(email, code);
     const live = { emailHash, triesLeft: MoreThan(0), expiresAt: MoreThan(new Date()) };
-    const tried = await this.codes.decrement(live, 'triesLeft', 1);
-    if (!tried.affected) throw wrongCode();
+    await this.codes.manager.transaction(async manager => {
+      const tried = await manager.decrement(SignInCodeEntity, live, 'triesLeft', 1);
+      if (!tried.affected) throw wrongCode();
+      await this.counters.spend(manager, wrongGuesses(email, visitor));
+    });
 
-    await this.counters.spend('guessesPerEmail', email);
     const matched = await this.codes.delete({ emailHash, codeHash });
     if (!matched.affected) throw wrongCode();
-    await this.counters.refund('guessesPerEmail', email);
-    await this.counters.refund('codesPerEmail', email);
+    await this.counters.refund([...wrongGuesses(email, visitor), ...unusedCodes(email, visitor)]);
   }
 
   @Interval(HOUR_MS)

@@ -47,8 +47,12 @@ it('stops a flood of attempts with a page, and still shows the form', async () =
   await form.get().set('X-Forwarded-For', '192.0.2.3').expect(200);
 });
 
-it('gives a business more than one visitor can use, even across two of their windows', () => {
-  const { bookingsPerVisitor: visitor, bookingsPerBusiness: business } = STANDARD_RATE_LIMITS;
-  const windows = Math.ceil(business.windowMs / visitor.windowMs) + 1;
-  expect(business.limit).toBeGreaterThan(visitor.limit * windows);
+it.each([
+  ['bookingsPerBusiness', 'bookingsPerVisitor'],
+  ['codesPerEmail', 'codesPerVisitor'],
+  ['guessesPerEmail', 'guessesPerVisitor'],
+] as const)('%s outlasts %s, even across two of the visitor’s windows', (shared, own) => {
+  const [whole, visitor] = [STANDARD_RATE_LIMITS[shared], STANDARD_RATE_LIMITS[own]];
+  const windows = Math.ceil(whole.windowMs / visitor.windowMs) + 1;
+  expect(whole.limit).toBeGreaterThan(visitor.limit * windows);
 });

@@ -1,9 +1,10 @@
-import { Controller, Get, HttpStatus, Ip, Param, Post, Req, Res } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Param, Post, Req, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Public } from '../auth/public.decorator';
 import { ApiError } from '../common/api-error';
 import { photoType } from '../media/photo';
 import { RateLimited } from '../rate-limit/rate-limited.decorator';
+import { Visitor } from '../rate-limit/visitor.decorator';
 import { EnquiriesService } from './enquiries.service';
 import { type FormRequest, readSubmission } from './form/submission';
 import { BookingPages } from './pages/booking-pages';
@@ -31,7 +32,7 @@ export class BookingController {
   @RateLimited('bookingAttempts')
   async submit(
     @Param('slug') slug: string,
-    @Ip() address: string,
+    @Visitor() visitor: string,
     @Req() request: FormRequest,
     @Res() response: Response,
   ): Promise<void> {
@@ -46,7 +47,7 @@ export class BookingController {
       return;
     }
     answerErrorsWith(response, failure => this.pages.form(shop, attempt, failure));
-    await this.enquiries.take(shop, booking, address);
+    await this.enquiries.take(shop, booking, visitor);
     response.redirect(HttpStatus.SEE_OTHER, `${this.pages.pathOf(shop)}/thanks`);
   }
 

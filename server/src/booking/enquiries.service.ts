@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { normalizeIp } from '@nestjs/throttler';
 import { EntityManager, In, IsNull, MoreThan } from 'typeorm';
 import { findByContact } from '../../../shared/customers/contact';
 import { derivedId } from '../../../shared/derivedId';
@@ -18,9 +17,6 @@ import { enquiryMail } from './enquiry-mail';
 import { enquiryIdOf, newCustomer, newEnquiry } from './enquiry-records';
 import type { Booking } from './form/submission';
 import type { Shop } from './shop';
-
-/** One household can hold a whole IPv6 network of this size. */
-const VISITOR_PREFIX_BITS = 48;
 
 function isRepeat(
   manager: EntityManager,
@@ -60,17 +56,17 @@ export class EnquiriesService {
   ) {}
 
   /** Saves a booking and tells the baker, unless the very same one came within the last day. */
-  async take(shop: Shop, booking: Booking, visitorAddress: string): Promise<void> {
+  async take(shop: Shop, booking: Booking, visitor: string): Promise<void> {
     const { business } = shop;
-    const visitor = normalizeIp(visitorAddress, VISITOR_PREFIX_BITS);
     await this.manager.transaction(async manager => {
       await lockAccount(manager, business.id);
       const now = toInstant(Date.now());
       if (await isRepeat(manager, business.id, booking, now)) return;
 
-      // Counted in the transaction, so that only a booking that is saved uses either allowance.
-      await this.counters.spend('bookingsPerVisitor', visitor, manager);
-      await this.counters.spend('bookingsPerBusiness', business.id, manager);
+      await this.counters.spend(manager, [
+        ['bookingsPerVisitor', visitor],
+        ['bookingsPerBusiness', business.id],
+      ]);
       await this.save(manager, business, booking, now);
       await this.outbox.queue(manager, business.id, enquiryMail(shop, booking));
     });

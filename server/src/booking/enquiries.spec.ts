@@ -18,7 +18,8 @@ async function mailsTo(form: BookingForm) {
 
 describe('a booking', () => {
   it('makes a customer and an enquiry with every answer, multipart or not', async () => {
-    const [first, second] = [await BookingForm.open(server), await BookingForm.open(server)];
+    const open = () => BookingForm.open(server);
+    const [first, second, third] = await Promise.all([open(), open(), open()]);
     await first.send().expect(303).expect('Location', `${first.path}/thanks`);
     const designNotes = ANSWERS.designNotes.replaceAll('\n', '\r\n');
     await second
@@ -26,8 +27,12 @@ describe('a booking', () => {
       .type('form')
       .send({ ...ANSWERS, designNotes })
       .expect(303);
+    await third
+      .post()
+      .send({ ...ANSWERS, servings: 24 })
+      .expect(303);
 
-    for (const { phone } of [first, second]) {
+    for (const { phone } of [first, second, third]) {
       const { customers, orders } = await phone.pullAll();
       expect(customers).toMatchObject([
         { name: 'Łucja Żurek', email: 'lucja@example.com', phone: null },

@@ -11,6 +11,9 @@ import { dayAt, type Shop } from './shop';
 /** A link may be typed in capitals, or copied with the full stop that followed it. */
 const tidySlug = (typed: string): string => typed.toLowerCase().replace(/[^a-z\d-]/g, '');
 
+const noSuchForm = (): ApiError =>
+  new ApiError('not_found', 'There is no booking form at this address.');
+
 @Injectable()
 export class ShopsService {
   constructor(
@@ -21,13 +24,11 @@ export class ShopsService {
   async find(typedSlug: string): Promise<Shop> {
     const slug = tidySlug(typedSlug);
     const account = await this.manager.findOneBy(AccountEntity, { bookingSlug: slug });
-    if (!account) throw new ApiError('not_found', 'There is no booking form at this address.');
-
+    if (!account) throw noSuchForm();
     const { businessId, email, subscriptionStatus, trialEndsAt } = account;
-    const business = await this.manager.findOneByOrFail(BusinessEntity, {
-      businessId,
-      id: businessId,
-    });
+    const business = await this.manager.findOneBy(BusinessEntity, { businessId, id: businessId });
+    if (!business) throw noSuchForm();
+
     const logoId = business.logoUrl && basename(business.logoUrl);
     const now = new Date().toISOString();
     const plan = { subscriptionStatus, trialEndsAt: trialEndsAt.toISOString() };

@@ -1,8 +1,8 @@
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
-/** Socket failures, and PostgreSQL's classes for connections, resources and shutdowns. */
+/** Socket failures, and PostgreSQL's classes for connections, deadlocks, resources and shutdowns. */
 const OUTAGE_CODE =
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|55000|57P)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|40|53|55000|57P)/;
 /** The driver gives its own failures no code. */
 const OUTAGE_MESSAGE =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;

@@ -1,4 +1,14 @@
-import { mkdir, open, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
@@ -22,9 +32,12 @@ export class MediaStore implements OnModuleInit {
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   async onModuleInit(): Promise<void> {
-    await mkdir(this.settings.MEDIA_DIR, { recursive: true }).catch((error: Error) => {
-      throw new OperatorError(`MEDIA_DIR could not be made: ${error.message}`);
-    });
+    const { MEDIA_DIR } = this.settings;
+    await mkdir(MEDIA_DIR, { recursive: true })
+      .then(() => access(MEDIA_DIR, constants.W_OK))
+      .catch(({ message }: Error) => {
+        throw new OperatorError(`MEDIA_DIR must be a folder that can be written to: ${message}`);
+      });
   }
 
   /**

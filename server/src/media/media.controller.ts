@@ -15,6 +15,7 @@ import { type Caller, SignedIn } from '../auth/caller';
 import { ApiError } from '../common/api-error';
 import { RateLimited } from '../rate-limit/rate-limited.decorator';
 import { MediaIdDto } from './dto/media-id.dto';
+import { UploadDto } from './dto/upload.dto';
 import { MediaStore } from './media-store';
 import { photoType, preparePhoto } from './photo';
 import { PhotoUploadInterceptor } from './photo-upload.interceptor';
@@ -32,7 +33,7 @@ export class MediaController {
   @UseInterceptors(PhotoUploadInterceptor)
   async upload(
     @SignedIn() { account }: Caller,
-    @Body() { id }: MediaIdDto,
+    @Body() { id }: UploadDto,
     @UploadedFile() file?: Express.Multer.File,
   ): Promise<{ url: string }> {
     if (!file) throw new ApiError('invalid_request', 'Attach the photo as “file”.');

@@ -50,6 +50,11 @@ it('keeps the first photo sent under an id', async () => {
   expect(await store(await aPicture(9, 9).png().toBuffer(), id)).toEqual(first);
 });
 
+it('picks an id for a photo sent without one', async () => {
+  const sending = phone.call('post', '/media').attach('file', await aJpeg(), 'cake.jpg');
+  await phone.get((await sending.expect(201)).body.url).expect(200);
+});
+
 it('takes a photo of exactly the limit', async () => {
   await phone.upload(await aJpegOfSize(LIMITS.photoBytes)).expect(201);
 });

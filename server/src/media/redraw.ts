@@ -1,9 +1,8 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { MINUTE_MS } from '../../../shared/time/days';
 
-const PROGRAM = join(__dirname, 'assets', 'redraw.mjs');
+const PROGRAM = require.resolve('./redraw-program');
 const run = promisify(execFile);
 
 /**
@@ -12,6 +11,8 @@ const run = promisify(execFile);
  */
 export async function redraw(photo: Buffer): Promise<Buffer | null> {
   const running = run(process.execPath, [PROGRAM], {
+    // It opens strangers' files, so it is handed none of the server's settings.
+    env: { NODE_OPTIONS: process.env.NODE_OPTIONS },
     encoding: 'buffer',
     maxBuffer: Infinity,
     timeout: MINUTE_MS,

@@ -2,13 +2,16 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import type { ThrottlerStorage } from '@nestjs/throttler';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, In, LessThan, Repository } from 'typeorm';
-import { ApiError } from '../common/api-error';
+import { type EntityManager, LessThan, Raw, Repository } from 'typeorm';
 import { HOUR_MS } from '../../../shared/time/days';
+import { ApiError } from '../common/api-error';
 import { Keyring } from '../settings/keyring';
 import { RateCounterEntity } from './entities/rate-counter.entity';
-import { counterKey, RATE_LIMITS, type RateLimitName, type RateLimits } from './rate-limits';
+import { RATE_LIMITS, type RateLimitName, type RateLimits } from './rate-limits';
 import { waitMessage } from './wait-message';
+
+/** A limit as it applies to an account or an address, or to one visitor's share of that. */
+export type Allowance = [name: RateLimitName, subject: string, visitor?: string];
 
 interface Count {
   hits: number;
@@ -33,6 +36,13 @@ export class RateCountersService implements ThrottlerStorage {
     private readonly keyring: Keyring,
   ) {}
 
+  /** The subject's hash comes first, so that all of its counters can be found. */
+  keyOf([name, subject, visitor = '']: Allowance): string {
+    return [subject, `${name} ${subject} ${visitor}`]
+      .map(part => this.keyring.fingerprint(part))
+      .join(':');
+  }
+
   async increment(
     key: string,
     windowMs: number,
@@ -48,29 +58,28 @@ export class RateCountersService implements ThrottlerStorage {
   }
 
   /**
-   * Counts one use by a subject that only the request's contents name, and refuses past the limit.
-   * Given a transaction's manager, the use counts only if that commits.
+   * Uses one of each allowance, and refuses past any limit. Call it in a transaction, so that a
+   * request that is refused, here or later, uses none of them.
    */
-  async spend(
-    name: RateLimitName,
-    subject: string,
-    manager = this.counters.manager,
-  ): Promise<void> {
-    const { limit, windowMs } = this.limits[name];
-    const { hits, seconds } = await this.countHit(manager, counterKey(name, subject), windowMs);
-    if (hits > limit) throw new ApiError('rate_limited', waitMessage(seconds));
+  async spend(manager: EntityManager, allowances: Allowance[]): Promise<void> {
+    for (const allowance of allowances) {
+      const [name] = allowance;
+      const { limit, windowMs } = this.limits[name];
+      const { hits, seconds } = await this.countHit(manager, this.keyOf(allowance), windowMs);
+      if (hits > limit) throw new ApiError('rate_limited', waitMessage(seconds));
+    }
   }
 
-  async refund(name: RateLimitName, subject: string): Promise<void> {
-    const keyHash = this.keyring.fingerprint(counterKey(name, subject));
-    await this.counters.decrement({ keyHash }, 'hits', 1);
+  async refund(allowances: Allowance[]): Promise<void> {
+    for (const allowance of allowances) {
+      await this.counters.decrement({ keyHash: this.keyOf(allowance) }, 'hits', 1);
+    }
   }
 
   async forget(manager: EntityManager, subjects: string[]): Promise<void> {
-    const hashes = Object.keys(this.limits).flatMap(name =>
-      subjects.map(subject => this.keyring.fingerprint(counterKey(name, subject))),
-    );
-    await manager.delete(RateCounterEntity, { keyHash: In(hashes) });
+    const hashes = subjects.map(subject => this.keyring.fingerprint(subject));
+    const keyHash = Raw(key => `split_part(${key}, ':', 1) = ANY(:hashes)`, { hashes });
+    await manager.delete(RateCounterEntity, { keyHash });
   }
 
   @Interval(HOUR_MS)
@@ -79,8 +88,7 @@ export class RateCountersService implements ThrottlerStorage {
   }
 
   private async countHit(manager: EntityManager, key: string, windowMs: number): Promise<Count> {
-    const values = [this.keyring.fingerprint(key), windowMs];
-    const [count] = await manager.query<[Count]>(COUNT_HIT, values);
+    const [count] = await manager.query<[Count]>(COUNT_HIT, [key, windowMs]);
     return count;
   }
 }

@@ -5,7 +5,7 @@ import type { Caller } from '../auth/caller';
 import { RateCountersService } from './rate-counters.service';
 import { RateLimitModule } from './rate-limit.module';
 import { RATE_LIMIT_NAME } from './rate-limited.decorator';
-import { counterKey, RATE_LIMITS, type RateLimitName, type RateLimits } from './rate-limits';
+import { RATE_LIMITS, type RateLimitName, type RateLimits } from './rate-limits';
 import { waitMessage } from './wait-message';
 
 /** One throttler, which takes its limit from the name that each route gives. */
@@ -25,7 +25,7 @@ export const throttlerOptions: ThrottlerAsyncOptions = {
       ],
       getTracker: ({ user, ip = '' }: { user?: Caller; ip?: string }) =>
         user?.account.businessId ?? normalizeIp(ip),
-      generateKey: (context, subject) => counterKey(nameOf(context), subject),
+      generateKey: (context, subject) => storage.keyOf([nameOf(context), subject]),
       errorMessage: (_context, { timeToExpire }) => waitMessage(timeToExpire),
     };
   },

@@ -18,6 +18,11 @@ it('listens on loopback and trusts no proxy unless told otherwise', () => {
   });
 });
 
+it('finds the same photos whether or not npm starts it', () => {
+  const settings = readSettings({ ...REQUIRED, MEDIA_DIR: 'media', INIT_CWD: '/srv' });
+  expect(settings.MEDIA_DIR).toBe('/srv/media');
+});
+
 it('names every setting that is missing', () => {
   expect(() => readSettings({})).toThrow(
     Object.keys(REQUIRED)

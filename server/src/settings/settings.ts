@@ -47,7 +47,7 @@ const settingsSchema = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://crumbcoat.example.com')
     .refine(isEncryptedOrLocal, 'must start with https:// unless it is a loopback address')
     .transform(url => url.replace(/\/+$/, '')),
-  MEDIA_DIR: z.string().transform(folder => resolve(folder)),
+  MEDIA_DIR: z.string(),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUST_PROXY: trustedProxies.default(0),
@@ -73,7 +73,11 @@ function read<Schema extends z.ZodType>(schema: Schema, env: Environment): z.out
   throw new OperatorError(problems.join('\n'));
 }
 
-export const readSettings = (env: Environment): Settings => read(settingsSchema, env);
+export function readSettings(env: Environment): Settings {
+  const settings = read(settingsSchema, env);
+  // npm runs the server in its own folder, and names the one in which the command was typed.
+  return { ...settings, MEDIA_DIR: resolve(env.INIT_CWD ?? '', settings.MEDIA_DIR) };
+}
 
 export const readDatabaseUrl = (env: Environment): string =>
   read(settingsSchema.pick({ DATABASE_URL: true }), env).DATABASE_URL;

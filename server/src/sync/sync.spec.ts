@@ -64,6 +64,16 @@ describe('a push', () => {
     ]);
   });
 
+  it.each([undefined, null, ''])('reads a link that is %j as none', async link => {
+    const business = aBusiness({ id: phone.account.businessId });
+    await phone.push({
+      businesses: [{ ...business, logoUrl: link, paymentLink: link, paypalLink: link }],
+    });
+    expect((await phone.pullAll()).businesses).toEqual([
+      { ...business, logoUrl: null, paymentLink: null, paypalLink: null },
+    ]);
+  });
+
   it('wins if it is later, and is answered with the stored version if it loses or ties', async () => {
     const customer = aCustomer({ name: 'Second', updatedAt: LATER });
     await phone.push({ customers: [customer] });

@@ -6,8 +6,11 @@ import { readContact } from './contact';
 
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 
+/** Short of the last year that a record takes, so that its noon fits in every time zone. */
+export const LAST_EVENT_DATE = '2999-12-01';
+
 const printable = z
-  .string()
+  .union([z.string(), z.number().transform(String)])
   .catch('')
   .transform(text => text.replace(/\r\n?|[\v\f]/g, '\n').replace(UNPRINTABLE, ''));
 const paragraphs = printable.transform(text => text.trim());
@@ -53,7 +56,7 @@ const rulesOn = (today: field.PlainDate): z.ZodType<Answers> =>
     eventDate: z.iso
       .date('Choose the date of your event')
       .refine(day => day >= today, 'That date has passed. Choose today or later')
-      .pipe(field.plainDate),
+      .refine(day => day <= LAST_EVENT_DATE, 'Check the year of your event'),
     cakeType: field.shortText,
     servings: field.lineOfText,
     flavours: longAnswer,

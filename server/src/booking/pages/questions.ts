@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../../shared/limits';
 import { PHOTO_ADVICE, PHOTO_MEGABYTES } from '../../media/photo';
-import { type FieldName, isAskedBy } from '../form/answers';
+import { type FieldName, isAskedBy, LAST_EVENT_DATE } from '../form/answers';
 import { TOO_MANY_PHOTOS } from '../form/photos';
 import type { Attempt } from '../form/submission';
 import type { Shop } from '../shop';
@@ -48,7 +48,7 @@ const theOccasion = ({ today }: Shop): Question[] => [
     name: 'eventDate',
     label: 'Event date',
     isRequired: true,
-    attributes: { type: 'date', min: today, max: '2999-12-31' },
+    attributes: { type: 'date', min: today, max: LAST_EVENT_DATE },
   },
   { name: 'servings', label: 'Servings', attributes: { placeholder: 'A rough guess is fine' } },
 ];

@@ -1,10 +1,18 @@
+/// <reference lib="dom" />
+// Runs in the visitor's browser.
 // Comforts only: the form works without this script, and the server checks everything again.
 
-function showWhenSending(form) {
-  const button = form.querySelector('[type=submit]');
-  const label = button.querySelector('span');
+function find<Found extends HTMLElement>(within: ParentNode, selector: string): Found {
+  const found = within.querySelector<Found>(selector);
+  if (!found) throw new Error(`The page has no ${selector}`);
+  return found;
+}
+
+function showWhenSending(form: HTMLElement): void {
+  const button = find<HTMLButtonElement>(form, '[type=submit]');
+  const label = find(button, 'span');
   const restingLabel = label.textContent;
-  const setBusy = isBusy => {
+  const setBusy = (isBusy: boolean): void => {
     button.disabled = isBusy;
     label.textContent = isBusy ? 'Sending…' : restingLabel;
   };
@@ -15,34 +23,35 @@ function showWhenSending(form) {
   window.navigation?.addEventListener('navigateerror', () => setBusy(false));
 }
 
-function showThumbnails(input) {
+function showThumbnails(input: HTMLInputElement): void {
   const { mostPhotos, mostBytes, countAdvice, sizeAdvice, formatAdvice } = input.dataset;
-  const picker = input.closest('.picker');
-  const error = document.getElementById('photos-error');
-  const template = document.getElementById('thumbnail').content.firstElementChild;
-  const chosen = new Set();
+  const picker = find(document, '.picker');
+  const error = find(document, '#photos-error');
+  const template = find<HTMLTemplateElement>(document, '#thumbnail').content;
+  const chosen = new Set<File>();
 
-  function updateInput() {
+  function updateInput(): void {
     const transfer = new DataTransfer();
     for (const file of chosen) transfer.items.add(file);
     input.files = transfer.files;
     picker.hidden = chosen.size >= Number(mostPhotos);
   }
 
-  function adviceOn({ type, size }) {
+  function adviceOn({ type, size }: File): string | undefined {
     if (type && !input.accept.split(',').includes(type)) return formatAdvice;
     if (size > Number(mostBytes)) return sizeAdvice;
-    return chosen.size >= Number(mostPhotos) ? countAdvice : null;
+    return chosen.size >= Number(mostPhotos) ? countAdvice : undefined;
   }
 
-  function refuse(file, advice) {
+  function refuse(file: File, advice = ''): void {
     error.append(`We couldn’t use “${file.name}”. ${advice} `);
   }
 
-  function add(file) {
-    const thumbnail = template.cloneNode(true);
-    const [image, removeButton] = thumbnail.children;
-    const remove = () => {
+  function add(file: File): void {
+    const thumbnail = find(document.importNode(template, true), '.thumbnail');
+    const image = find<HTMLImageElement>(thumbnail, 'img');
+    const removeButton = find(thumbnail, 'button');
+    const remove = (): void => {
       URL.revokeObjectURL(image.src);
       thumbnail.remove();
       chosen.delete(file);
@@ -64,8 +73,8 @@ function showThumbnails(input) {
     picker.before(thumbnail);
   }
 
-  function takePicked() {
-    for (const file of input.files) {
+  function takePicked(): void {
+    for (const file of input.files ?? []) {
       const advice = adviceOn(file);
       if (advice) refuse(file, advice);
       else add(file);
@@ -75,7 +84,7 @@ function showThumbnails(input) {
 
   // On a slow connection, photos can be picked before the script arrives.
   takePicked();
-  picker.parentElement.classList.add('tiled');
+  find(document, '.photos').classList.add('tiled');
   input.addEventListener('change', () => {
     error.replaceChildren();
     input.removeAttribute('aria-invalid');
@@ -84,6 +93,6 @@ function showThumbnails(input) {
   });
 }
 
-const form = document.querySelector('form');
-showWhenSending(form);
-if (form.elements.photos) showThumbnails(form.elements.photos);
+showWhenSending(find(document, 'form'));
+const photoInput = document.querySelector<HTMLInputElement>('#photos');
+if (photoInput) showThumbnails(photoInput);
