@@ -41,7 +41,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={show}>
-      <ShownToastContext value={toast && { ...toast, floor }}>{children}</ShownToastContext>
+      <ToastFloorContext value={setFloor}>
+        <ShownToastContext value={toast && { ...toast, floor }}>{children}</ShownToastContext>
+      </ToastFloorContext>
     </ToastContext>
   );
 }

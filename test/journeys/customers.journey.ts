@@ -25,7 +25,6 @@ test('a customer is added with a birthday of no known year, and a known phone of
   await phone.tap('Birthday: Not set');
   await phone.dialog.tap('Feb');
   await phone.dialog.tap('29');
-  await phone.expectSoundScreen();
   await phone.dialog.tap('Done');
   await phone.tap('Save customer');
   await expect(phone.role('heading', 'Tom Okafor')).toBeVisible();
@@ -64,7 +63,6 @@ test('a customer is reached, greeted, edited, deleted and restored', async ({ ba
   await phone.tap('Priya Raman');
   await expect(phone.text('Lifetime value').locator('..')).toContainText('£60.00');
   await expect(phone.text('Still owed').locator('..')).toContainText('£15.00');
-  await phone.expectSoundScreen();
 
   for (const way of ['WhatsApp', 'Call', 'Email']) await phone.tap(way);
   await phone

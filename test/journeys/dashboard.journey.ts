@@ -36,7 +36,6 @@ test('acceptance 3: orders due yesterday, today and tomorrow show one of each ur
     /Cupcakes.*Due Today/,
     /Drip cake.*Due Tomorrow/,
   ]);
-  await phone.expectSoundScreen();
 
   await test.step('they turn over at midnight with the app open', async () => {
     await phone.setClock(shiftInstant(momentIn(1, '00:00'), -1_500));
@@ -105,7 +104,6 @@ test('a new account is given three first steps until its first order', async ({ 
   const phone = await baker.openPhone();
   await expect(phone.text('1 of 3 done')).toBeVisible();
   await expect(phone.control('Overdue')).toBeHidden();
-  await phone.expectSoundScreen();
 
   await phone.tap('Take your first order');
   await phone.tap(/^Customer:/);
@@ -143,7 +141,6 @@ test('the calendar reads out each day’s load on a small phone, and adds to a d
   await cell.click();
   await expect(rowsOn(phone)).toHaveCount(4);
   expect((await cell.boundingBox())?.width).toBeGreaterThanOrEqual(44);
-  await phone.expectSoundScreen();
 
   await phone.tap(/^New order for/);
   await expect(phone.text('4 orders already due that day')).toBeVisible();

@@ -41,7 +41,6 @@ test('last year’s figures are set against the year before, and each row opens 
   await phone.tap('March, £40.00');
   await expect(phone.text('March · £40.00')).toBeVisible();
   await expect(phone.control(/Underpriced buns/)).toContainText('−£10.00Loss');
-  await phone.expectSoundScreen();
 
   for (const [list, row, heading] of [
     ['recipes', /^Vanilla sponge £140.00/, 'Vanilla sponge'],

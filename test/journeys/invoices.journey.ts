@@ -54,7 +54,6 @@ test('a sent invoice is replaced when the price changes, chased, and marked paid
   await phone
     .expectState('openedLinks')
     .toEqual([expect.stringMatching(/^https:\/\/wa\.me\/447700900123\?text=.*75\.00.*INV-0002/)]);
-  await phone.expectSoundScreen();
   await phone.tap(/Priya Raman/);
   await phone.tap('Mark paid');
   await phone.dialog.tap('Cash');

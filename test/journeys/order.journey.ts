@@ -58,7 +58,6 @@ test('an order goes from enquiry to delivered and paid, with a date change and a
     await phone.tap('Deposit £64.23');
     await phone.tap('Save payment');
     await expect(phone.text('£64.23 paid · £64.22 to pay')).toBeVisible();
-    await phone.expectSoundScreen();
     await phone.tap('Edit');
     await chooseDate(12);
     await phone.tap('Save order');

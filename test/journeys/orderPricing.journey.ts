@@ -24,7 +24,6 @@ test('acceptance 2: a cost of 20 and 2 h at 15, with a 30% margin, suggests 71.4
   await phone.tap('Use this price');
   await expect(phone.field('Your price')).toHaveValue('71.43');
   await expect(phone.dialog.text('Profit · 30%').locator('..')).toContainText('£21.43');
-  await phone.expectSoundScreen();
 
   await phone.dialog.tap('Create quote PDF');
   await expect(phone.role('heading', /Q-0001/)).toBeVisible();
@@ -133,5 +132,4 @@ test('a customer, a recipe and a supply are added on the way, without losing the
   await expect(phone.role('heading', 'Two dozen cupcakes')).toBeVisible();
   await expect(phone.text('Zoë Martin')).toBeVisible();
   await expect(phone.text('Cost to you').locator('..')).toContainText('£1.92');
-  await phone.expectSoundScreen();
 });

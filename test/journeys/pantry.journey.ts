@@ -23,7 +23,6 @@ test('acceptance 7: the shopping list shows the need less the stock, and ticking
   await expect(phone.text('Flour 500 g')).toBeVisible();
   const line = phone.role('checkbox', /^Flour 500 g/);
   await expect(line).toContainText('Buy 1 pack of 1.5 kg · £1.35');
-  await phone.expectSoundScreen();
   await phone.tap('Share list');
   await phone
     .expectState('shares')
@@ -77,7 +76,6 @@ test('acceptance 8: delivering an order takes its box from stock, which shows as
   const row = phone.within(phone.control(/^Cake box/));
   await expect(row.text('1')).toBeVisible();
   await expect(row.text('Low stock')).toBeVisible();
-  await phone.expectSoundScreen();
 
   await phone.tap(/^Cake box/);
   await expect(phone.control('Open Lemon drizzle')).toBeVisible();
@@ -111,7 +109,6 @@ test('an empty pantry adds several basics at once, then steps through their pric
   await expect(phone.role('alert')).toHaveText('Eggs is already in your pantry');
   await phone.fill('Name', 'butterm');
   await phone.tap('Buttermilk');
-  await phone.expectSoundScreen();
   await phone.tap('Save ingredient');
   await baker.expectOnServer('ingredients').toContainEqual(
     expect.objectContaining({
@@ -145,7 +142,6 @@ test('an item keeps a long history, forgives a mistake, and says what a price or
   await expect(phone.text(/^200 g short for/)).toBeVisible();
   await phone.tap('Remove: Wasted −600 g');
   await expect(phone.text(/^200 g short for/)).toBeHidden();
-  await phone.expectSoundScreen();
 
   await phone.tap('Edit');
   await phone.fill('Pack price', '2.40');

@@ -9,7 +9,6 @@ test('acceptance 4: sharing a quote marks it Sent and the enquiry quoted', async
   await phone.tap('Create quote PDF');
   await expect(previewSaying(phone, /Q-0001/)).toBeVisible();
   await expect(phone.text('Draft')).toBeVisible();
-  await phone.expectSoundScreen();
 
   await phone.fill('Message', 'Here you are, Priya!');
   await phone

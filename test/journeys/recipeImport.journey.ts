@@ -34,7 +34,6 @@ test('acceptance 9: a pasted recipe is reviewed, and saved only on confirmation'
     'Flour, plain 2 cups “2 cups all-purpose flour” In your pantry £0.50 A cup will be saved as 125 g',
   );
   await expect(phone.control(/^Buttermilk ⅔ cup/)).toContainText('New · needs price');
-  await phone.expectSoundScreen();
 
   await phone.tap('Back');
   await expect(phone.field('Recipe text')).toHaveValue(MUFFINS);

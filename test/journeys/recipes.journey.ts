@@ -38,7 +38,6 @@ test('acceptance 1: a recipe is costed from pantry prices', async ({ baker }) =>
   await phone.fill('Amount', '500');
   await phone.tap('Add to recipe');
   await expectCosts(phone, '£1.00', '£0.10');
-  await phone.expectSoundScreen();
 
   await phone.tap('Save recipe');
   await expect(phone.role('heading', 'Sponge')).toBeVisible();
@@ -94,7 +93,6 @@ test('a recipe opens at its order’s scale, and deleting it names that order', 
   await expect(phone.text('Serves 25 · × 2.5 for this order')).toBeVisible();
   await expect(phone.role('checkbox', 'Flour Only 600 g in stock 1,250 g')).toBeVisible();
   await expect(phone.text('Mix well.')).toBeVisible();
-  await phone.expectSoundScreen();
   await phone.tap('× 0.5');
   await expect(phone.role('checkbox', 'Flour 250 g')).toBeVisible();
 

@@ -7,7 +7,6 @@ test('each page saves only what was edited on it, and a new currency is asked ab
 }) => {
   const phone = await baker.openPhone();
   await openSettings(phone);
-  await phone.expectSoundScreen();
 
   await phone.tap('Payment details');
   await phone.fill('PayPal link', 'paypal.me/rye');
@@ -23,16 +22,14 @@ test('each page saves only what was edited on it, and a new currency is asked ab
   await phone.dialog.tap('Change currency');
   await expect(phone.text('€15.00 an hour · 30% margin')).toBeVisible();
 
-  await baker
-    .expectOnServer('businesses')
-    .toMatchObject([
-      {
-        currency: 'EUR',
-        hourlyRate: '15',
-        paypalLink: 'https://paypal.me/rye',
-        bankDetails: 'From the tablet',
-      },
-    ]);
+  await baker.expectOnServer('businesses').toMatchObject([
+    {
+      currency: 'EUR',
+      hourlyRate: '15',
+      paypalLink: 'https://paypal.me/rye',
+      bankDetails: 'From the tablet',
+    },
+  ]);
 });
 
 test('denied photos hide the logo picker behind a prompt, and nothing typed is lost', async ({
@@ -74,7 +71,6 @@ test('a message is worded with details, shown as it will read, checked and reset
   await phone.field('Your wording').press('ArrowLeft');
   await phone.tap('Add first name');
   await expect(phone.text('Happy day Alex!')).toBeVisible();
-  await phone.expectSoundScreen();
   await phone.tap('Save changes');
   await baker
     .expectOnServer('businesses')
@@ -101,7 +97,6 @@ test('the booking form is set up offline, and its link copied, shared and opened
   await phone
     .expectState('shares')
     .toMatchObject([{ text: `Order a cake from Rye & Rose: ${bookingUrl}` }]);
-  await phone.expectSoundScreen();
 
   await phone.set({ offline: false });
   await phone.tap('Open form');

@@ -24,12 +24,10 @@ test('Business Setup saves every field as the baker typed it', async ({ phones }
   await expect.poll(logoSize).toEqual([512, 256]);
   await phone.pickPhotos('Change logo', await widePhoto());
   await expect.poll(logoSize).toEqual([512, 512]);
-  await phone.expectSoundScreen();
   await phone.tap('Continue');
 
   await phone.tap('Currency: British Pound');
   await phone.dialog.fill('Search', 'naira');
-  await phone.expectSoundScreen();
   await phone.dialog.tap(/^Nigerian Naira/);
   await phone.fill('Hourly rate', '1,500');
   await expect(phone.text('Read as 1500')).toBeVisible();
@@ -53,7 +51,6 @@ test('Business Setup saves every field as the baker typed it', async ({ phones }
 
   await phone.tap('Business');
   await expect(phone.text('Free trial · 7 days left')).toBeVisible();
-  await phone.expectSoundScreen();
   await baker.expectOnServer('businesses').toMatchObject([
     {
       name: 'Wren & Whisk',

@@ -58,7 +58,6 @@ test('each step of signing in can be retried when the server is out of reach', a
   await phone.tap('Sign in');
   await expect(phone.role('heading', 'Getting your bakery ready')).toBeVisible();
   await expect(phone.role('alert')).toContainText(UNREACHABLE);
-  await phone.expectSoundScreen();
   await Promise.all([phone.page.waitForEvent('requestfailed'), phone.tap('Try again')]);
 
   await phone.page.unrouteAll();

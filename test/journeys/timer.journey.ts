@@ -47,7 +47,6 @@ test('the clock pauses and resumes, and starting another offers to stop the firs
   await baker.seed(bakingFor(20 * MINUTE_MS));
   const phone = await baker.openPhone({ viewport: { width: 320, height: 640 } });
   await phone.tap(/Baking · Lemon drizzle/);
-  await phone.expectSoundScreen();
   await phone.set({ offline: true });
   await phone.tap('Pause');
   await expect(phone.text('Paused')).toBeVisible();

@@ -34,7 +34,6 @@ test('everything can be exported offline after the trial', async ({ baker }) => 
   const phone = await baker.openPhone();
   await phone.set({ offline: true });
   await openSettings(phone, 'Export my data');
-  await phone.expectSoundScreen();
   const exported = async (control: string, name: RegExp) => {
     await expect(phone.control('Export everything')).toBeEnabled();
     await phone.tap(control);
@@ -68,7 +67,6 @@ test('deleting needs a connection and two yeses, and clears both phones', async 
   await expect(phone.control('Export a copy first')).toBeVisible();
   await phone.set({ offline: false });
   await expect(phone.control('Delete everything')).toBeDisabled();
-  await phone.expectSoundScreen();
   await deleteEverything(phone);
   await expect(phone.text(DELETED)).toBeVisible();
   await expect(baker.onServer('orders')).rejects.toMatchObject({

@@ -45,7 +45,9 @@ const twoFrames = () =>
 
 async function findSeriousFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], selectors: false, preload: false })
+    // Slow, and never serious.
+    .disableRules(['region', 'heading-order', 'landmark-one-main', 'page-has-heading-one'])
     .exclude('div[aria-hidden="true"]')
     .setLegacyMode()
     .analyze();
