@@ -28,7 +28,7 @@ const widthInEms = (text: string): number =>
     0,
   );
 
-interface FigureProps {
+export interface FigureProps {
   children: string;
   size?: 'clock' | 'display' | 'title' | 'headline' | 'figure' | 'subhead' | 'section';
   colour?: TextColour;

@@ -6,16 +6,14 @@ import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
 import { PhotosDenied } from '../../components/feedback/PhotosDenied';
 import { Field } from '../../components/fields/Field';
-import { Avatar } from '../../components/graphics/Avatar';
 import type { BusinessFieldsProps } from '../../hooks/useBusinessForm';
 import { usePhotoAccess } from '../../hooks/usePhotoAccess';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { ProfileField } from '../../shared/forms/businessForms';
+import { BusinessLogo } from './BusinessLogo';
 
 export function LogoField({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
   const name = useWatch({ control, name: 'name' });
   const { field: logo } = useController({ control, name: 'logoUrl' });
-  const { uri } = usePhotoUri(logo.value || null);
   const { isDenied, isPicking, pickAndKeep } = usePhotoAccess();
   const hasLogo = logo.value !== '';
 
@@ -29,7 +27,7 @@ export function LogoField({ control }: BusinessFieldsProps<ProfileField>): React
     <Field optional label="Logo">
       {(hasLogo || !isDenied) && (
         <View className="flex-row items-center gap-4">
-          <Avatar square size="huge" name={name} logoUri={uri} />
+          <BusinessLogo size="huge" name={name} logoUrl={logo.value} />
           <View className="flex-1 items-start">
             <View className="max-w-full flex-row flex-wrap gap-x-4">
               {!isDenied && (

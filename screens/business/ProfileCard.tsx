@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../components/graphics/Avatar';
 import { Icon } from '../../components/graphics/Icon';
 import { Card } from '../../components/surfaces/Card';
 import { Text } from '../../components/text/Text';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectAccount, selectBusiness } from '../../store/selectors/account';
+import { BusinessLogo } from './BusinessLogo';
 
 const LONG_NAME = 24;
 
@@ -16,7 +15,6 @@ export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const { name, logoUrl, contactEmail } = useAppSelector(selectBusiness);
   const account = useAppSelector(selectAccount);
-  const { uri } = usePhotoUri(logoUrl);
 
   return (
     <Card
@@ -25,7 +23,7 @@ export function ProfileCard(): ReactElement {
       onPress={() => navigation.navigate('ProfileSettings')}
       className="flex-row items-center gap-3"
     >
-      <Avatar square size="large" name={name} logoUri={uri} />
+      <BusinessLogo name={name} logoUrl={logoUrl} />
       <View className="flex-1 gap-0.5">
         <Text variant={name.length > LONG_NAME ? 'monogram' : 'section'} numberOfLines={4}>
           {name || 'Your bakery'}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/surfaces/Card';
 import { Chip } from '../../components/surfaces/Chip';
-import { Figure } from '../../components/text/Figure';
-import { Text } from '../../components/text/Text';
+import { LabelledFigure } from '../../components/text/LabelledFigure';
 import { useAppSelector } from '../../hooks/useStore';
 import { bookedIn } from '../../shared/insights/booked';
 import { moneyChange } from '../../shared/insights/change';
@@ -33,12 +32,12 @@ export function RevenueCard({ period, report }: RevenueCardProps): ReactElement 
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View accessible className="shrink">
-          <Text variant="secondary">
-            {isUnderWay(period, today) ? 'Revenue so far' : 'Revenue'}
-          </Text>
-          <Figure size="title">{headline(summary.revenue)}</Figure>
-        </View>
+        <LabelledFigure
+          label={isUnderWay(period, today) ? 'Revenue so far' : 'Revenue'}
+          value={headline(summary.revenue)}
+          size="title"
+          className="shrink"
+        />
         {(summary.revenue.gt(0) || before.revenue.gt(0)) && (
           <Chip
             label={`${label} on ${formatCompared(period, today)}`}

@@ -1,5 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
+import { DeletedMeanwhile } from '../../components/feedback/DeletedMeanwhile';
 import { Notice } from '../../components/feedback/Notice';
 import { FormText } from '../../components/fields/formFields';
 import { InnerScreen } from '../../components/layout/InnerScreen';
@@ -41,13 +42,7 @@ export function OrderEditorScreen({
         />
       }
     >
-      {order?.deletedAt ? (
-        <Notice
-          tone="warning"
-          title="Deleted on another device"
-          message="Saving brings this order back."
-        />
-      ) : null}
+      {order?.deletedAt ? <DeletedMeanwhile noun="order" /> : null}
       {basis.delivery && <FrozenNotice delivery={basis.delivery} />}
       {copyOfId ? (
         <Notice icon={Repeat} title="Copied at today’s costs. Check that the price still suits." />

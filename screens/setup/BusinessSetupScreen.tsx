@@ -1,11 +1,10 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
 import { StepBar } from '../../components/graphics/StepBar';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { useHardwareBack } from '../../components/layout/useHardwareBack';
-import { Text } from '../../components/text/Text';
+import { Intro } from '../../components/text/Intro';
 import { useAct } from '../../hooks/useAct';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -49,12 +48,7 @@ export function BusinessSetupScreen(): ReactElement {
       pinned={<StepBar label="Progress" reached={index + 1} total={steps.length} />}
       footer={<Button label={isLast ? 'Finish setup' : 'Continue'} onPress={advance} />}
     >
-      <View className="gap-1 pb-2 pt-3">
-        <Text variant="headline" role="heading" aria-level={2}>
-          {step.title}
-        </Text>
-        <Text variant="note">{step.purpose}</Text>
-      </View>
+      <Intro title={step.title} message={step.purpose} className="pb-2 pt-3" />
       {step.fields}
     </InnerScreen>
   );

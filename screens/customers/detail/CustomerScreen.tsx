@@ -1,12 +1,10 @@
-import Archive from 'lucide-react-native/icons/archive';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Notice } from '../../../components/feedback/Notice';
+import { ArchivedNotice } from '../../../components/feedback/ArchivedNotice';
+import { NotSyncedScreen } from '../../../components/feedback/NotSyncedScreen';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { useAct } from '../../../hooks/useAct';
 import { useNewOrder } from '../../../hooks/useNewOrder';
@@ -32,17 +30,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
   const today = useAppSelector(selectToday);
   const customer = useAppSelector(state => selectCustomer(state, customerId));
 
-  if (!customer) {
-    return (
-      <InnerScreen title="Customer">
-        <EmptyState
-          icon={CloudOff}
-          title="Not on this phone yet"
-          hint="This customer will appear after the next sync."
-        />
-      </InnerScreen>
-    );
-  }
+  if (!customer) return <NotSyncedScreen title="Customer" />;
 
   const isArchived = customer.deletedAt !== null;
   const edit = (): void => openEditor('CustomerEditor', { customerId });
@@ -66,12 +54,9 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
       }
     >
       {isArchived && (
-        <Notice
-          tone="neutral"
-          icon={Archive}
-          title="Archived"
+        <ArchivedNotice
           message="Deleted from your customer list. Their orders are still on record."
-          action={{
+          restore={{
             label: 'Restore customer',
             onPress: () => act(editCustomer(customerId, {}), { done: 'Customer restored' }),
           }}

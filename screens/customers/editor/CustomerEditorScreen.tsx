@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/feedback/Notice';
+import { DeletedMeanwhile } from '../../../components/feedback/DeletedMeanwhile';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { FormText } from '../../../components/fields/formFields';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
@@ -34,13 +34,7 @@ export function CustomerEditorScreen({
       title={customer ? 'Edit customer' : 'New customer'}
       footer={<Button label="Save customer" onPress={save} />}
     >
-      {customer?.deletedAt ? (
-        <Notice
-          tone="warning"
-          title="Deleted on another device"
-          message="Saving brings this customer back."
-        />
-      ) : null}
+      {customer?.deletedAt ? <DeletedMeanwhile noun="customer" /> : null}
       <ContactFields control={control} onUseExisting={customer ? undefined : finish} />
       <FieldRow>
         <YearlyDateField control={control} name="birthday" kind="birthday" />

@@ -4,7 +4,7 @@ import { Button } from '../../../components/buttons/Button';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { LevelBar } from '../../../components/graphics/LevelBar';
 import { Card } from '../../../components/surfaces/Card';
-import { Figure } from '../../../components/text/Figure';
+import { LabelledFigure } from '../../../components/text/LabelledFigure';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeBalance, sharePaid } from '../../../shared/orders/payments';
@@ -37,10 +37,7 @@ export function MoneyCard({ order, pricing, onPrice, onPay }: MoneyCardProps): R
       <Card className="gap-3">
         {order.price === null ? (
           <View className="flex-row items-center gap-3">
-            <View accessible className="flex-1">
-              <Text variant="secondary">Cost to you</Text>
-              <Figure>{shown.cost}</Figure>
-            </View>
+            <LabelledFigure label="Cost to you" value={shown.cost} className="flex-1" />
             <Button label="Price this cake" variant="soft" size="small" onPress={onPrice} />
           </View>
         ) : (

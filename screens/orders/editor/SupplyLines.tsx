@@ -46,7 +46,7 @@ export function SupplyLines({ control }: { control: OrderControl }): ReactElemen
           />
         ))}
       </LinesSection>
-      <SupplyPicker isOpen={isPicking} onPick={add} onClose={() => setIsPicking(false)} />
+      <SupplyPicker isOpen={isPicking} onChange={add} onClose={() => setIsPicking(false)} />
       {counted && (
         <QuantitySheet
           name={nameOnOrder(book.supply(counted.supplyId))}

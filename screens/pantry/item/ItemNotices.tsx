@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
+import { ArchivedNotice } from '../../../components/feedback/ArchivedNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { useAct } from '../../../hooks/useAct';
 import { useOpenEditor } from '../../../hooks/useOpenEditor';
@@ -29,14 +29,11 @@ export function ItemNotices({ outlook }: { outlook: Outlook }): ReactElement {
 
   if (item.deletedAt) {
     return (
-      <Notice
-        tone="neutral"
-        icon={Archive}
-        title="Archived"
+      <ArchivedNotice
         message="It has left your pantry, but still counts in the recipes and orders that use it."
-        action={{
+        restore={{
           label: 'Put it back',
-          onPress: () => void act(restorePantryItem(item), { done: 'Back in your pantry' }),
+          onPress: () => act(restorePantryItem(item), { done: 'Back in your pantry' }),
         }}
       />
     );

@@ -1,7 +1,6 @@
-import Package from 'lucide-react-native/icons/package';
 import { useMemo, type ReactElement } from 'react';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { EmptyState } from '../../../components/feedback/EmptyState';
+import { NotSyncedScreen } from '../../../components/feedback/NotSyncedScreen';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Section } from '../../../components/layout/Section';
 import { List } from '../../../components/lists/List';
@@ -27,17 +26,7 @@ export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'
   const history = useMemo(() => historyOf(ledger), [ledger]);
   const title = itemKind === 'supply' ? 'Supply' : 'Ingredient';
 
-  if (!outlook) {
-    return (
-      <InnerScreen title={title}>
-        <EmptyState
-          icon={Package}
-          title="Not on this phone yet"
-          hint="It will appear here after the next sync."
-        />
-      </InnerScreen>
-    );
-  }
+  if (!outlook) return <NotSyncedScreen title={title} />;
   const { item } = outlook;
 
   return (

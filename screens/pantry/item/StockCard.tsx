@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { Card } from '../../../components/surfaces/Card';
 import { Chip } from '../../../components/surfaces/Chip';
-import { Figure } from '../../../components/text/Figure';
+import { LabelledFigure } from '../../../components/text/LabelledFigure';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatStock } from '../../../shared/pantry/amounts';
 import { unclaimedStock, type Outlook } from '../../../shared/pantry/outlook';
 import { selectLocale } from '../../../store/selectors/phone';
+import { LOW_STOCK } from '../itemChips';
 import { StockBar } from '../StockBar';
 
 export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
@@ -26,12 +27,14 @@ export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
     <Card className="gap-3">
       <View className="flex-row gap-3">
         {figures.map(({ label, qty, colour }) => (
-          <View key={label} accessible className="flex-1 gap-0.5">
-            <Text variant="secondary">{label}</Text>
-            <Figure size={size} colour={colour}>
-              {formatStock(qty, item, locale)}
-            </Figure>
-          </View>
+          <LabelledFigure
+            key={label}
+            label={label}
+            value={formatStock(qty, item, locale)}
+            size={size}
+            colour={colour}
+            className="flex-1 gap-0.5"
+          />
         ))}
       </View>
       <StockBar outlook={outlook} />
@@ -41,7 +44,7 @@ export function StockCard({ outlook }: { outlook: Outlook }): ReactElement {
             ? 'No low-stock level set'
             : `Warns at ${formatStock(item.lowStockAt, item, locale)} or less`}
         </Text>
-        {isLow && <Chip label="Low stock" tone="warning" />}
+        {isLow && <Chip {...LOW_STOCK} />}
       </View>
     </Card>
   );

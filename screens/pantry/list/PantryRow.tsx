@@ -11,6 +11,7 @@ import { formatPackPrice } from '../../../shared/pantry/prices';
 import { describeShortfall } from '../../../shared/pantry/warnings';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectToday } from '../../../store/selectors/phone';
+import { LOW_STOCK, NEEDS_PRICE } from '../itemChips';
 import { ItemTile } from '../ItemTile';
 import { StockBar } from '../StockBar';
 
@@ -33,8 +34,8 @@ export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
               {item.needsPrice ? 'No price yet' : formatPackPrice(item, style)}
             </Text>
             <View className="shrink flex-row flex-wrap gap-1">
-              {item.needsPrice && <Chip label="Needs price" tone="info" />}
-              {isLow && <Chip label="Low stock" tone="warning" />}
+              {item.needsPrice && <Chip {...NEEDS_PRICE} />}
+              {isLow && <Chip {...LOW_STOCK} />}
             </View>
           </View>
           <View className="flex-row items-center gap-2">

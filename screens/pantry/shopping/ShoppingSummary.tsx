@@ -7,7 +7,7 @@ import { LevelBar } from '../../../components/graphics/LevelBar';
 import { Hairline } from '../../../components/lists/Hairline';
 import { Card } from '../../../components/surfaces/Card';
 import { Chip } from '../../../components/surfaces/Chip';
-import { Figure } from '../../../components/text/Figure';
+import { LabelledFigure } from '../../../components/text/LabelledFigure';
 import { Text } from '../../../components/text/Text';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -61,12 +61,11 @@ export function ShoppingSummary({ list }: { list: ShoppingList }): ReactElement 
           <>
             <Hairline />
             <View className="flex-row items-end gap-2">
-              <View accessible className="flex-1 gap-0.5">
-                <Text variant="secondary">
-                  Left to buy, {list.unpriced > 0 ? 'at least' : 'about'}
-                </Text>
-                <Figure>{money(list.cost)}</Figure>
-              </View>
+              <LabelledFigure
+                label={`Left to buy, ${list.unpriced > 0 ? 'at least' : 'about'}`}
+                value={money(list.cost)}
+                className="flex-1 gap-0.5"
+              />
               <Chip
                 label={list.toBuy === 0 ? 'All bought' : `${list.ticked} of ${total} bought`}
                 tone={list.toBuy === 0 ? 'success' : 'neutral'}

@@ -6,7 +6,7 @@ import { TextButton } from '../../../components/buttons/TextButton';
 import { Checkbox } from '../../../components/fields/Checkbox';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Rows } from '../../../components/lists/Rows';
-import { Text } from '../../../components/text/Text';
+import { Intro } from '../../../components/text/Intro';
 import { useAct } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
@@ -48,12 +48,10 @@ export function StarterPantryScreen({ navigation }: ScreenProps<'StarterPantry'>
         />
       }
     >
-      <View className="gap-1">
-        <Text variant="headline" role="heading" aria-level={2}>
-          What do you bake with?
-        </Text>
-        <Text variant="note">Untick what you don’t use. Their prices come next.</Text>
-      </View>
+      <Intro
+        title="What do you bake with?"
+        message="Untick what you don’t use. Their prices come next."
+      />
       <Rows card>
         {basics.map(item => (
           <View key={item.name} className="flex-row items-center gap-3 py-1">

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { Notice } from '../../../components/feedback/Notice';
+import { ArchivedNotice } from '../../../components/feedback/ArchivedNotice';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { StatTile } from '../../../components/surfaces/StatTile';
 import { NameHeading } from '../../../components/text/NameHeading';
@@ -75,10 +75,9 @@ export function RecipeDetail({ recipe, cost, orderScale }: RecipeDetailProps): R
         <RecipeTile recipe={recipe} />
       </View>
       {recipe.deletedAt ? (
-        <Notice
-          title="Archived"
+        <ArchivedNotice
           message="It was deleted from your library. Orders that use it keep it."
-          action={{
+          restore={{
             label: 'Restore recipe',
             onPress: () => act(restoreRecipe(recipeId), { done: 'Recipe restored' }),
           }}

@@ -1,7 +1,5 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../components/feedback/EmptyState';
-import { InnerScreen } from '../../../components/layout/InnerScreen';
+import { NotSyncedScreen } from '../../../components/feedback/NotSyncedScreen';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { toDecimalText } from '../../../shared/numbers/decimal';
@@ -22,12 +20,6 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
       orderScale={scale && toDecimalText(scale)}
     />
   ) : (
-    <InnerScreen title="Recipe">
-      <EmptyState
-        icon={CloudOff}
-        title="Not on this phone yet"
-        hint="This recipe will appear after the next sync."
-      />
-    </InnerScreen>
+    <NotSyncedScreen title="Recipe" />
   );
 }

@@ -16,6 +16,7 @@ import { cupWeightToAdd, describeProblem, type PlannedLine } from '../../../shar
 import type { Ingredient } from '../../../shared/records/pantry';
 import { selectLocale } from '../../../store/selectors/phone';
 import { selectRecipePantry } from '../../../store/selectors/recipes';
+import { NEEDS_PRICE } from '../../pantry/itemChips';
 import { ItemTile } from '../../pantry/ItemTile';
 import { IngredientChoices } from './IngredientChoices';
 
@@ -29,7 +30,7 @@ interface IngredientLineProps {
 function chipFor({ entry, stocked, isNew }: PlannedLine): ChipProps | null {
   if (isNew) return { label: 'New · needs price', tone: 'info' };
   if (stocked?.deletedAt) return { label: 'Archived' };
-  if (stocked?.needsPrice) return { label: 'Needs price', tone: 'info' };
+  if (stocked?.needsPrice) return NEEDS_PRICE;
   return stocked && entry.pasted ? { label: 'In your pantry', tone: 'success' } : null;
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Figure } from '../../../components/text/Figure';
-import { Text } from '../../../components/text/Text';
+import { LabelledFigure } from '../../../components/text/LabelledFigure';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { typedQuantity } from '../../../shared/forms/typed';
@@ -29,13 +28,14 @@ export function LiveCost({ control, lines }: LiveCostProps): ReactElement {
 
   return (
     <View className="flex-row gap-3">
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible className="flex-1">
-          <Text variant="secondary">{label}</Text>
-          <Figure size="section" colour={isComplete ? 'ink' : 'warning'}>
-            {value}
-          </Figure>
-        </View>
+      {figures.map(figure => (
+        <LabelledFigure
+          key={figure.label}
+          {...figure}
+          size="section"
+          colour={isComplete ? 'ink' : 'warning'}
+          className="flex-1"
+        />
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Notice } from '../../../components/feedback/Notice';
+import { DeletedMeanwhile } from '../../../components/feedback/DeletedMeanwhile';
 import { useAct } from '../../../hooks/useAct';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
@@ -38,13 +38,7 @@ export function RecipeEditorScreen({
 
   return (
     <RecipeForm title={opened ? 'Edit recipe' : 'New recipe'} form={form} onSave={save}>
-      {deletedAt ? (
-        <Notice
-          tone="warning"
-          title="This recipe was deleted"
-          message="Saving brings it back to your library."
-        />
-      ) : null}
+      {deletedAt ? <DeletedMeanwhile noun="recipe" /> : null}
     </RecipeForm>
   );
 }

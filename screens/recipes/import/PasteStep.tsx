@@ -2,13 +2,13 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { TextField } from '../../../components/fields/TextField';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
-import { Text } from '../../../components/text/Text';
+import { Intro } from '../../../components/text/Intro';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -97,15 +97,10 @@ export function PasteStep({ text, onChange, onRead }: PasteStepProps): ReactElem
         </>
       }
     >
-      <View className="gap-1">
-        <Text variant="headline" role="heading" aria-level={2}>
-          Paste a recipe
-        </Text>
-        <Text variant="note">
-          A web page, a note or a message, in grams or cups. You check every line before it is
-          saved.
-        </Text>
-      </View>
+      <Intro
+        title="Paste a recipe"
+        message="A web page, a note or a message, in grams or cups. You check every line before it is saved."
+      />
       <TextField
         label="Recipe text"
         lines={8}

@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormSelect } from '../../../components/fields/formFields';
-import { Avatar } from '../../../components/graphics/Avatar';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { Text } from '../../../components/text/Text';
 import { useBusinessForm, type BusinessFieldsProps } from '../../../hooks/useBusinessForm';
-import { usePhotoUri } from '../../../hooks/usePhotoUri';
 import countryNames from '../../../shared/customers/countryNames.json';
 import { PROFILE_FORM, type ProfileField } from '../../../shared/forms/businessForms';
+import { BusinessLogo } from '../../business/BusinessLogo';
 import { ProfileFields } from '../../business/ProfileFields';
 import { BusinessPage } from './BusinessPage';
 import { Preview } from './Preview';
@@ -22,13 +21,12 @@ const COUNTRY_OPTIONS = Object.entries(countryNames).flatMap(([value, label]) =>
 
 function Letterhead({ control }: BusinessFieldsProps<ProfileField>): ReactElement {
   const { name = '', logoUrl, address, contactPhone, contactEmail } = useWatch({ control });
-  const { uri } = usePhotoUri(logoUrl || null);
   const isNarrow = useIsNarrow();
   const lines = [address, contactEmail, contactPhone].filter(line => line?.trim());
   return (
     <Preview caption="On your quotes and invoices">
       <View className={clsx('gap-3', !isNarrow && 'flex-row items-center')}>
-        <Avatar square size="large" name={name} logoUri={uri} />
+        <BusinessLogo name={name} logoUrl={logoUrl} />
         <View className="shrink gap-0.5">
           <Text variant="section" numberOfLines={3}>
             {name.trim() || 'Your bakery'}

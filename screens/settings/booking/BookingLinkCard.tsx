@@ -5,13 +5,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { Avatar } from '../../../components/graphics/Avatar';
 import { Card } from '../../../components/surfaces/Card';
 import { Chip } from '../../../components/surfaces/Chip';
 import { Text } from '../../../components/text/Text';
-import { usePhotoUri } from '../../../hooks/usePhotoUri';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectBusiness } from '../../../store/selectors/account';
+import { BusinessLogo } from '../../business/BusinessLogo';
 import type { BookingLink } from './useBookingLink';
 
 const STRIPES = 9;
@@ -36,13 +35,12 @@ export function BookingLinkCard({
   isOn: boolean;
 }): ReactElement {
   const { name, logoUrl } = useAppSelector(selectBusiness);
-  const { uri } = usePhotoUri(logoUrl);
   return (
     <Card padding="none">
       <Awning isOn={isOn} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <Avatar square size="large" name={name} logoUri={uri} />
+          <BusinessLogo name={name} logoUrl={logoUrl} />
           <View className="flex-1 items-start gap-1">
             <Text variant="section" numberOfLines={3} className="max-w-full">
               {name}

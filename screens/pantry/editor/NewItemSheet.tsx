@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/buttons/Button';
-import { Sheet } from '../../components/overlays/Sheet';
-import type { ItemKind } from '../../shared/records/pantry';
-import { ItemForm } from './editor/ItemForm';
+import { Button } from '../../../components/buttons/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
+import type { ItemKind } from '../../../shared/records/pantry';
+import { ItemForm } from './ItemForm';
 
 interface NewItemSheetProps {
   itemKind: ItemKind;
