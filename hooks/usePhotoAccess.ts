@@ -1,17 +1,20 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import type { PhotoPick, PhotoPicker } from '../services/photos';
 import { keepPhoto } from '../store/media';
 import { useExplainRefusal } from './useAct';
+import { useOneAtATime } from './useOneAtATime';
 import { useAppDispatch } from './useStore';
+
+type OpenPicker = (picker: PhotoPicker) => Promise<PhotoPick>;
 
 interface PhotoAccess {
   /** Checked again whenever the baker comes back from the phone's settings. */
   isDenied: boolean;
   isPicking: boolean;
   /** Keeps what is picked and resolves with the addresses, having explained any failure. */
-  pickAndKeep: (open: (picker: PhotoPicker) => Promise<PhotoPick>) => Promise<string[]>;
+  pickAndKeep: (open: OpenPicker) => Promise<string[]>;
 }
 
 export function usePhotoAccess(): PhotoAccess {
@@ -20,32 +23,28 @@ export function usePhotoAccess(): PhotoAccess {
   const explain = useExplainRefusal();
   const toast = useToast();
   const [isDenied, setIsDenied] = useState(false);
-  const [isPicking, setIsPicking] = useState(false);
+  const { run, running } = useOneAtATime<'pick'>();
 
   useEffect(() => {
-    const check = (): void => void picker.isDenied().then(setIsDenied);
+    const check = (): void => void picker.isDenied().then(setIsDenied, () => setIsDenied(false));
     check();
     return device.onForeground(check);
   }, [device, picker]);
 
-  const pickAndKeep = useCallback<PhotoAccess['pickAndKeep']>(
-    async open => {
-      setIsPicking(true);
-      const pick = await open(picker).catch(() => null);
-      setIsPicking(false);
-      if (!pick) toast('Couldn’t open that photo. Try another one.', { tone: 'error' });
-      setIsDenied(pick?.outcome === 'denied');
+  async function pickAndKeep(open: OpenPicker): Promise<string[]> {
+    const pick = await run('pick', () => open(picker).catch(() => null));
+    if (pick === null) toast('Couldn’t open that photo. Try another one.', { tone: 'error' });
+    if (!pick) return [];
+    setIsDenied(pick.outcome === 'denied');
 
-      const urls: string[] = [];
-      for (const bytes of pick?.outcome === 'picked' ? pick.photos : []) {
-        const kept = await dispatch(keepPhoto(bytes));
-        if (kept.ok) urls.push(kept.url);
-        else explain(kept);
-      }
-      return urls;
-    },
-    [dispatch, explain, picker, toast],
-  );
+    const urls: string[] = [];
+    for (const bytes of pick.outcome === 'picked' ? pick.photos : []) {
+      const kept = await dispatch(keepPhoto(bytes));
+      if (kept.ok) urls.push(kept.url);
+      else explain(kept);
+    }
+    return urls;
+  }
 
-  return { isDenied, isPicking, pickAndKeep };
+  return { isDenied, isPicking: running !== null, pickAndKeep };
 }

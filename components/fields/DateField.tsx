@@ -8,7 +8,7 @@ import { DateSheet } from '../overlays/DateSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-export interface DateFieldProps extends FieldProps {
+interface DateFieldProps extends FieldProps {
   /** Empty for none. */
   value: PlainDate;
   onChange: (day: PlainDate) => void;

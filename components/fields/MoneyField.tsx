@@ -5,7 +5,7 @@ import { notationOf } from '../../shared/numbers/notation';
 import { AmountField } from './AmountField';
 import type { TextFieldProps } from './TextField';
 
-export interface MoneyFieldProps extends Omit<TextFieldProps, 'prefix'> {
+interface MoneyFieldProps extends Omit<TextFieldProps, 'prefix'> {
   currency: string;
 }
 

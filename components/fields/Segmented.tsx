@@ -7,7 +7,7 @@ import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
 
-export interface SegmentedProps<Value> extends FieldProps {
+interface SegmentedProps<Value> extends FieldProps {
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   onChange: (value: Value) => void;

@@ -3,7 +3,7 @@ import { PickerSheet, type Picking } from '../overlays/PickerSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-export interface SelectFieldProps<Value> extends FieldProps, Picking<Value> {
+interface SelectFieldProps<Value> extends FieldProps, Picking<Value> {
   placeholder?: string;
   /** In place of the chosen option's label, or for a value that is no longer an option. */
   shown?: string;

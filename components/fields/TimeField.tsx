@@ -10,7 +10,7 @@ import { PickerField } from './PickerField';
 /** No clocks changed on this day, so it has every time. */
 const ORDINARY_DAY = '2024-01-15';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   /** "14:00", or empty for none. */
   value: string;
   onChange: (time: string) => void;

@@ -10,7 +10,6 @@ import { DateField } from './DateField';
 import { MoneyField } from './MoneyField';
 import { Segmented } from './Segmented';
 import { SelectField } from './SelectField';
-import { Switch } from './Switch';
 import { TextField } from './TextField';
 import { TimeField } from './TimeField';
 
@@ -54,4 +53,3 @@ export const FormSelect = bind(SelectField<string>);
 export const FormSegmented = bind(Segmented<string>);
 export const FormDate = bind(DateField);
 export const FormTime = bind(TimeField);
-export const FormSwitch = bind(Switch);

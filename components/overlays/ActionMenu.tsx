@@ -8,7 +8,6 @@ import { Sheet } from './Sheet';
 export interface MenuAction extends Required<Action> {
   hint?: string;
   tone?: Tone;
-  danger?: boolean;
 }
 
 interface ActionMenuProps {
@@ -25,13 +24,13 @@ export function ActionMenu({ actions, onClose, ...heading }: ActionMenuProps): R
       <Rows>
         {actions
           .filter(action => action !== false)
-          .map(({ label, hint, icon, tone = 'brand', danger, onPress }) => (
+          .map(({ label, hint, icon, tone = 'brand', onPress }) => (
             <MenuRow
               key={label}
               icon={icon}
               title={label}
               subtitle={hint}
-              tone={danger ? 'danger' : tone}
+              tone={tone}
               chevron={false}
               onPress={() => {
                 onClose();

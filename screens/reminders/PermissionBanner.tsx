@@ -2,19 +2,16 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/feedback/Notice';
-import { useServices } from '../../contexts/ServicesContext';
+import { PermissionDenied } from '../../components/feedback/PermissionDenied';
 import { useAskForNotifications } from '../../hooks/useAskForNotifications';
 
 export function PermissionBanner({ isDenied }: { isDenied: boolean }): ReactElement {
-  const { device } = useServices();
   const ask = useAskForNotifications();
   return isDenied ? (
-    <Notice
-      tone="warning"
+    <PermissionDenied
       icon={BellOff}
       title="Notifications are off"
       message="Your reminders are listed here, but this phone won’t alert you."
-      action={{ label: 'Open settings', onPress: () => device.openSettings() }}
     />
   ) : (
     <Notice

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { useOneAtATime } from '../../../hooks/useOneAtATime';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
   OCCASION_KINDS,
@@ -40,17 +41,18 @@ export function GreetingSheet({
   const toast = useToast();
   const business = useAppSelector(selectBusiness);
   const [edits, setEdits] = useState<Partial<Record<OccasionKind, string>>>({});
-  const [isSharing, setIsSharing] = useState(false);
-  const filled = fillMessage(messageTemplate(business, kind), {
-    name: customer.name,
-    business: business.name,
-  });
-  const message = edits[kind] ?? filled;
+  const { run, running } = useOneAtATime<OccasionKind>();
+
+  const usualFor = (occasion: OccasionKind): string =>
+    fillMessage(messageTemplate(business, occasion), {
+      name: customer.name,
+      business: business.name,
+    });
+  const messageFor = (occasion: OccasionKind): string => edits[occasion] ?? usualFor(occasion);
+  const message = messageFor(kind);
 
   async function share(): Promise<void> {
-    setIsSharing(true);
     const outcome = await sharing.shareText(message.trim()).catch(() => null);
-    setIsSharing(false);
     if (!outcome) toast('Couldn’t open sharing. Try again.', { tone: 'error' });
     // Unless the phone says that it went, her words stay for another try.
     if (outcome !== 'sent') return;
@@ -62,15 +64,15 @@ export function GreetingSheet({
     <Sheet
       title="Send greeting"
       subtitle={`To ${customer.name}`}
-      dirty={message !== filled}
+      dirty={OCCASION_KINDS.some(occasion => messageFor(occasion) !== usualFor(occasion))}
       onClose={onClose}
       footer={
         <Button
           label="Share greeting"
           icon={Share}
-          busy={isSharing}
+          busy={running !== null}
           disabled={message.trim() === ''}
-          onPress={share}
+          onPress={() => run(kind, share)}
         />
       }
     >

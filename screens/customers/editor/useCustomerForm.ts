@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useChoose } from '../../../contexts/ConfirmContext';
 import { useAct } from '../../../hooks/useAct';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import { useAppStore } from '../../../hooks/useStore';
 import {
   customerForm,
@@ -10,6 +10,7 @@ import {
   type CustomerDetails,
   type CustomerValues,
 } from '../../../shared/forms/customerForm';
+import { editedFields } from '../../../shared/forms/editedFields';
 import type { Customer } from '../../../shared/records/customer';
 import { createCustomer, editCustomer } from '../../../store/actions/customers';
 import { selectCustomerWith } from '../../../store/selectors/customers';
@@ -33,7 +34,6 @@ export function useCustomerForm(
   const store = useAppStore();
   const act = useAct();
   const choose = useChoose();
-  const isDone = useRef(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(customerForm),
     defaultValues: customerValues(start),
@@ -41,10 +41,8 @@ export function useCustomerForm(
   const { isDirty, dirtyFields } = formState;
 
   function edit(customerId: string, details: CustomerDetails): Customer | undefined {
-    // Whatever else arrived from another phone meanwhile stays.
-    const edits = Object.entries(details).filter(([name]) => name in dirtyFields);
-    return act(editCustomer(customerId, Object.fromEntries(edits)), { done: 'Customer saved' })
-      ?.value;
+    const edits = editedFields(details, dirtyFields);
+    return act(editCustomer(customerId, edits), { done: 'Customer saved' })?.value;
   }
 
   async function add(details: CustomerDetails): Promise<Customer | undefined> {
@@ -63,14 +61,11 @@ export function useCustomerForm(
     return act(createCustomer(details), { done: 'Customer added' })?.value;
   }
 
-  const save = handleSubmit(async details => {
-    // The button can still be tapped while the form slides away.
-    if (isDone.current) return;
+  const save = useSaveOnce(async (details: CustomerDetails) => {
     const customer = start?.id ? edit(start.id, details) : await add(details);
-    if (!customer) return;
-    isDone.current = true;
-    onDone(customer.id);
+    if (customer) onDone(customer.id);
+    return customer !== undefined;
   });
 
-  return { control, isDirty, save };
+  return { control, isDirty, save: handleSubmit(save) };
 }

@@ -9,6 +9,7 @@ import { useAct } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { DocumentView } from '../../../shared/documents/view';
 import { choiceValues, draftChoicesForm } from '../../../shared/forms/documentForms';
+import { editedFields } from '../../../shared/forms/editedFields';
 import { changeDraft } from '../../../store/actions/documents';
 import { selectBusiness } from '../../../store/selectors/account';
 import { PhotoChoice } from './PhotoChoice';
@@ -34,8 +35,8 @@ export function DraftChoicesSheet({ view, onClose }: DraftChoicesSheetProps): Re
 
   const save = handleSubmit(choices => {
     // Whatever was left alone goes on following the order and the business's settings.
-    const changed = Object.entries(choices).filter(([name]) => name in dirtyFields);
-    if (act(changeDraft(id, Object.fromEntries(changed)), { done: 'Draft updated' })) onClose();
+    const edits = editedFields(choices, dirtyFields);
+    if (act(changeDraft(id, edits), { done: 'Draft updated' })) onClose();
   });
 
   return (

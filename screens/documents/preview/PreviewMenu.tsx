@@ -70,7 +70,7 @@ export function PreviewMenu({ view, onEdit, onClose }: PreviewMenuProps): ReactE
         isDraft && {
           label: 'Discard draft',
           icon: Trash,
-          danger: true,
+          tone: 'danger',
           onPress: () =>
             act(discardDraft(document.id), { done: 'Draft discarded', undo: true }) &&
             navigation.goBack(),

@@ -96,7 +96,7 @@ export function useOrderMoves(order: Order, open: (sheet: OrderSheet) => void): 
     cancel: canMove(order.status, 'cancelled') && {
       label: 'Cancel order',
       icon: Ban,
-      danger: true,
+      tone: 'danger',
       onPress: askToCancel,
     },
     confirm,

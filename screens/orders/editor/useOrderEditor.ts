@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAct } from '../../../hooks/useAct';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import type { OrderTask, RootParams, ScreenProps } from '../../../navigation/params';
@@ -56,26 +57,27 @@ export function useOrderEditor(
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues });
   const leave = useUnsavedGuard(formState.isDirty);
 
-  function saveNew(details: OrderDetails, task?: OrderTask): void {
+  function saveNew(details: OrderDetails, task?: OrderTask): boolean {
     const photos = selectOrder(store.getState(), copyOfId)?.referencePhotoUrls;
     const saved = act(createOrder(details, photos), { done: 'Order saved' });
     if (saved) leave(() => navigation.replace('Order', { orderId: saved.value.id, task }));
+    return saved !== null;
   }
 
-  function saveEdit(id: string, details: OrderDetails, task?: OrderTask): void {
+  function saveEdit(id: string, details: OrderDetails, task?: OrderTask): boolean {
     const opened = orderForm(style).parse(defaultValues);
-    if (!act(editOrder(id, details, opened), { done: 'Order saved' })) return;
-    leave(task && (() => navigation.popTo('Order', { orderId: id, task })));
+    const saved = act(editOrder(id, details, opened), { done: 'Order saved' });
+    if (saved) leave(task && (() => navigation.popTo('Order', { orderId: id, task })));
+    return saved !== null;
   }
+
+  const saveOnce = useSaveOnce((details: OrderDetails, task?: OrderTask) =>
+    orderId ? saveEdit(orderId, details, task) : saveNew(details, task),
+  );
 
   const save = (task?: OrderTask): Promise<void> =>
     handleSubmit(
-      details => {
-        // A second tap, while the screen slides away, must not make a second order.
-        if (!navigation.isFocused()) return;
-        if (orderId) saveEdit(orderId, details, task);
-        else saveNew(details, task);
-      },
+      details => saveOnce(details, task),
       errors => {
         onInvalid('price' in errors);
         toast(

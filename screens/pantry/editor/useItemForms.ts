@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAct } from '../../../hooks/useAct';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import { useAppStore } from '../../../hooks/useStore';
 import {
   ingredientForm,
@@ -35,8 +36,7 @@ import { selectStock } from '../../../store/selectors/stock';
 import { selectRecord } from '../../../store/tables/views';
 import type { Action } from '../../../store/writing/defineAction';
 
-/** Calls `then` only once the item is saved. */
-export type SaveItem = (then: (itemId: string) => void) => Promise<void>;
+export type SaveItem = (onSaved: (itemId: string) => void) => Promise<void>;
 
 export type IngredientFormState = UseFormReturn<IngredientValues, unknown, IngredientFields>;
 export type SupplyFormState = UseFormReturn<SupplyValues, unknown, SupplyFields>;
@@ -63,13 +63,12 @@ function useItemForm<Values extends FieldValues, Fields extends object>(
   );
   const form = useForm<Values, unknown, Fields>({ resolver: zodResolver(schema), defaultValues });
 
-  const save: SaveItem = then =>
-    form.handleSubmit(fields => {
-      const saved = act(
-        saving(fields, changedFields(schema.safeParse(defaultValues).data, fields)),
-      );
-      if (saved) then(saved.value.id);
-    })();
+  const saveOnce = useSaveOnce((fields: Fields, onSaved: (itemId: string) => void) => {
+    const saved = act(saving(fields, changedFields(schema.safeParse(defaultValues).data, fields)));
+    if (saved) onSaved(saved.value.id);
+    return saved !== null;
+  });
+  const save: SaveItem = onSaved => form.handleSubmit(fields => saveOnce(fields, onSaved))();
   return { form, save };
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { useAct } from '../../../hooks/useAct';
 import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import type { ScreenProps } from '../../../navigation/params';
 import { describeRecipeDeletion } from '../../../shared/recipes/library';
 import type { Recipe } from '../../../shared/records/recipe';
@@ -17,12 +18,11 @@ export function RecipeActions({ recipe }: { recipe: Recipe }): ReactElement {
   const act = useAct();
   const deleteRecord = useDeleteRecord();
 
-  function duplicate(): void {
-    // A second tap, while the screen slides away, must not make a second copy.
-    if (!navigation.isFocused()) return;
+  const duplicate = useSaveOnce(() => {
     const saved = act(duplicateRecipe(recipe.id), { done: 'Recipe duplicated' });
     if (saved) navigation.replace('Recipe', { recipeId: saved.value.id });
-  }
+    return saved !== null;
+  });
 
   const askToDelete = (): void =>
     deleteRecord({

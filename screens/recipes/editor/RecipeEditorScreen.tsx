@@ -23,21 +23,27 @@ export function RecipeEditorScreen({
   const form = useRecipeForm(recipeValues(opened ?? { name: searchedFor }));
   const leave = useUnsavedGuard(form.formState.isDirty);
 
-  function save(details: RecipeDetails): void {
-    const done = 'Recipe saved';
-    if (opened) {
-      if (act(editRecipe(recipeId, details, opened), { done })) leave();
-      return;
-    }
-    const saved = act(createRecipe(details, 'manual'), { done });
-    if (!saved) return;
+  function saveEdit(details: RecipeDetails, before: RecipeDetails): boolean {
+    const saved = act(editRecipe(recipeId, details, before), { done: 'Recipe saved' });
+    if (saved) leave();
+    return saved !== null;
+  }
+
+  function saveNew(details: RecipeDetails): boolean {
+    const saved = act(createRecipe(details, 'manual'), { done: 'Recipe saved' });
+    if (!saved) return false;
     const isForAnOrder = navigation.getState().routes.at(-2)?.name === 'OrderEditor';
     if (isForAnOrder) leave();
     else leave(() => navigation.replace('Recipe', { recipeId: saved.value.recipe.id }));
+    return true;
   }
 
   return (
-    <RecipeForm title={opened ? 'Edit recipe' : 'New recipe'} form={form} onSave={save}>
+    <RecipeForm
+      title={opened ? 'Edit recipe' : 'New recipe'}
+      form={form}
+      onSave={details => (opened ? saveEdit(details, opened) : saveNew(details))}
+    >
       {deletedAt ? <DeletedMeanwhile noun="recipe" /> : null}
     </RecipeForm>
   );

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../components/buttons/Button';
 import { FormAmount, FormText } from '../../../components/fields/formFields';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { Section } from '../../../components/layout/Section';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RecipeDetails } from '../../../shared/forms/recipeForm';
 import { planLines } from '../../../shared/recipes/plan';
@@ -16,7 +16,8 @@ import type { RecipeFormState } from './useRecipeForm';
 interface RecipeFormProps {
   title: string;
   form: RecipeFormState;
-  onSave: (details: RecipeDetails) => void;
+  /** Says whether it saved. */
+  onSave: (details: RecipeDetails) => boolean;
   /** Notices, above the fields. */
   children: ReactNode;
 }
@@ -24,14 +25,10 @@ interface RecipeFormProps {
 /** The screen on which a recipe is written, edited or reviewed after an import. */
 export function RecipeForm({ title, form, onSave, children }: RecipeFormProps): ReactElement {
   const { control, handleSubmit } = form;
-  const navigation = useNavigation();
   const pantry = useAppSelector(selectRecipePantry);
   const { field: entries } = useController({ control, name: 'lines' });
   const lines = useMemo(() => planLines(entries.value, pantry), [entries.value, pantry]);
-  const save = handleSubmit(details => {
-    // A second tap, while the screen slides away, must not make a second recipe.
-    if (navigation.isFocused()) onSave(details);
-  });
+  const save = handleSubmit(useSaveOnce(onSave));
 
   return (
     <InnerScreen

@@ -35,16 +35,20 @@ export function ReviewStep({ found, onBack }: ReviewStepProps): ReactElement {
     else onBack();
   });
 
-  function save(details: RecipeDetails): void {
-    const saved = act(createRecipe(details, wasRead ? 'ai' : 'manual'));
-    if (!saved) return;
-    const { recipe, added } = saved.value;
-    isSaved.current = true;
-    navigation.replace('Recipe', { recipeId: recipe.id });
-    if (added.length === 0) return toast('Recipe saved');
-    toast(`Saved, with ${pluralize('new ingredient', added.length, true)}`, {
+  function announceSaved(newIngredients: number): void {
+    if (newIngredients === 0) return toast('Recipe saved');
+    toast(`Saved, with ${pluralize('new ingredient', newIngredients, true)}`, {
       action: { label: 'Add prices', onPress: () => navigation.navigate('MissingPrices') },
     });
+  }
+
+  function save(details: RecipeDetails): boolean {
+    const saved = act(createRecipe(details, wasRead ? 'ai' : 'manual'));
+    if (!saved) return false;
+    isSaved.current = true;
+    navigation.replace('Recipe', { recipeId: saved.value.recipe.id });
+    announceSaved(saved.value.added.length);
+    return true;
   }
 
   return (

@@ -4,9 +4,11 @@ import { Button } from '../../../components/buttons/Button';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { useAct } from '../../../hooks/useAct';
 import type { OpenForm } from '../../../hooks/useBusinessForm';
+import { useSaveOnce } from '../../../hooks/useSaveOnce';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import type { TypedFields } from '../../../shared/forms/businessForms';
+import { editedFields } from '../../../shared/forms/editedFields';
 import type { Business } from '../../../shared/records/business';
 import { updateBusiness } from '../../../store/actions/business';
 import { selectIsReadOnly } from '../../../store/selectors/account';
@@ -25,7 +27,7 @@ interface BusinessPageProps<Name extends keyof Business> {
   onInvalid?: SubmitErrorHandler<TypedFields<Name>>;
 }
 
-/** Saves only the fields that were edited, so that another phone's changes to the rest stand. */
+/** The frame of a settings screen that edits one group of the business's fields. */
 export function BusinessPage<Name extends keyof Business>({
   title,
   form,
@@ -41,18 +43,23 @@ export function BusinessPage<Name extends keyof Business>({
   const leave = useUnsavedGuard(isDirty);
   const isLocked = useAppSelector(selectIsReadOnly) && !isDirty;
 
-  const save = form.handleSubmit(async fields => {
-    if (confirmSave && !(await confirmSave())) return;
-    const edited = Object.entries(fields).filter(([name]) => name in dirtyFields);
-    if (act(updateBusiness(Object.fromEntries(edited)), { done: `${title} saved`, undo: true }))
-      leave();
-  }, onInvalid);
+  const save = useSaveOnce(async (fields: Pick<Business, Name>) => {
+    if (confirmSave && !(await confirmSave())) return false;
+    const saved = act(updateBusiness(editedFields(fields, dirtyFields)), {
+      done: `${title} saved`,
+      undo: true,
+    });
+    if (saved) leave();
+    return saved !== null;
+  });
 
   return (
     <InnerScreen
       title={title}
       pinned={pinned}
-      footer={!isLocked && <Button label="Save changes" onPress={save} />}
+      footer={
+        !isLocked && <Button label="Save changes" onPress={form.handleSubmit(save, onInvalid)} />
+      }
     >
       {!previewLast && preview}
       {isLocked ? <TrialNotice /> : children}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Cake from 'lucide-react-native/icons/cake';
 import FolderDown from 'lucide-react-native/icons/folder-down';
@@ -15,32 +14,13 @@ import { Rows } from '../../../components/lists/Rows';
 import { Card } from '../../../components/surfaces/Card';
 import { Headline } from '../../../components/text/Headline';
 import { Text } from '../../../components/text/Text';
-import { useServices } from '../../../contexts/ServicesContext';
-import { useToast } from '../../../contexts/ToastContext';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { makeExport, type ExportKind } from '../../../store/flows/exportData';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useCount } from './useCount';
-
-const NOT_SHARED = 'Couldn’t share that file. Check that this phone has some space, and try again.';
-const TIME_TO_SHOW_BUSY_MS = 50;
+import { useExport } from './useExport';
 
 export function ExportScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const toast = useToast();
-  const { sharing } = useServices();
   const isRepairing = useAppSelector(state => state.sync.bookmark.isRepairing);
-  const {
-    mutate: share,
-    isPending,
-    variables: asked,
-  } = useMutation({
-    async mutationFn(kind: ExportKind) {
-      await new Promise<void>(resolve => setTimeout(resolve, TIME_TO_SHOW_BUSY_MS));
-      await sharing.shareFile(dispatch(makeExport(kind)), { app: 'any' });
-    },
-    onError: () => toast(NOT_SHARED, { tone: 'error' }),
-  });
-  const making = isPending ? asked : null;
+  const { making, share } = useExport();
 
   const sheets = [
     {
@@ -71,7 +51,7 @@ export function ExportScreen(): ReactElement {
           icon={Share}
           label="Export everything"
           busy={making === 'everything'}
-          disabled={isPending && making !== 'everything'}
+          disabled={making !== null && making !== 'everything'}
           onPress={() => share('everything')}
         />
       }
@@ -95,7 +75,7 @@ export function ExportScreen(): ReactElement {
             key={kind}
             {...row}
             subtitle={making === kind ? 'Making the file…' : row.subtitle}
-            onPress={() => isPending || share(kind)}
+            onPress={() => share(kind)}
           />
         ))}
       </Rows>

@@ -57,7 +57,7 @@ export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
             {
               icon: Trash2,
               label: 'Remove photo',
-              danger: true,
+              tone: 'danger',
               onPress: () => whenWritable(drop),
             },
           ]}
