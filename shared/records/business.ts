@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { documentTemplate } from './document';
 import * as field from './fields';
 
 export const OPTIONAL_BOOKING_FIELDS = [
@@ -32,7 +31,6 @@ export const businessSchema = z.object({
   terms: field.longText.default(''),
   depositPct: field.percent.default('50'),
   quoteValidDays: field.daysValid.default(7),
-  invoiceTemplate: documentTemplate.default('classic'),
   bookingEnabled: z.boolean().default(false),
   bookingFields: z
     .array(z.enum(OPTIONAL_BOOKING_FIELDS))

@@ -65,7 +65,6 @@ const RECORD_TABLES = {
     terms text NOT NULL,
     deposit_pct text NOT NULL,
     quote_valid_days integer NOT NULL,
-    invoice_template text NOT NULL,
     booking_enabled boolean NOT NULL,
     booking_fields text[] NOT NULL,
     quote_message text,

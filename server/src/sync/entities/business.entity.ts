@@ -22,7 +22,6 @@ export class BusinessEntity extends RecordEntity implements Business {
   @Column('text') terms!: string;
   @DecimalColumn() depositPct!: DecimalText;
   @Column('integer') quoteValidDays!: number;
-  @Column('text') invoiceTemplate!: Business['invoiceTemplate'];
   @Column('boolean') bookingEnabled!: boolean;
   @Column('text', { array: true }) bookingFields!: Business['bookingFields'];
   @Column('text', { nullable: true }) quoteMessage!: string | null;
