@@ -91,7 +91,7 @@ export default defineConfig(
   js.configs.recommended,
   { languageOptions: { globals: globals.node } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommendedTypeChecked],
     plugins: { 'react-hooks': reactHooks },
     languageOptions: { parserOptions: { projectService: true } },
@@ -126,9 +126,10 @@ export default defineConfig(
     },
   },
   {
-    files: ['server/src/**'],
+    files: ['server/src/**/*.ts'],
     ignores: TESTS,
     rules: {
+      'no-restricted-globals': ['error', 'document', 'window'],
       'no-restricted-imports': [
         'error',
         {

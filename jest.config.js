@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
+
 const compileWith = tsconfig => ({ '\\.ts$': ['ts-jest', { tsconfig }] });
 
 module.exports = {
+  // Jest would leave one of two cores idle or, given many, use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'app',
