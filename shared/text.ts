@@ -73,3 +73,7 @@ export const countsInWords = (counts: Record<string, number>): string[] =>
   Object.entries(counts).flatMap(([noun, count]) =>
     count > 0 ? pluralize(noun, count, true) : [],
   );
+
+/** "Delivery · 60 servings", without the parts that are empty. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

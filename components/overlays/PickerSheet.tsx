@@ -81,6 +81,8 @@ function SearchableOptions<Value extends string>({
   const matches = searchFor(query);
   const found = searchable.filter(({ text }) => matches(text));
   const name = query.trim();
+  // Once a name is typed, the row that creates it says enough.
+  const hint = name ? null : NONE_YET;
 
   return (
     <>
@@ -105,9 +107,7 @@ function SearchableOptions<Value extends string>({
             <OptionRow option={item.option} {...choice} />
           </Column>
         )}
-        ListEmptyComponent={
-          create ? name ? null : NONE_YET : <NoResults query={name} onClear={() => setQuery('')} />
-        }
+        ListEmptyComponent={create ? hint : <NoResults query={name} onClear={() => setQuery('')} />}
         initialNumToRender={14}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -11,10 +11,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import { PRICING_FORM, type PricingField } from '../../shared/forms/businessForms';
 import { formatMoney } from '../../shared/money/money';
 import { dec } from '../../shared/numbers/decimal';
-import { priceAtMargin } from '../../shared/orders/pricing';
+import { examplePrice } from '../../shared/orders/example';
 import { selectLocale } from '../../store/selectors/phone';
-
-const HOURS = 3;
 
 /** What the rate and margin being typed would make of one cake. */
 export function PriceExample({ control }: BusinessFieldsProps<PricingField>): ReactElement | null {
@@ -24,15 +22,11 @@ export function PriceExample({ control }: BusinessFieldsProps<PricingField>): Re
   if (!pricing || dec(pricing.hourlyRate).isZero()) return null;
 
   const style = { currency: pricing.currency, locale };
-  // An hour's pay is a believable cost of ingredients in any currency.
-  const ingredients = dec(pricing.hourlyRate).ceil();
-  const labour = dec(pricing.hourlyRate).times(HOURS);
-  const cost = ingredients.plus(labour);
-  const price = priceAtMargin(cost, pricing.defaultMarginPct);
+  const { hours, ingredients, labour, profit, price } = examplePrice(pricing);
   const parts = [
     { label: 'Ingredients', amount: ingredients, fill: 'brand' },
-    { label: `${HOURS} hours’ work`, amount: labour, fill: 'biscuit' },
-    { label: 'Profit', amount: price.minus(cost), fill: 'leaf' },
+    { label: `${hours} hours’ work`, amount: labour, fill: 'biscuit' },
+    { label: 'Profit', amount: profit, fill: 'leaf' },
   ] as const;
 
   return (

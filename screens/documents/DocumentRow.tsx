@@ -7,12 +7,13 @@ import { useIsNarrow } from '../../components/layout/useIsNarrow';
 import { ListRow } from '../../components/lists/ListRow';
 import { Chip } from '../../components/surfaces/Chip';
 import { useAppSelector } from '../../hooks/useStore';
+import { describeDocumentDate } from '../../shared/documents/dates';
 import { documentName } from '../../shared/documents/names';
 import { isChased, isOwing } from '../../shared/documents/standing';
 import { formatMoney } from '../../shared/money/money';
 import { selectDocumentView, selectSharesNumber } from '../../store/selectors/documents';
 import { selectToday } from '../../store/selectors/phone';
-import { describeDate, KINDS, STANDING_CHIPS } from './documentLook';
+import { DOCUMENT_LOOKS, STANDING_CHIPS } from './documentLooks';
 import { FollowUpButton } from './FollowUpButton';
 
 interface DocumentRowProps {
@@ -37,7 +38,7 @@ export function DocumentRow({
 
   const { content, standing, balance } = view;
   const amount = formatMoney(chases && isOwing(standing) ? balance : content.total, content);
-  const date = describeDate(view, today);
+  const date = describeDocumentDate(view, today);
   const wording = namesCustomer
     ? { title: content.customer.name, subtitle: `${content.number} · ${date}`, value: amount }
     : { title: documentName(content), subtitle: `${amount} · ${date}` };
@@ -49,7 +50,7 @@ export function DocumentRow({
       leading={
         !(isNarrow && namesCustomer) && (
           <IconTile
-            icon={KINDS[content.kind].icon}
+            icon={DOCUMENT_LOOKS[content.kind].icon}
             tone={chases ? (chip.tone ?? 'neutral') : 'neutral'}
           />
         )

@@ -18,7 +18,7 @@ import { selectMoneyStyle } from '../../store/selectors/account';
 import { selectOrderPricing } from '../../store/selectors/costs';
 import { CostGapNotice } from '../orders/CostGapNotice';
 import { useDayNote } from '../orders/useDayNote';
-import { KINDS } from './documentLook';
+import { DOCUMENT_LOOKS } from './documentLooks';
 
 const DETAIL_NAMES: Record<NeededDetail, string> = {
   title: 'a cake',
@@ -63,7 +63,7 @@ export function MissingDetailsSheet({
       subtitle={`The ${kind} needs ${listOf(missing.map(detail => DETAIL_NAMES[detail]))}.`}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={`Preview ${kind}`} icon={KINDS[kind].icon} onPress={save} />}
+      footer={<Button label={`Preview ${kind}`} icon={DOCUMENT_LOOKS[kind].icon} onPress={save} />}
     >
       {missing.includes('title') && <FormText control={control} name="title" label="Cake" />}
       {missing.includes('dueAt') && (

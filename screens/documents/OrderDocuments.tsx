@@ -13,7 +13,7 @@ import { DOCUMENT_KINDS, type DocumentKind } from '../../shared/records/document
 import { selectCurrency } from '../../store/selectors/account';
 import { selectPaperwork } from '../../store/selectors/documents';
 import { selectOrder } from '../../store/selectors/orders';
-import { KINDS } from './documentLook';
+import { DOCUMENT_LOOKS } from './documentLooks';
 import { DocumentRow } from './DocumentRow';
 import { useOpenDocument } from './useOpenDocument';
 
@@ -23,7 +23,10 @@ function offerOf(
 ): { label: string; hint?: string } {
   if (unsent[kind]) return { label: `Finish ${kind} ${unsent[kind].number}`, hint: 'Not sent yet' };
   if (sent[kind])
-    return { label: KINDS[kind].again, hint: `Replaces ${sent[kind].number} once you send it` };
+    return {
+      label: DOCUMENT_LOOKS[kind].renewLabel,
+      hint: `Replaces ${sent[kind].number} once you send it`,
+    };
   return { label: `New ${kind}` };
 }
 
@@ -41,7 +44,7 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
   const moved = sentWithOldDate(paperwork, order)?.content;
   const offer = (kind: DocumentKind): MenuAction => ({
     ...offerOf(kind, paperwork),
-    icon: KINDS[kind].icon,
+    icon: DOCUMENT_LOOKS[kind].icon,
     onPress: () => open(orderId, kind),
   });
 

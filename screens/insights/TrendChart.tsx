@@ -8,6 +8,7 @@ import type { TrendBar } from '../../shared/insights/summary';
 import { sum, type Decimal } from '../../shared/numbers/decimal';
 import { FONTS, TYPE_SCALE } from '../../theme/type';
 import { usePalette } from '../../theme/usePalette';
+import { BarLabel } from './BarLabel';
 import { useHeadlineMoney } from './useHeadlineMoney';
 
 const TALLEST = 108;
@@ -118,26 +119,6 @@ export function TrendChart({ bars }: TrendChartProps): ReactElement {
           >{`${headline(allBooked)} booked, still to deliver`}</Text>
         </View>
       )}
-    </View>
-  );
-}
-
-/** Over its bar, whose `centre` runs from 0 to 1, but never past the chart's edges. */
-function BarLabel({ centre, children }: { centre: number; children: string }): ReactElement {
-  const [room, setRoom] = useState(0);
-  const [width, setWidth] = useState(0);
-  const left = Math.max(0, Math.min(centre * room - width / 2, room - width));
-  return (
-    <View className="flex-row" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <View
-        className="shrink"
-        style={{ left }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <Text variant="chip" colour="brand">
-          {children}
-        </Text>
-      </View>
     </View>
   );
 }

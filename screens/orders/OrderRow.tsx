@@ -8,9 +8,9 @@ import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import { minorUnitsOf } from '../../shared/money/minorUnits';
 import { nameOnOrder, titleOf } from '../../shared/orders/details';
+import { describeBesideDay, formatDue } from '../../shared/orders/dueWording';
 import type { Order } from '../../shared/records/order';
-import { dayOf, daysBetween } from '../../shared/time/days';
-import { formatClock, formatDay, formatMoment } from '../../shared/time/wording';
+import { dayOf } from '../../shared/time/days';
 import { selectCurrency } from '../../store/selectors/account';
 import { selectCustomer } from '../../store/selectors/customers';
 import { selectDebts } from '../../store/selectors/debts';
@@ -18,9 +18,6 @@ import { selectUrgency } from '../../store/selectors/orderLists';
 import { selectDelivery } from '../../store/selectors/orders';
 import { selectLocale, selectToday } from '../../store/selectors/phone';
 import { statusChip, URGENCY_TONES, urgencyChip } from './orderChips';
-
-/** The tile has no year, so an order further off than this gives its whole date. */
-const YEAR_IS_OBVIOUS_DAYS = 300;
 
 interface OrderRowProps {
   /** With its true status. */
@@ -59,15 +56,9 @@ export const OrderRow = memo(function OrderRow({
   }
 
   const chip = chooseChip();
-  const due = dueAt ? formatMoment(dueAt, { locale, today }) : 'No date yet';
-  const isFarOff = dueAt !== null && daysBetween(today, dayOf(dueAt)) > YEAR_IS_OBVIOUS_DAYS;
+  const due = formatDue(dueAt, { locale, today });
+  const when = describeBesideDay({ dueAt, deliveredAt }, { locale, today });
   const value = price === null ? 'No price' : money(price);
-
-  function describeWhen(): string {
-    if (deliveredAt && (!dueAt || dayOf(deliveredAt) !== dayOf(dueAt)))
-      return `delivered ${formatDay(dayOf(deliveredAt), 'short', dayOf(deliveredAt))}`;
-    return dueAt && !isFarOff ? formatClock(dueAt, locale) : due;
-  }
 
   return (
     <ListRow
@@ -75,7 +66,7 @@ export const OrderRow = memo(function OrderRow({
         <DateTile day={dueAt && dayOf(dueAt)} tone={urgency ? URGENCY_TONES[urgency] : 'neutral'} />
       }
       title={titleOf(order)}
-      subtitle={hidesCustomer ? due : `${customer} · ${describeWhen()}`}
+      subtitle={hidesCustomer ? due : `${customer} · ${when}`}
       value={value}
       valueColour={price === null || status === 'cancelled' ? 'muted' : 'ink'}
       chip={chip}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DateTile } from '../../components/graphics/DateTile';
+import { FewRows } from '../../components/lists/FewRows';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAppSelector } from '../../hooks/useStore';
 import { titleOf } from '../../shared/orders/details';
@@ -8,9 +9,8 @@ import { formatStock } from '../../shared/pantry/amounts';
 import type { PantryItem } from '../../shared/pantry/items';
 import type { Demand } from '../../shared/pantry/outlook';
 import { dayOf } from '../../shared/time/days';
+import { selectCustomer } from '../../store/selectors/customers';
 import { selectLocale } from '../../store/selectors/phone';
-import { selectRecord } from '../../store/tables/views';
-import { FewRows } from '../../components/lists/FewRows';
 
 function DemandRow({
   item,
@@ -21,7 +21,7 @@ function DemandRow({
 }): ReactElement {
   const navigation = useNavigation();
   const locale = useAppSelector(selectLocale);
-  const customer = useAppSelector(state => selectRecord(state, 'customers', order.customerId));
+  const customer = useAppSelector(state => selectCustomer(state, order.customerId));
   return (
     <ListRow
       leading={<DateTile day={order.dueAt && dayOf(order.dueAt)} />}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Segmented } from '../../components/fields/Segmented';
 import { Stepper } from '../../components/fields/Stepper';
-import type { Tin } from '../../shared/orders/scaling';
+import { formatTinSize, type Tin } from '../../shared/orders/scaling';
 
 const SHAPES = [
   { value: 'round', label: 'Round', icon: Circle },
@@ -12,7 +12,6 @@ const SHAPES = [
 ] as const;
 
 const INCHES = { least: 3, most: 20 };
-const CM_PER_INCH = 2.54;
 
 interface TinFieldProps {
   label: string;
@@ -26,7 +25,7 @@ export function TinField({ label, value: tin, onChange }: TinFieldProps): ReactE
       <Stepper
         label={label}
         value={tin.inches}
-        shown={`${tin.inches} in · ${Math.round(tin.inches * CM_PER_INCH)} cm`}
+        shown={formatTinSize(tin)}
         onChange={inches => onChange({ ...tin, inches })}
         {...INCHES}
       />

@@ -1,7 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CakeSlice from 'lucide-react-native/icons/cake-slice';
-import Gift from 'lucide-react-native/icons/gift';
-import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '../../components/buttons/Tappable';
@@ -14,18 +12,20 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ReminderKind } from '../../shared/records/time';
 import { isGreeting } from '../../shared/reminders/cues';
 import type { PlannedReminder } from '../../shared/reminders/plan';
+import { dotted } from '../../shared/text';
 import { formatClock, formatMoment } from '../../shared/time/wording';
 import { editReminder } from '../../store/actions/reminders';
 import { selectLocale, selectMinute, selectToday } from '../../store/selectors/phone';
 import { selectReminderWords } from '../../store/selectors/reminders';
+import { OCCASION_ICONS } from '../customers/occasionIcons';
 import { SESSION_LOOKS } from '../timer/sessionLooks';
 
 const LOOKS: Record<ReminderKind, { icon: LucideIcon; tone: Tone }> = {
   prep: SESSION_LOOKS.prep,
   bake: SESSION_LOOKS.bake,
   collection: { icon: CakeSlice, tone: 'success' },
-  birthday: { icon: Gift, tone: 'brand' },
-  anniversary: { icon: Heart, tone: 'brand' },
+  birthday: { icon: OCCASION_ICONS.birthday, tone: 'brand' },
+  anniversary: { icon: OCCASION_ICONS.anniversary, tone: 'brand' },
 };
 
 /** Under a row on the order's or customer's own screen, where their name would say nothing. */
@@ -62,7 +62,6 @@ export const ReminderRow = memo(function ReminderRow({
   const tone = quietBecause ? 'neutral' : LOOKS[kind].tone;
   const time = hostId ? formatMoment(fireAt, { locale, today }) : formatClock(fireAt, locale);
   const namesSubject = reminder.subjectId !== hostId;
-  const heading = [time, namesSubject && task, quietBecause].filter(Boolean);
 
   return (
     <View className="flex-row items-center gap-3">
@@ -74,7 +73,7 @@ export const ReminderRow = memo(function ReminderRow({
         <IconTile icon={LOOKS[kind].icon} tone={tone} />
         <View className="flex-1 gap-px">
           <Text variant="chip" colour={TONES[tone].colour}>
-            {heading.join(' · ')}
+            {dotted(time, namesSubject && task, quietBecause)}
           </Text>
           <Text variant="strong" colour={quietBecause ? 'muted' : 'ink'} numberOfLines={2}>
             {namesSubject ? subject : task}

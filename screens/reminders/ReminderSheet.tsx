@@ -22,11 +22,15 @@ import { selectReminderWords } from '../../store/selectors/reminders';
 interface ReminderSheetProps {
   reminder: PlannedReminder;
   /** Offers a way to its order or customer, for a screen that is not already theirs. */
-  leadsOn: boolean;
+  linksToSubject: boolean;
   onClose: () => void;
 }
 
-export function ReminderSheet({ reminder, leadsOn, onClose }: ReminderSheetProps): ReactElement {
+export function ReminderSheet({
+  reminder,
+  linksToSubject,
+  onClose,
+}: ReminderSheetProps): ReactElement {
   const act = useAct();
   const openSubject = useOpenSubject();
   const today = useAppSelector(selectToday);
@@ -59,7 +63,7 @@ export function ReminderSheet({ reminder, leadsOn, onClose }: ReminderSheetProps
       onClose={onClose}
       footer={
         <ButtonRow>
-          {leadsOn && (
+          {linksToSubject && (
             <Button
               label={isYearly ? 'Open customer' : 'Open order'}
               variant="outline"

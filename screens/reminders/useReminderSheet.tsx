@@ -14,7 +14,11 @@ export function useReminderSheet(subjectId?: string): ReminderEditing {
   return {
     edit,
     sheet: editing && (
-      <ReminderSheet reminder={editing} leadsOn={editing.subjectId !== subjectId} onClose={close} />
+      <ReminderSheet
+        reminder={editing}
+        linksToSubject={editing.subjectId !== subjectId}
+        onClose={close}
+      />
     ),
   };
 }

@@ -14,16 +14,16 @@ import { MenuRow } from '../../components/lists/MenuRow';
 import { Rows } from '../../components/lists/Rows';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectAccount, selectBusiness } from '../../store/selectors/account';
-import { selectLocale } from '../../store/selectors/phone';
-import { selectSyncStanding } from '../../store/selectors/sync';
 import {
   messagesSummary,
   paymentSummary,
   pricingSummary,
   profileSummary,
   termsSummary,
-} from './summaries';
+} from '../../shared/account/summaries';
+import { selectAccount, selectBusiness } from '../../store/selectors/account';
+import { selectLocale } from '../../store/selectors/phone';
+import { selectSyncStanding } from '../../store/selectors/sync';
 import { STANDINGS } from './sync/standings';
 import { PlanCard } from './upgrade/PlanCard';
 

@@ -9,7 +9,11 @@ import { Text } from '../../components/text/Text';
 import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Pricing } from '../../shared/orders/pricing';
-import { describeTracked, estimatedMinutes } from '../../shared/time/estimates';
+import {
+  describeTracked,
+  estimatedMinutes,
+  minutesOverEstimate,
+} from '../../shared/time/estimates';
 import { formatMinutes } from '../../shared/time/wording';
 import { selectOrderPricing, selectOrderSessions } from '../../store/selectors/costs';
 import { SessionRow } from './SessionRow';
@@ -18,7 +22,7 @@ import { useTimeEntrySheet } from './useTimeEntrySheet';
 function AgainstEstimate({ pricing: { terms, labour } }: { pricing: Pricing }): ReactElement {
   const money = useMoney();
   const estimate = estimatedMinutes(terms);
-  const over = estimate > 0 ? terms.trackedMinutes - estimate : 0;
+  const over = minutesOverEstimate(terms);
   const basis = terms.trackedMinutes > 0 ? 'the time tracked' : 'your estimate';
   return (
     <Card className="mt-2 gap-2">

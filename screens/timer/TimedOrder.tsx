@@ -18,7 +18,7 @@ interface TimedOrderProps {
 
 /** The order under the large clock. A tap chooses another. */
 export function TimedOrder({ orderId, onChange }: TimedOrderProps): ReactElement {
-  const [isPicking, setPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const title = useOrderTitle(orderId);
   const terms = useAppSelector(state => selectOrderPricing(state, orderId)?.terms);
   const runningMinutes = useAppSelector(selectRunningMinutes);
@@ -26,7 +26,7 @@ export function TimedOrder({ orderId, onChange }: TimedOrderProps): ReactElement
     <>
       <Tappable
         aria-label={`Order: ${title}`}
-        onPress={() => setPicking(true)}
+        onPress={() => setIsPicking(true)}
         className="min-h-target items-center gap-0.5"
       >
         <View className="max-w-full flex-row items-center gap-1.5">
@@ -42,7 +42,7 @@ export function TimedOrder({ orderId, onChange }: TimedOrderProps): ReactElement
         )}
       </Tappable>
       {isPicking && (
-        <OrderPicker value={orderId} onChange={onChange} onClose={() => setPicking(false)} />
+        <OrderPicker value={orderId} onChange={onChange} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

@@ -28,3 +28,7 @@ export function numberForEditing(value: Numeric | null, locale: string, leastPla
     .toFixed(Math.max(leastPlaces, number.decimalPlaces()))
     .replace('.', notationOf(locale).decimalMark);
 }
+
+/** Unrounded, for one that the baker chose: "30%" or "33.33%". */
+export const formatExactPercent = (percent: Numeric, locale: string): string =>
+  `${numberForEditing(percent, locale)}%`;

@@ -7,6 +7,7 @@ export interface Tin {
   inches: number;
 }
 
+const CM_PER_INCH = 2.54;
 const SCALE_PLACES = 2;
 const SMALLEST_SCALE = '0.01';
 
@@ -18,6 +19,10 @@ const areaOf = ({ shape, inches }: Tin): Decimal =>
   dec(inches)
     .pow(2)
     .times(shape === 'round' ? Math.PI / 4 : 1);
+
+/** "8 in · 20 cm". */
+export const formatTinSize = ({ inches }: Tin): string =>
+  `${inches} in · ${Math.round(inches * CM_PER_INCH)} cm`;
 
 /** For a cake of the same depth. */
 export const scaleForTin = (recipeTin: Tin, orderTin: Tin): DecimalText =>

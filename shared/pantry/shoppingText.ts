@@ -1,6 +1,8 @@
 import { formatMoney, type MoneyStyle } from '../money/money';
 import type { Decimal } from '../numbers/decimal';
 import { formatNumber } from '../numbers/formatNumber';
+import { titleOf } from '../orders/details';
+import { listOf } from '../text';
 import { formatStock } from './amounts';
 import { packsIn, type PantryItem } from './items';
 import { formatPack, isSoldSingly } from './prices';
@@ -17,6 +19,22 @@ export function formatPacks(qty: Decimal, item: PantryItem, locale: string): str
 export function lineTitle({ item, short }: ShoppingLine, locale: string): string {
   if (!short) return item.name;
   return `${item.name} ${item.unit === 'each' ? '× ' : ''}${formatStock(short, item, locale)}`;
+}
+
+/** What to buy and its cost, and on a second line the orders that need it or what is in stock. */
+export function describeShoppingLine(
+  { item, qty, cost, short, demands, tick }: ShoppingLine,
+  stock: Decimal,
+  style: MoneyStyle,
+): string {
+  const packs = formatPacks(qty, item, style.locale);
+  const purchase = `${tick ? 'Bought' : 'Buy'} ${packs} · ${cost ? formatMoney(cost, style) : 'needs price'}`;
+  const orders = demands.map(({ order }) => titleOf(order));
+  const reason =
+    short && !tick
+      ? `For ${listOf(orders, orders.length > 2 ? 1 : 2)}`
+      : `${formatStock(stock, item, style.locale)} in stock${tick ? ' now' : ''}`;
+  return `${purchase}\n${reason}`;
 }
 
 export const describeDays = (days: number): string =>

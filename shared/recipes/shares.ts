@@ -1,4 +1,5 @@
-import type { Decimal } from '../numbers/decimal';
+import { roundTogether } from '../money/roundTogether';
+import type { Decimal, Numeric } from '../numbers/decimal';
 import type { Ingredient } from '../records/pantry';
 import type { RecipeCost } from './cost';
 
@@ -16,4 +17,18 @@ export function costShares({ lines }: RecipeCost): CostShare[] {
   return Array.from(shares, ([ingredient, amount]) => ({ ingredient, amount })).sort((a, b) =>
     b.amount.comparedTo(a.amount),
   );
+}
+
+/** The same at a scale, each with its percentage, and rounded so that they add up to the cost. */
+export function sharesAtScale(
+  cost: RecipeCost,
+  scale: Numeric,
+  currency: string,
+): (CostShare & { percent: Decimal })[] {
+  const scaled = costShares(cost).map(({ ingredient, amount }) => ({
+    ingredient,
+    amount: amount.times(scale),
+    percent: amount.times(100).div(cost.batch),
+  }));
+  return roundTogether(scaled, currency);
 }

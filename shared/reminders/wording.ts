@@ -9,6 +9,7 @@ import { FULFILMENT_NAMES, titleOf } from '../orders/details';
 import type { Customer } from '../records/customer';
 import type { PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
+import { dotted } from '../text';
 import { dayOf } from '../time/days';
 import { formatClock, formatDay, formatDayInSentence, formatMoment } from '../time/wording';
 import type { OrderReminderKind } from './cues';
@@ -31,9 +32,6 @@ export interface ReminderWords {
   /** Worded for the day on which it appears. */
   notice: NoticeWords;
 }
-
-const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 function briefly(text: string): string {
   const letters = [...text.replace(/\s+/g, ' ').trim()];
@@ -58,9 +56,9 @@ export function wordOrderReminder(
   const address = order.fulfilment === 'delivery' && briefly(order.deliveryAddress);
   const [title, body] =
     kind === 'collection'
-      ? [due, joined(message, subject, customer?.name, address)]
-      : [`${task}: ${subject}`, joined(message, due, customer?.name, servingsOf(order), allergies)];
-  const detail = joined(customer?.name, `due ${formatMoment(dueAt, { locale, today: day })}`);
+      ? [due, dotted(message, subject, customer?.name, address)]
+      : [`${task}: ${subject}`, dotted(message, due, customer?.name, servingsOf(order), allergies)];
+  const detail = dotted(customer?.name, `due ${formatMoment(dueAt, { locale, today: day })}`);
   return { task, subject, detail, notice: { title, body } };
 }
 
@@ -74,7 +72,7 @@ export function wordGreeting(
   return {
     task: OCCASION_NAMES[kind],
     subject: name,
-    detail: joined(formatDay(next, 'weekday', next), milestoneOf({ kind, date, next })),
+    detail: dotted(formatDay(next, 'weekday', next), milestoneOf({ kind, date, next })),
     notice: {
       title: `${name}’s ${kind} is ${formatDayInSentence(next, day, 'on ')}`,
       body: message || advice,
@@ -88,7 +86,7 @@ export const wordBooking = (
   today: PlainDate,
 ): NoticeWords => ({
   title: customer ? `New enquiry from ${briefly(customer.name)}` : 'New enquiry',
-  body: joined(
+  body: dotted(
     titleOf(order),
     order.dueAt && formatDay(dayOf(order.dueAt), 'weekday', today),
     servingsOf(order),

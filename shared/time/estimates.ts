@@ -1,4 +1,5 @@
-import { labourMinutesOf, type Hours } from '../orders/pricing';
+import { formatMoney, type MoneyStyle } from '../money/money';
+import { labourMinutesOf, type Hours, type Pricing } from '../orders/pricing';
 import { formatMinutes } from './wording';
 
 export const estimatedMinutes = ({ estHours }: Hours): number =>
@@ -10,4 +11,17 @@ export function describeTracked(hours: Hours): string {
   const estimate = estimatedMinutes(hours);
   if (estimate > 0) return `${tracked} of ${formatMinutes(estimate)} estimated`;
   return hours.trackedMinutes > 0 ? `${tracked} tracked` : 'No time saved yet';
+}
+
+/** Without an estimate, nothing is over it. */
+export function minutesOverEstimate(hours: Hours): number {
+  const estimate = estimatedMinutes(hours);
+  return estimate > 0 ? Math.max(0, hours.trackedMinutes - estimate) : 0;
+}
+
+/** "6 h estimated at £15.00". */
+export function describeLabour({ labourMinutes, terms }: Pricing, style: MoneyStyle): string {
+  if (labourMinutes.isZero()) return 'no hours yet';
+  const basis = terms.trackedMinutes > 0 ? 'tracked' : 'estimated';
+  return `${formatMinutes(labourMinutes.toNumber())} ${basis} at ${formatMoney(terms.hourlyRate, style)}`;
 }

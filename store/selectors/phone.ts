@@ -20,3 +20,5 @@ export const correctedTime = (state: RootState, phoneTime: number): Instant =>
 
 /** The corrected time at the phone's last look at its clock, which is at most a minute ago. */
 export const selectNow = (state: RootState): Instant => correctedTime(state, state.phone.time);
+
+export const selectIsOnline = (state: RootState): boolean => state.phone.isOnline;

@@ -19,6 +19,7 @@ import {
   occasionsOf,
 } from '../../../shared/customers/occasions';
 import type { Customer } from '../../../shared/records/customer';
+import { dotted } from '../../../shared/text';
 import { selectToday } from '../../../store/selectors/phone';
 import { OCCASION_ICONS } from '../occasionIcons';
 
@@ -69,9 +70,7 @@ export function CustomerFacts({ customer, onEdit }: CustomerFactsProps): ReactEl
           key={occasion.kind}
           icon={OCCASION_ICONS[occasion.kind]}
           label={OCCASION_NAMES[occasion.kind]}
-          value={[formatYearlyDate(occasion.date), milestoneOf(occasion)]
-            .filter(Boolean)
-            .join(' · ')}
+          value={dotted(formatYearlyDate(occasion.date), milestoneOf(occasion))}
           chip={countdownTo(occasion, today)}
         />
       ))}

@@ -6,6 +6,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { FormText } from '../../../components/fields/formFields';
 import { useAppSelector } from '../../../hooks/useStore';
 import { internationalNumber } from '../../../shared/customers/contact';
+import { dotted } from '../../../shared/text';
 import { selectCustomerWith, selectPhoneCountry } from '../../../store/selectors/customers';
 import type { CustomerControl } from './useCustomerForm';
 
@@ -39,7 +40,7 @@ export function ContactFields({ control, onUseExisting }: ContactFieldsProps): R
         <Notice
           icon={UserCheck}
           title={`${known.name} is already a customer`}
-          message={[known.phone, known.email].filter(Boolean).join(' · ')}
+          message={dotted(known.phone, known.email)}
           action={{ label: `Use ${known.name}`, onPress: () => onUseExisting?.(known.id) }}
         />
       )}

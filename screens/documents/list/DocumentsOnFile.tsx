@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { DocumentKind } from '../../../shared/records/document';
 import { selectDocumentSearch } from '../../../store/selectors/documentLists';
-import { KINDS } from '../documentLook';
+import { DOCUMENT_LOOKS } from '../documentLooks';
 import { DocumentRow } from '../DocumentRow';
 import { NoDocuments } from './NoDocuments';
 
@@ -34,7 +34,11 @@ export function DocumentsOnFile({ kind, query, onClear }: DocumentsOnFileProps):
         query ? (
           <NoResults query={query} onClear={onClear} />
         ) : (
-          <NoDocuments icon={KINDS[kind].icon} title={`No ${kind}s yet`} hint={HINTS[kind]} />
+          <NoDocuments
+            icon={DOCUMENT_LOOKS[kind].icon}
+            title={`No ${kind}s yet`}
+            hint={HINTS[kind]}
+          />
         )
       }
     />

@@ -11,7 +11,7 @@ import { formatMoney } from '../../../shared/money/money';
 import { changeDraft, markPaid } from '../../../store/actions/documents';
 import { METHOD_OPTIONS } from '../../orders/paymentMethods';
 import { useConfirmOrder } from '../../orders/useConfirmOrder';
-import { KINDS } from '../documentLook';
+import { DOCUMENT_LOOKS } from '../documentLooks';
 
 const TEMPLATES = [
   { value: 'classic', label: 'Classic' },
@@ -65,7 +65,12 @@ export function NextSteps({ view, onRenew }: NextStepsProps): ReactElement | nul
             onPress={() => whenWritable(() => setIsPaying(true))}
           />
         )}
-        <Button label={KINDS[document.kind].again} variant="soft" size="small" onPress={onRenew} />
+        <Button
+          label={DOCUMENT_LOOKS[document.kind].renewLabel}
+          variant="soft"
+          size="small"
+          onPress={onRenew}
+        />
       </ButtonRow>
       {isPaying && (
         <PickerSheet

@@ -7,11 +7,12 @@ import { Chip } from '../../../components/surfaces/Chip';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWhenWritable } from '../../../hooks/useWhenWritable';
+import { describeDocumentDate } from '../../../shared/documents/dates';
 import { isOwing } from '../../../shared/documents/standing';
 import type { DocumentView } from '../../../shared/documents/view';
 import { formatMoney } from '../../../shared/money/money';
 import { selectToday } from '../../../store/selectors/phone';
-import { describeDate, STANDING_CHIPS } from '../documentLook';
+import { STANDING_CHIPS } from '../documentLooks';
 import { DraftChoicesSheet } from './DraftChoicesSheet';
 import { PreviewMenu } from './PreviewMenu';
 
@@ -36,7 +37,7 @@ export function PreviewSummary({ view }: { view: DocumentView }): ReactElement {
           <Text variant="strong" numberOfLines={1}>
             {content.customer.name}
           </Text>
-          <Text variant="secondary">{`${amount} · ${describeDate(view, today)}`}</Text>
+          <Text variant="secondary">{`${amount} · ${describeDocumentDate(view, today)}`}</Text>
         </View>
         <Chip {...STANDING_CHIPS[standing]} />
         <IconButton icon={Ellipsis} label="Options" onPress={() => setSheet('menu')} />

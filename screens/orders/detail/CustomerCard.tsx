@@ -7,15 +7,14 @@ import { Card } from '../../../components/surfaces/Card';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeNthOrder, nameOnOrder } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
-import { selectCustomerOrders } from '../../../store/selectors/customers';
-import { selectRecord } from '../../../store/tables/views';
+import { selectCustomer, selectCustomerOrders } from '../../../store/selectors/customers';
 import { ContactButtons } from '../../customers/ContactButtons';
 
 export function CustomerCard({ order }: { order: Order }): ReactElement {
   const { customerId } = order;
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  const customer = useAppSelector(state => selectRecord(state, 'customers', customerId));
+  const customer = useAppSelector(state => selectCustomer(state, customerId));
   const history = useAppSelector(state => selectCustomerOrders(state, customerId));
   return (
     <Card padding="rows">

@@ -6,9 +6,11 @@ import { NameHeading } from '../../../components/text/NameHeading';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { FULFILMENT_NAMES, titleOf } from '../../../shared/orders/details';
+import { formatDue } from '../../../shared/orders/dueWording';
 import { nextStatus, ORDER_STEPS } from '../../../shared/orders/moves';
 import { STATUS_NAMES } from '../../../shared/orders/status';
 import type { Order } from '../../../shared/records/order';
+import { dotted } from '../../../shared/text';
 import { formatMoment } from '../../../shared/time/wording';
 import { selectDelivery } from '../../../store/selectors/orders';
 import { selectLocale, selectToday } from '../../../store/selectors/phone';
@@ -22,17 +24,17 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
   const next = nextStatus(status);
   const nextStep = next === 'quoted' ? 'Send a quote' : next && STATUS_NAMES[next];
   const closedAt = deliveredAt ?? order.cancelledAt;
-  const facts = [
-    dueAt ? formatMoment(dueAt, { locale, today }) : 'No date yet',
+  const facts = dotted(
+    formatDue(dueAt, { locale, today }),
     FULFILMENT_NAMES[order.fulfilment],
-    servings && pluralize('serving', servings, true),
-  ];
+    servings ? pluralize('serving', servings, true) : null,
+  );
 
   return (
     <View className="gap-2">
       <View className="gap-0.5 pb-1">
         <NameHeading>{titleOf(order)}</NameHeading>
-        <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="note">{facts}</Text>
       </View>
       <StepBar
         label="Order progress"

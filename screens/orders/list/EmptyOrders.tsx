@@ -17,14 +17,14 @@ import type { ListChoices } from './useListChoices';
 
 const ENQUIRIES: OrderView = { filter: 'enquiry' };
 
-interface Emptiness {
+interface EmptyWording {
   icon: LucideIcon;
   title: string;
   hint: string;
   tone?: Tone;
 }
 
-const EMPTY: Record<OrderFilter | Narrowing, Emptiness> = {
+const EMPTY: Record<OrderFilter | Narrowing, EmptyWording> = {
   all: { icon: Cake, title: 'No orders yet', hint: 'Follow each cake from enquiry to delivery.' },
   enquiry: {
     icon: Inbox,

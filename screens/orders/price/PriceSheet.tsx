@@ -10,9 +10,10 @@ import { LIMITS } from '../../../shared/limits';
 import { moneyForEditing, roundMoney } from '../../../shared/money/money';
 import { dec, toDecimalText, type Decimal } from '../../../shared/numbers/decimal';
 import { formatPercent } from '../../../shared/numbers/formatNumber';
-import { labourMinutesOf, type Pricing } from '../../../shared/orders/pricing';
+import type { Pricing } from '../../../shared/orders/pricing';
 import type { DecimalText } from '../../../shared/records/fields';
 import type { Delivery } from '../../../shared/records/order';
+import { estimatedMinutes } from '../../../shared/time/estimates';
 import { formatMinutes } from '../../../shared/time/wording';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { CostGapNotice } from '../CostGapNotice';
@@ -54,7 +55,7 @@ export function PriceSheet({
   const { terms, suggestedOnEstimate } = pricing;
   const margin = dec(terms.targetMarginPct).toNumber();
   const limitNote = AT_THE_LIMIT[margin];
-  const estimate = formatMinutes(labourMinutesOf({ ...terms, trackedMinutes: 0 }).toNumber());
+  const estimate = formatMinutes(estimatedMinutes(terms));
   const charge = (amount: Decimal): void =>
     price.onChange(moneyForEditing(roundMoney(amount, style.currency), style));
 

@@ -5,12 +5,8 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { Checkbox } from '../../../components/fields/Checkbox';
 import { useAct } from '../../../hooks/useAct';
 import { useAppSelector } from '../../../hooks/useStore';
-import { formatMoney } from '../../../shared/money/money';
-import { titleOf } from '../../../shared/orders/details';
-import { formatStock } from '../../../shared/pantry/amounts';
 import type { ShoppingLine } from '../../../shared/pantry/shopping';
-import { formatPacks, lineTitle } from '../../../shared/pantry/shoppingText';
-import { listOf } from '../../../shared/text';
+import { describeShoppingLine, lineTitle } from '../../../shared/pantry/shoppingText';
 import { removeStockEvent, tickOff } from '../../../store/actions/stock';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectStock } from '../../../store/selectors/stock';
@@ -24,20 +20,14 @@ export function ShoppingRow({
 }): ReactElement {
   const act = useAct();
   const style = useAppSelector(selectMoneyStyle);
-  const { item, qty, cost, demands, tick } = line;
+  const { item, tick } = line;
   const stock = useAppSelector(state => selectStock(state, item.id));
-  const orders = listOf(
-    demands.map(({ order }) => titleOf(order)),
-    demands.length > 2 ? 1 : 2,
-  );
-  const inStock = `${formatStock(stock, item, style.locale)} in stock${tick ? ' now' : ''}`;
-  const why = line.short && !tick ? `For ${orders}` : inStock;
 
   return (
     <View className="flex-row items-center">
       <Checkbox
         label={lineTitle(line, style.locale)}
-        hint={`${tick ? 'Bought' : 'Buy'} ${formatPacks(qty, item, style.locale)} · ${cost ? formatMoney(cost, style) : 'needs price'}\n${why}`}
+        hint={describeShoppingLine(line, stock, style)}
         value={tick !== null}
         struck={tick !== null}
         // The row confirms it. A message would cover the next lines to tick.

@@ -8,10 +8,9 @@ import { ValueRow } from '../../../components/lists/ValueRow';
 import { Card } from '../../../components/surfaces/Card';
 import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
-import { roundTogether } from '../../../shared/money/roundTogether';
 import { formatPercent } from '../../../shared/numbers/formatNumber';
 import type { RecipeCost } from '../../../shared/recipes/cost';
-import { costShares } from '../../../shared/recipes/shares';
+import { costShares, sharesAtScale } from '../../../shared/recipes/shares';
 import type { DecimalText } from '../../../shared/records/fields';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { CostBar, fillOfShare } from '../CostBar';
@@ -28,11 +27,6 @@ export function CostShares({ cost, scale }: CostSharesProps): ReactElement | nul
   const shares = costShares(cost);
   if (shares.length === 0) return null;
 
-  const scaled = shares.map(({ ingredient, amount }) => ({
-    ingredient,
-    amount: amount.times(scale),
-    percent: amount.times(100).div(cost.batch),
-  }));
   return (
     <Section title="What makes up the cost" className="gap-2">
       <Card padding="rows">
@@ -40,7 +34,7 @@ export function CostShares({ cost, scale }: CostSharesProps): ReactElement | nul
           <CostBar shares={shares} />
         </View>
         <Rows>
-          {roundTogether(scaled, currency).map(({ ingredient, amount, percent }, rank) => (
+          {sharesAtScale(cost, scale, currency).map(({ ingredient, amount, percent }, rank) => (
             <Tappable
               key={ingredient.id}
               className="min-h-target justify-center"

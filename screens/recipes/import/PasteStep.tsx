@@ -20,7 +20,7 @@ import {
   recipeValues,
   type RecipeValues,
 } from '../../../shared/forms/recipeForm';
-import { selectLocale } from '../../../store/selectors/phone';
+import { selectIsOnline, selectLocale } from '../../../store/selectors/phone';
 import { TooManyLinesError, useReadRecipe } from './useReadRecipe';
 
 interface PasteStepProps {
@@ -34,7 +34,7 @@ export function PasteStep({ text, onChange, onRead }: PasteStepProps): ReactElem
   const toast = useToast();
   const whenWritable = useWhenWritable();
   const locale = useAppSelector(selectLocale);
-  const isOnline = useAppSelector(state => state.phone.isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const { mutate, reset, error, isPending } = useReadRecipe();
   const [hasTried, setHasTried] = useState(false);
   useUnsavedGuard(text.trim() !== '');

@@ -11,11 +11,11 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { PRICING_FORM, type PricingField } from '../../../shared/forms/businessForms';
 import { currencyOf } from '../../../shared/money/currency';
 import { formatMoney } from '../../../shared/money/money';
+import { formatExactPercent } from '../../../shared/numbers/formatNumber';
 import { selectBusiness, selectIsReadOnly } from '../../../store/selectors/account';
 import { selectLocale } from '../../../store/selectors/phone';
 import { PriceExample } from '../../business/PriceExample';
 import { PricingFields } from '../../business/PricingFields';
-import { percentText } from '../summaries';
 import { BusinessPage } from './BusinessPage';
 
 const SOME_AMOUNT = 50;
@@ -31,7 +31,7 @@ function SavedPricing({ control }: BusinessFieldsProps<PricingField>): ReactElem
         <StatTile
           size="figure"
           label="Default margin"
-          value={percentText(defaultMarginPct, locale)}
+          value={formatExactPercent(defaultMarginPct, locale)}
         />
       </View>
       <PriceExample control={control} />

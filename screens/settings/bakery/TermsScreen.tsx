@@ -9,12 +9,12 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { exampleTotals } from '../../../shared/documents/example';
 import { TERMS_FORM, type TermsField } from '../../../shared/forms/businessForms';
+import { formatExactPercent } from '../../../shared/numbers/formatNumber';
 import { addDays } from '../../../shared/time/days';
 import { formatDay } from '../../../shared/time/wording';
 import { selectBusiness } from '../../../store/selectors/account';
 import { selectLocale, selectToday } from '../../../store/selectors/phone';
 import { TermsFields } from '../../business/TermsFields';
-import { percentText } from '../summaries';
 import { BusinessPage } from './BusinessPage';
 import { Preview } from './Preview';
 
@@ -37,7 +37,7 @@ function QuoteExample({ control }: BusinessFieldsProps<TermsField>): ReactElemen
           <>
             <ValueRow
               label="Deposit to book"
-              note={percentText(typed.depositPct, locale)}
+              note={formatExactPercent(typed.depositPct, locale)}
               value={money(deposit)}
             />
             <ValueRow label="Balance" value={money(afterDeposit)} />

@@ -12,11 +12,12 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import { describeFailure } from '../../../services/describeFailure';
 import { selectSubscription } from '../../../store/selectors/account';
+import { selectIsOnline } from '../../../store/selectors/phone';
 import { BakeryContents } from './BakeryContents';
 import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteScreen({ navigation }: ScreenProps<'DeleteData'>): ReactElement {
-  const isOnline = useAppSelector(state => state.phone.isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const isSubscribed = useAppSelector(selectSubscription) === 'active';
   const { askAndDelete, isDeleting, error } = useDeleteAccount();
   const [understands, setUnderstands] = useState(false);

@@ -10,7 +10,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { Tone } from '../../../components/tones';
 import type { SyncStanding } from '../../../store/selectors/sync';
 
-interface Telling {
+interface StandingLook {
   icon: LucideIcon;
   tone: Tone;
   title: string;
@@ -18,7 +18,7 @@ interface Telling {
   message: string;
 }
 
-export const STANDINGS: Record<SyncStanding, Telling> = {
+export const STANDINGS: Record<SyncStanding, StandingLook> = {
   synced: {
     icon: CloudCheck,
     tone: 'success',

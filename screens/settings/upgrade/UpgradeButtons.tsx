@@ -7,6 +7,7 @@ import { Text } from '../../../components/text/Text';
 import type { Tone } from '../../../components/tones';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Billing } from '../../../services/billing';
+import { selectIsOnline } from '../../../store/selectors/phone';
 import { useUpgrade, type Setback } from './useUpgrade';
 
 const SETBACKS: Record<Setback, { tone: Tone; title: string; message: string }> = {
@@ -49,7 +50,7 @@ const SETBACKS: Record<Setback, { tone: Tone; title: string; message: string }> 
 };
 
 export function UpgradeButtons({ billing }: { billing: Billing }): ReactElement {
-  const isOnline = useAppSelector(state => state.phone.isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const { setback, isPaid, pending, start, finish } = useUpgrade(billing);
   const notice = setback && <Notice {...SETBACKS[setback]} />;
 

@@ -1,15 +1,9 @@
 import pluralize from 'pluralize';
-import { MESSAGES } from '../../shared/messages';
-import { formatMoney } from '../../shared/money/money';
-import { numberForEditing } from '../../shared/numbers/formatNumber';
-import type { Business } from '../../shared/records/business';
-import type { DecimalText } from '../../shared/records/fields';
-
-const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
-
-/** Unrounded, since the baker chose it: "30%" or "33.33%". */
-export const percentText = (percent: DecimalText, locale: string): string =>
-  `${numberForEditing(percent, locale)}%`;
+import { MESSAGES } from '../messages';
+import { formatMoney } from '../money/money';
+import { formatExactPercent } from '../numbers/formatNumber';
+import type { Business } from '../records/business';
+import { dotted } from '../text';
 
 export const profileSummary = ({ name, contactPhone }: Business): string =>
   dotted(name, contactPhone);
@@ -17,7 +11,7 @@ export const profileSummary = ({ name, contactPhone }: Business): string =>
 export const pricingSummary = (business: Business, locale: string): string =>
   dotted(
     `${formatMoney(business.hourlyRate, { currency: business.currency, locale })} an hour`,
-    `${percentText(business.defaultMarginPct, locale)} margin`,
+    `${formatExactPercent(business.defaultMarginPct, locale)} margin`,
   );
 
 export const paymentSummary = ({ bankDetails, paymentLink, paypalLink }: Business): string =>
@@ -26,7 +20,7 @@ export const paymentSummary = ({ bankDetails, paymentLink, paypalLink }: Busines
 
 export const termsSummary = ({ depositPct, quoteValidDays }: Business, locale: string): string =>
   dotted(
-    Number(depositPct) > 0 ? `${percentText(depositPct, locale)} deposit` : 'No deposit',
+    Number(depositPct) > 0 ? `${formatExactPercent(depositPct, locale)} deposit` : 'No deposit',
     `quotes last ${pluralize('day', quoteValidDays, true)}`,
   );
 
