@@ -53,7 +53,6 @@ export interface TextFieldProps
   value: string;
   onChange: (text: string) => void;
   onFocus?: () => void;
-  onBlur?: () => void;
   onSubmit?: PressHandler;
   kind?: keyof typeof KEYBOARDS;
   /** Makes it a paragraph of at least this many lines. */
@@ -74,7 +73,6 @@ export function TextField({
   className,
   onChange,
   onFocus,
-  onBlur,
   onSubmit,
   kind = 'text',
   lines,
@@ -108,10 +106,7 @@ export function TextField({
             setFocused(true);
             onFocus?.();
           }}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
+          onBlur={() => setFocused(false)}
           {...KEYBOARDS[kind]}
           {...input}
         />

@@ -6,10 +6,12 @@ import { PALETTES } from '../../theme/colours';
 // The mark matches the app icon in both schemes.
 const { brand, brandSoft, page } = PALETTES.light;
 
-export function BrandMark({ size = 88 }: { size?: number }): ReactElement {
+const SIZE = 88;
+
+export function BrandMark(): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 96 96">
+      <Svg width={SIZE} height={SIZE} viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={26} fill={brand} />
         <Circle cx={48} cy={22} r={4.5} fill={brandSoft} />
         <Rect x={33} y={29} width={30} height={19} rx={4} fill={page} />

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +23,6 @@ export interface ListRowProps {
   chevron?: boolean;
   /** Beside the part that is pressed, so it may be a control of its own. */
   trailing?: ReactNode;
-  struck?: boolean;
   onPress?: PressHandler;
   spokenLabel?: string;
 }
@@ -56,7 +54,6 @@ export function ListRow({
   below,
   chevron,
   trailing,
-  struck,
   onPress,
   spokenLabel,
 }: ListRowProps): ReactElement {
@@ -67,12 +64,7 @@ export function ListRow({
       <View className="flex-1 gap-1.5">
         <View className={layout.whole}>
           <View className={layout.text}>
-            <Text
-              variant="strong"
-              colour={struck ? 'muted' : titleColour}
-              numberOfLines={2}
-              className={clsx(struck && 'line-through')}
-            >
+            <Text variant="strong" colour={titleColour} numberOfLines={2}>
               {title}
             </Text>
             {subtitle ? (

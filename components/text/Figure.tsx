@@ -1,14 +1,7 @@
-import clsx from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { TYPE_SCALE } from '../../theme/type';
 import { MAX_TEXT_GROWTH, Text, type TextColour } from './Text';
-
-const ALIGNMENTS = {
-  left: { box: '', text: '' },
-  centre: { box: 'self-center', text: 'text-center' },
-  right: { box: 'self-end', text: 'text-right' },
-};
 
 /** Fraunces Bold's glyph widths in ems, rounded up. */
 const GLYPH_WIDTHS: [glyphs: string, ems: number][] = [
@@ -30,18 +23,12 @@ const widthInEms = (text: string): number =>
 
 export interface FigureProps {
   children: string;
-  size?: 'clock' | 'display' | 'title' | 'headline' | 'figure' | 'subhead' | 'section';
+  size?: 'title' | 'headline' | 'figure' | 'section';
   colour?: TextColour;
-  align?: keyof typeof ALIGNMENTS;
 }
 
 /** A serif amount on one line. It shrinks to the room that it has, so no digit is ever cut off. */
-export function Figure({
-  children,
-  size = 'figure',
-  colour,
-  align = 'left',
-}: FigureProps): ReactElement {
+export function Figure({ children, size = 'figure', colour }: FigureProps): ReactElement {
   const [fit, setFit] = useState({ room: Infinity, squeezed: false });
   const growth = Math.min(PixelRatio.getFontScale(), MAX_TEXT_GROWTH);
   const [fontSize, lineHeight] = TYPE_SCALE[size];
@@ -52,7 +39,7 @@ export function Figure({
 
   return (
     <View
-      className={clsx('max-w-full shrink', ALIGNMENTS[align].box)}
+      className="max-w-full shrink"
       style={{ width }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another measures as zero.
@@ -64,7 +51,6 @@ export function Figure({
         colour={colour}
         numberOfLines={1}
         allowFontScaling={false}
-        className={ALIGNMENTS[align].text}
         style={{
           fontSize: Math.max(1, fontSize * growth * shrink - spare),
           lineHeight: lineHeight * growth,

@@ -16,8 +16,8 @@ import {
 } from '../../shared/time/estimates';
 import { formatMinutes } from '../../shared/time/wording';
 import { selectOrderPricing, selectOrderSessions } from '../../store/selectors/costs';
-import { SessionRow } from './SessionRow';
-import { useTimeEntrySheet } from './useTimeEntrySheet';
+import { SessionRow } from './entries/SessionRow';
+import { useTimeEntrySheet } from './entries/useTimeEntrySheet';
 
 function AgainstEstimate({ pricing: { terms, labour } }: { pricing: Pricing }): ReactElement {
   const money = useMoney();

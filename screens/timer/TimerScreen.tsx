@@ -11,10 +11,10 @@ import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/params';
 import { selectRunningSession } from '../../store/selectors/timer';
-import { RecentWork } from './RecentWork';
+import { TimerPanel } from './clock/TimerPanel';
+import { RecentWork } from './entries/RecentWork';
+import { useTimeEntrySheet } from './entries/useTimeEntrySheet';
 import { TimerNotices } from './TimerNotices';
-import { TimerPanel } from './TimerPanel';
-import { useTimeEntrySheet } from './useTimeEntrySheet';
 
 /** The one dark screen, so it has a frame of its own. */
 export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement {

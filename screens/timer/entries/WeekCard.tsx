@@ -1,17 +1,17 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/surfaces/Card';
-import { Figure } from '../../components/text/Figure';
-import { Text } from '../../components/text/Text';
-import { useMoney } from '../../hooks/useMoney';
-import { useAppSelector } from '../../hooks/useStore';
-import { dec } from '../../shared/numbers/decimal';
-import { labourCost } from '../../shared/orders/pricing';
-import { trackedMinutes } from '../../shared/time/sessions';
-import { formatDay, formatMinutes } from '../../shared/time/wording';
-import type { WorkDay } from '../../shared/time/work';
-import { selectBusiness } from '../../store/selectors/account';
+import { Card } from '../../../components/surfaces/Card';
+import { Figure } from '../../../components/text/Figure';
+import { Text } from '../../../components/text/Text';
+import { useMoney } from '../../../hooks/useMoney';
+import { useAppSelector } from '../../../hooks/useStore';
+import { dec } from '../../../shared/numbers/decimal';
+import { labourCost } from '../../../shared/orders/pricing';
+import { trackedMinutes } from '../../../shared/time/sessions';
+import { formatDay, formatMinutes } from '../../../shared/time/wording';
+import type { WorkDay } from '../../../shared/time/work';
+import { selectBusiness } from '../../../store/selectors/account';
 
 const BAR_HEIGHT = { least: 4, most: 44 };
 

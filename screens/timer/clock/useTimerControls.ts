@@ -1,22 +1,22 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import type { Action } from '../../components/action';
-import { useChoose } from '../../contexts/ConfirmContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { useAct } from '../../hooks/useAct';
-import { useAppStore } from '../../hooks/useStore';
-import { useWhenWritable } from '../../hooks/useWhenWritable';
-import type { TimeSession } from '../../shared/records/time';
+import type { Action } from '../../../components/action';
+import { useChoose } from '../../../contexts/ConfirmContext';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAct } from '../../../hooks/useAct';
+import { useAppStore } from '../../../hooks/useStore';
+import { useWhenWritable } from '../../../hooks/useWhenWritable';
+import type { TimeSession } from '../../../shared/records/time';
 import {
   endedAt,
   isUnderAMinute,
   needsConfirming,
   SESSION_NAMES,
-} from '../../shared/time/sessions';
-import { formatMinutes, formatMoment } from '../../shared/time/wording';
-import { deleteTimeEntry, pauseTimer, resumeTimer, stopTimer } from '../../store/actions/timer';
-import { correctedTime, selectLocale, selectToday } from '../../store/selectors/phone';
+} from '../../../shared/time/sessions';
+import { formatMinutes, formatMoment } from '../../../shared/time/wording';
+import { deleteTimeEntry, pauseTimer, resumeTimer, stopTimer } from '../../../store/actions/timer';
+import { correctedTime, selectLocale, selectToday } from '../../../store/selectors/phone';
 
 interface TimerControls {
   /** Pause, or resume. */

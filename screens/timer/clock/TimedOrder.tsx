@@ -1,15 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '../../components/buttons/Tappable';
-import { Icon } from '../../components/graphics/Icon';
-import { Text } from '../../components/text/Text';
-import { useAppSelector } from '../../hooks/useStore';
-import { describeTracked } from '../../shared/time/estimates';
-import { selectOrderPricing } from '../../store/selectors/costs';
-import { selectRunningMinutes } from '../../store/selectors/timer';
-import { OrderPicker } from './OrderPicker';
-import { useOrderTitle } from './useOrderTitle';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Icon } from '../../../components/graphics/Icon';
+import { Text } from '../../../components/text/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { describeTracked } from '../../../shared/time/estimates';
+import { selectOrderPricing } from '../../../store/selectors/costs';
+import { selectRunningMinutes } from '../../../store/selectors/timer';
+import { OrderPicker } from '../OrderPicker';
+import { useOrderTitle } from '../useOrderTitle';
 
 interface TimedOrderProps {
   orderId: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/text/Text';
+import { Text } from '../../../components/text/Text';
 
 /** The serif's digits differ in width, so each has a cell of its own and the clock holds still. */
 const CELL_EMS = { digit: 0.67, colon: 0.31 };

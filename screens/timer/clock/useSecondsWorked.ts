@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useServices } from '../../contexts/ServicesContext';
-import { useAppStore } from '../../hooks/useStore';
-import type { TimeSession } from '../../shared/records/time';
-import { workedMs } from '../../shared/time/sessions';
-import { Alarm } from '../../store/alarm';
-import { correctedTime } from '../../store/selectors/phone';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAppStore } from '../../../hooks/useStore';
+import type { TimeSession } from '../../../shared/records/time';
+import { workedMs } from '../../../shared/time/sessions';
+import { Alarm } from '../../../store/alarm';
+import { correctedTime } from '../../../store/selectors/phone';
 
 const SECOND_MS = 1000;
 

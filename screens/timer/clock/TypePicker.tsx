@@ -1,12 +1,12 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '../../components/buttons/Tappable';
-import { Icon } from '../../components/graphics/Icon';
-import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
-import { SESSION_TYPES, type SessionType } from '../../shared/records/time';
-import { SESSION_NAMES } from '../../shared/time/sessions';
-import { SESSION_LOOKS } from './sessionLooks';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Icon } from '../../../components/graphics/Icon';
+import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
+import { SESSION_TYPES, type SessionType } from '../../../shared/records/time';
+import { SESSION_NAMES } from '../../../shared/time/sessions';
+import { SESSION_LOOKS } from '../sessionLooks';
 
 interface TypePickerProps {
   value: SessionType;

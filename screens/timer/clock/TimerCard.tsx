@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
-import { Tappable } from '../../components/buttons/Tappable';
-import { Card } from '../../components/surfaces/Card';
-import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
-import { useAppSelector } from '../../hooks/useStore';
-import type { TimeSession } from '../../shared/records/time';
-import { formatElapsed } from '../../shared/time/wording';
-import { activityOf } from '../../shared/time/sessions';
-import { selectIsReadOnly } from '../../store/selectors/account';
-import { TYPE_SCALE } from '../../theme/type';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Card } from '../../../components/surfaces/Card';
+import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { TimeSession } from '../../../shared/records/time';
+import { activityOf } from '../../../shared/time/sessions';
+import { formatElapsed } from '../../../shared/time/wording';
+import { selectIsReadOnly } from '../../../store/selectors/account';
+import { TYPE_SCALE } from '../../../theme/type';
+import { useOrderTitle } from '../useOrderTitle';
 import { ClockDigits } from './ClockDigits';
 import { NightButton } from './NightButton';
-import { useOrderTitle } from './useOrderTitle';
 import { useSecondsWorked } from './useSecondsWorked';
 import { useTimerControls } from './useTimerControls';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useEditSheet } from '../../hooks/useEditSheet';
+import { useEditSheet } from '../../../hooks/useEditSheet';
 import { TimeEntrySheet, type EntryToEdit } from './TimeEntrySheet';
 
 interface TimeEntryEditing {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '../../components/graphics/IconTile';
-import { ListRow } from '../../components/lists/ListRow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { TimeSession } from '../../shared/records/time';
-import { dayOf } from '../../shared/time/days';
-import { needsConfirming, SESSION_NAMES } from '../../shared/time/sessions';
-import { formatClock, formatMinutes, formatNearDay } from '../../shared/time/wording';
-import { selectLocale, selectToday } from '../../store/selectors/phone';
-import { SESSION_LOOKS } from './sessionLooks';
-import { useOrderTitle } from './useOrderTitle';
+import { IconTile } from '../../../components/graphics/IconTile';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { TimeSession } from '../../../shared/records/time';
+import { dayOf } from '../../../shared/time/days';
+import { needsConfirming, SESSION_NAMES } from '../../../shared/time/sessions';
+import { formatClock, formatMinutes, formatNearDay } from '../../../shared/time/wording';
+import { selectLocale, selectToday } from '../../../store/selectors/phone';
+import { SESSION_LOOKS } from '../sessionLooks';
+import { useOrderTitle } from '../useOrderTitle';
 
 interface SessionRowProps {
   /** One that has ended. */

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
-import type { TimeSession } from '../../shared/records/time';
-import { formatElapsed } from '../../shared/time/wording';
-import { activityOf } from '../../shared/time/sessions';
-import { PALETTES } from '../../theme/colours';
-import { SPACING } from '../../theme/shape';
+import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
+import type { TimeSession } from '../../../shared/records/time';
+import { activityOf } from '../../../shared/time/sessions';
+import { formatElapsed } from '../../../shared/time/wording';
+import { PALETTES } from '../../../theme/colours';
+import { SPACING } from '../../../theme/shape';
 import { ClockDigits } from './ClockDigits';
 import { useSecondsWorked } from './useSecondsWorked';
 

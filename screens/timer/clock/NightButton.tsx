@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import type { Action } from '../../components/action';
-import { Tappable } from '../../components/buttons/Tappable';
-import { Icon } from '../../components/graphics/Icon';
-import { SNUG_TEXT_GROWTH, Text } from '../../components/text/Text';
+import type { Action } from '../../../components/action';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Icon } from '../../../components/graphics/Icon';
+import { SNUG_TEXT_GROWTH, Text } from '../../../components/text/Text';
 
 interface NightButtonProps extends Required<Action> {
   isMain?: boolean;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { FieldProps } from '../../components/fields/Field';
-import { bind } from '../../components/fields/formFields';
-import { PickerField } from '../../components/fields/PickerField';
-import { OrderPicker } from './OrderPicker';
-import { useOrderTitle } from './useOrderTitle';
+import type { FieldProps } from '../../../components/fields/Field';
+import { bind } from '../../../components/fields/formFields';
+import { PickerField } from '../../../components/fields/PickerField';
+import { OrderPicker } from '../OrderPicker';
+import { useOrderTitle } from '../useOrderTitle';
 
 interface OrderFieldProps extends FieldProps {
   value: string;
