@@ -6,7 +6,7 @@ import { fulfilment, orderExtraSchema } from './order';
 export const DOCUMENT_KINDS = ['quote', 'invoice'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
-export const documentTemplate = z.enum(['classic', 'modern']);
+const documentTemplate = z.enum(['classic', 'modern']);
 export type DocumentTemplate = z.output<typeof documentTemplate>;
 
 /** Everything printed on a quote or invoice, so that any device draws the same PDF. */

@@ -1,8 +1,8 @@
 import { ORDER_STATUSES, type Order, type OrderStatus } from '../../shared/records/order';
 import { openTestBakery, TEST_MORNING } from '../../test/support/phone';
 import { anOrder, aPayment } from '../../test/support/records';
-import { selectOrderPayments } from '../selectors/orderDetail';
 import { selectOrder } from '../selectors/orders';
+import { selectOrderPayments } from '../selectors/relations';
 import { moveOrder } from '../steps/orderStatus';
 import { defineAction, type Action } from '../writing/defineAction';
 import { deliverOrder } from './deliveries';

@@ -8,8 +8,8 @@ import {
 import { openTestBakery, TestPhone } from '../../test/support/phone';
 import { aCustomer, aRecipe, aSupply } from '../../test/support/records';
 import { selectOrderLines } from '../selectors/costs';
-import { selectOrderPayments } from '../selectors/orderDetail';
 import { selectOrder, selectOrders } from '../selectors/orders';
+import { selectOrderPayments } from '../selectors/relations';
 import { selectUnsentCount } from '../selectors/sync';
 import { confirmOrder, createOrder, deleteOrder, editOrder } from './orders';
 import { savePayment } from './payments';

@@ -1,7 +1,7 @@
 import { balanceOf } from '../../shared/orders/balance';
 import { openTestBakery } from '../../test/support/phone';
 import { anOrder, aPayment } from '../../test/support/records';
-import { selectOrderPayments } from '../selectors/orderDetail';
+import { selectOrderPayments } from '../selectors/relations';
 import { deletePayment, savePayment } from './payments';
 
 const cash = (amount: string) => ({ amount, date: '2027-01-08', method: 'cash' as const });

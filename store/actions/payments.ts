@@ -4,7 +4,7 @@ import {
   type PaymentDetails,
 } from '../../shared/orders/payments';
 import type { Payment } from '../../shared/records/order';
-import { selectOrderPayments } from '../selectors/orderDetail';
+import { selectOrderPayments } from '../selectors/relations';
 import { defineAction } from '../writing/defineAction';
 import { RuleError } from '../writing/draft';
 

@@ -16,7 +16,7 @@ import { groupedBy, selectAll, selectRecord, sortedBy } from '../tables/views';
 import { selectBusiness } from './account';
 import { selectOrder } from './orders';
 import { selectLocale, selectToday } from './phone';
-import { selectDocumentsByOrder, selectPaymentsByOrder } from './relations';
+import { selectDocumentsByOrder, selectOrderPayments } from './relations';
 
 const selectDocumentsByNumber = groupedBy('documents', ({ number }) => number);
 
@@ -39,7 +39,7 @@ const selectDraftSources = createSelector(
     selectOrder,
     (state: RootState, orderId: string) =>
       selectRecord(state, 'customers', selectOrder(state, orderId)?.customerId ?? ''),
-    (state: RootState, orderId: string) => selectPaymentsByOrder(state).of(orderId),
+    selectOrderPayments,
     selectBusiness,
     selectToday,
     selectLocale,

@@ -12,7 +12,7 @@ import { selectBooks } from './books';
 import { selectDocumentView, selectPaperwork } from './documents';
 import { selectDelivery } from './orders';
 import { selectToday } from './phone';
-import { selectPaymentsByOrder } from './relations';
+import { selectOrderPayments } from './relations';
 import { selectReminderDays } from './reminders';
 import { selectStock } from './stock';
 import { selectSessionReader } from './timer';
@@ -23,7 +23,7 @@ function withStanding(state: RootState, document: OrderDocument, books: Books): 
   const order = books.order(orderId);
   if (!order || !paperwork.listed.includes(document)) return [];
 
-  const payments = selectPaymentsByOrder(state).of(orderId);
+  const payments = selectOrderPayments(state, orderId);
   const today = selectToday(state);
   const { currency } = books;
   const standing = standingOf(document, { order, paperwork, payments, today, currency });

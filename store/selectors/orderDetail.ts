@@ -4,18 +4,14 @@ import type { Decimal } from '../../shared/numbers/decimal';
 import { likelyPayments, type LikelyAmount } from '../../shared/orders/payments';
 import type { PantryItem } from '../../shared/pantry/items';
 import type { DecimalText } from '../../shared/records/fields';
-import type { Payment } from '../../shared/records/order';
 import { countsInWords } from '../../shared/text';
 import type { RootState } from '../state';
 import { selectBusiness, selectCurrency } from './account';
 import { selectOrderNeeds } from './costs';
 import { selectPaperwork } from './documents';
 import { selectOrder } from './orders';
-import { selectPaymentsByOrder, selectSessionsByOrder } from './relations';
+import { selectOrderPayments, selectSessionsByOrder } from './relations';
 import { selectOutlooks } from './stock';
-
-export const selectOrderPayments = (state: RootState, orderId: string): readonly Payment[] =>
-  selectPaymentsByOrder(state).of(orderId);
 
 /** The deposit is the one on the latest quote that was sent, or else the business's usual one. */
 const selectDepositPct = (state: RootState, orderId: string): DecimalText =>

@@ -1,5 +1,7 @@
+import type { Payment } from '../../shared/records/order';
 import { rememberPerObject } from '../../shared/remember';
 import { compareText, fold } from '../../shared/text';
+import type { RootState } from '../state';
 import { groupedBy, sortedBy } from '../tables/views';
 
 interface Named {
@@ -39,3 +41,6 @@ export const selectSessionsByOrder = groupedBy('timeSessions', ofOrder, {
 export const selectDocumentsByOrder = groupedBy('documents', ofOrder, {
   order: (a, b) => compareText(a.issuedAt, b.issuedAt),
 });
+
+export const selectOrderPayments = (state: RootState, orderId: string): readonly Payment[] =>
+  selectPaymentsByOrder(state).of(orderId);

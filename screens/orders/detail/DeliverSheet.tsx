@@ -21,7 +21,8 @@ import { deliverOrder } from '../../../store/actions/deliveries';
 import { undoMove } from '../../../store/actions/orders';
 import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectOrderPricing } from '../../../store/selectors/costs';
-import { selectOrderPayments, selectOutgoingStock } from '../../../store/selectors/orderDetail';
+import { selectOutgoingStock } from '../../../store/selectors/orderDetail';
+import { selectOrderPayments } from '../../../store/selectors/relations';
 import { CostGapNotice } from '../CostGapNotice';
 import { PaymentSheet } from '../payments/PaymentSheet';
 

@@ -12,7 +12,7 @@ import type { Pricing } from '../../../shared/orders/pricing';
 import { isOpen } from '../../../shared/orders/status';
 import type { Order } from '../../../shared/records/order';
 import { selectMoneyStyle } from '../../../store/selectors/account';
-import { selectOrderPayments } from '../../../store/selectors/orderDetail';
+import { selectOrderPayments } from '../../../store/selectors/relations';
 import { CostGapNotice } from '../CostGapNotice';
 import { FigureRow } from '../price/FigureRow';
 import { LossNotice } from '../price/LossNotice';

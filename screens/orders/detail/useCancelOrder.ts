@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { totalPaid } from '../../../shared/orders/balance';
 import type { Order } from '../../../shared/records/order';
 import { cancelOrder } from '../../../store/actions/orders';
-import { selectOrderPayments } from '../../../store/selectors/orderDetail';
+import { selectOrderPayments } from '../../../store/selectors/relations';
 
 /** Asks first, and where money was paid, whether it is kept or refunded. */
 export function useCancelOrder(order: Order): () => Promise<void> {

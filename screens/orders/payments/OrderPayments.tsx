@@ -10,8 +10,8 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { isRefund, METHOD_NAMES } from '../../../shared/orders/payments';
 import type { Payment } from '../../../shared/records/order';
 import { formatDay } from '../../../shared/time/wording';
-import { selectOrderPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
+import { selectOrderPayments } from '../../../store/selectors/relations';
 import { METHOD_ICONS } from '../paymentMethods';
 import { PaymentSheet } from './PaymentSheet';
 

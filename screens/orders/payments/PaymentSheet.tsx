@@ -21,8 +21,9 @@ import { totalPaid } from '../../../shared/orders/balance';
 import type { Payment } from '../../../shared/records/order';
 import { deletePayment, savePayment } from '../../../store/actions/payments';
 import { selectMoneyStyle } from '../../../store/selectors/account';
-import { selectLikelyPayments, selectOrderPayments } from '../../../store/selectors/orderDetail';
+import { selectLikelyPayments } from '../../../store/selectors/orderDetail';
 import { selectToday } from '../../../store/selectors/phone';
+import { selectOrderPayments } from '../../../store/selectors/relations';
 import { METHOD_OPTIONS } from '../paymentMethods';
 
 const DIRECTIONS = [
