@@ -26,7 +26,7 @@ test.each([
   expect(new Set(orders.map(order => order.status))).toEqual(new Set(ORDER_STATUSES));
   const low = selectOutlooks(state).filter(({ isLow }) => isLow);
   expect(low.map(({ item, stock }) => `${item.name}: ${stock}`)).toEqual([
-    'Butter, unsalted: 1500',
+    'Butter: 1500',
     'Eggs, large: 24',
     '10" cake box: 3',
   ]);

@@ -21,7 +21,7 @@ type SupplyRow = [
 ];
 
 const INGREDIENTS = {
-  butter: ['Butter, unsalted', 'g', 250, '2.15', 1500, 1500, 227],
+  butter: ['Butter', 'g', 250, '2.15', 1500, 1500, 227],
   caster: ['Caster sugar', 'g', 1000, '2.40', 5200, 1500, 200],
   brownSugar: ['Light brown sugar', 'g', 1000, '2.60', 1850, 500, 213],
   icingSugar: ['Icing sugar', 'g', 1000, '2.80', 7000, 1500, 120],

@@ -17,14 +17,18 @@ const tour = (phone: Phone, stops: Stop[]) =>
 test.describe.configure({ timeout: 240_000 });
 
 test('the tour stops at every route', () => {
-  const reached = routesOf([...signingUp(''), ...EMPTY_BAKERY, ...FULL_BAKERY]);
+  const reached = routesOf([
+    ...signingUp(''),
+    ...EMPTY_BAKERY,
+    ...Object.values(FULL_BAKERY).flat(),
+  ]);
   expect(new Set(reached)).toEqual(new Set(Object.keys(HEADINGS)));
 });
 
-for (const stop of FULL_BAKERY) {
-  test(`all of ${stop.name} is sound with long names and large amounts`, async ({ baker }) => {
+for (const [tabs, stops] of Object.entries(FULL_BAKERY)) {
+  test(`all of ${tabs} is sound with long names and large amounts`, async ({ baker }) => {
     await baker.seedDemoBakery(stretched);
-    await tour(await baker.openPhone(STILL), [stop]);
+    await tour(await baker.openPhone(STILL), stops);
   });
 }
 

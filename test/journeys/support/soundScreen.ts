@@ -44,8 +44,10 @@ const twoFrames = () =>
   new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
 
 async function findSeriousFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'], selectors: false, preload: false })
+  // Sending axe to the page again would cost as much as running it.
+  const isLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
+    .options({ reporter: 'no-passes', selectors: false, preload: false })
     // Slow, and never serious.
     .disableRules(['region', 'heading-order', 'landmark-one-main', 'page-has-heading-one'])
     .exclude('div[aria-hidden="true"]')

@@ -73,7 +73,7 @@ const PANTRY = tab(
   screen('StockTake', ['Stock take']),
   screen(
     'PantryItem',
-    [/^Butter, unsalted/],
+    [/^Butter\b/],
     sheet('Bought', ['Bought']),
     dialog(/^Delete Butter/, ['Delete ingredient']),
     leftBy(
@@ -182,18 +182,18 @@ const BUSINESS = tab(
   SETTINGS,
 );
 
-/** For the demo bakery, or one made from it. */
-export const FULL_BAKERY = [
-  tab(
-    'Home',
-    screen('Order', [/^Carrot layer/], sheet('Deliver this order', ['Mark delivered'])),
-    dialog(/^Did you work/, [later(17), /^Stop/]),
-  ),
-  ORDERS,
-  PANTRY,
-  RECIPES,
-  BUSINESS,
-];
+const HOME = tab(
+  'Home',
+  screen('Order', [/^Carrot layer/], sheet('Deliver this order', ['Mark delivered'])),
+  dialog(/^Did you work/, [later(17), /^Stop/]),
+);
+
+/** For the demo bakery, or one made from it. Home comes last, since it moves the clock. */
+export const FULL_BAKERY = {
+  Orders: [ORDERS],
+  Business: [BUSINESS],
+  'Pantry, Recipes and Home': [PANTRY, RECIPES, HOME],
+};
 
 const FIRST_ORDER = screen(
   'Order',
