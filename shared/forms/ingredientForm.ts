@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { moneyForEditing, type MoneyStyle } from '../money/money';
-import { dec, toDecimalText, type Decimal } from '../numbers/decimal';
+import { dec, round, toDecimalText, type Decimal } from '../numbers/decimal';
 import { numberForEditing } from '../numbers/formatNumber';
 import { readNumber } from '../numbers/readNumber';
 import { shelvedAs } from '../pantry/amounts';
@@ -117,7 +117,7 @@ export function ingredientValues(
     packSize: pack.text,
     packUnit: pack.unit,
     packPrice: moneyForEditing(ingredient.needsPrice ? null : ingredient.packPrice, style),
-    stockQty: amountForEditing(stock.isZero() ? null : stock, shelved, locale),
+    stockQty: amountForEditing(stock.isZero() ? null : round(stock, 1), shelved, locale),
     lowStockAt: amountForEditing(ingredient.lowStockAt, shelved, locale),
     gramsPerCup: numberForEditing(ingredient.gramsPerCup, locale),
   };

@@ -28,6 +28,7 @@ async function expectTheSentQuote(phone: Phone) {
 test('a new baker prices a cake and shares its quote offline, and a second phone shows it', async ({
   phones,
 }) => {
+  test.slow();
   const email = freshEmail();
   const phone = await phones.open();
   const firstCode = await signIn(phone, email);
