@@ -18,6 +18,7 @@ import { pantryArea } from './areas/pantry';
 import { recipesArea } from './areas/recipes';
 import { settingsArea } from './areas/settings';
 import { timeArea } from './areas/time';
+import { RestWhileHidden } from './RestWhileHidden';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -51,7 +52,13 @@ export function RootNavigator(): ReactElement {
       onReady={() => device.hideSplash()}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenLayout={({ route, children }) =>
+            // The tabs' frame announces bookings whatever is in front. Each tab rests by itself.
+            route.name === 'Tabs' ? children : <RestWhileHidden>{children}</RestWhileHidden>
+          }
+          screenOptions={{ headerShown: false }}
+        >
           {Object.entries(SCREENS[stage]).map(([name, screen]) => (
             // Area has already matched each screen to its route's params.
             <Stack.Screen key={name} name={name} component={screen as ComponentType} />

@@ -15,6 +15,7 @@ import { PantryScreen } from '../screens/pantry/PantryScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { selectLowCount } from '../store/selectors/stock';
 import type { TabParams } from './params';
+import { RestWhileHidden } from './RestWhileHidden';
 import { SyncIndicator } from './SyncIndicator';
 import { useNotifications } from './useNotifications';
 
@@ -51,6 +52,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <RestWhileHidden>{children}</RestWhileHidden>}
       tabBar={props => <ConnectedTabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={DashboardScreen} />

@@ -6,12 +6,12 @@ import { Section } from '../../components/layout/Section';
 import { StatTile } from '../../components/surfaces/StatTile';
 import { Text } from '../../components/text/Text';
 import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectForecast } from '../../store/selectors/insights';
-import { useWhileShown } from './useWhileShown';
 
 export function ActiveOrders({ onSeeAll }: { onSeeAll: () => void }): ReactElement | null {
   const money = useMoney();
-  const { summary, unpricedCount } = useWhileShown(selectForecast);
+  const { summary, unpricedCount } = useAppSelector(selectForecast);
   const { orderCount, incompleteCount, revenue, cost, profit } = summary;
   if (orderCount === 0) return null;
   const isLoss = profit.lt(0);

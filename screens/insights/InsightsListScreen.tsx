@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { List } from '../../components/lists/List';
 import { StatTile } from '../../components/surfaces/StatTile';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/params';
 import { formatPeriod } from '../../shared/insights/periods';
 import { ordersOn, UNCLAIMED_NAMES } from '../../shared/insights/rankings';
@@ -14,7 +15,6 @@ import { CustomerValueRow } from './rows/CustomerValueRow';
 import { OrderProfitRow } from './rows/OrderProfitRow';
 import { RecipeProfitRow } from './rows/RecipeProfitRow';
 import { useMinorMoney } from './useMinorMoney';
-import { useWhileShown } from './useWhileShown';
 
 const TITLES = {
   orders: 'Profit by order',
@@ -39,9 +39,9 @@ export function InsightsListScreen({ route }: ScreenProps<'InsightsList'>): Reac
 }
 
 function Ranking({ list, period }: ScreenProps<'InsightsList'>['route']['params']): ReactElement {
-  const report = useWhileShown(state => selectReport(state, period));
-  const forecast = useWhileShown(selectForecast);
-  const customers = useWhileShown(selectTopCustomers);
+  const report = useAppSelector(state => selectReport(state, period));
+  const forecast = useAppSelector(selectForecast);
+  const customers = useAppSelector(selectTopCustomers);
   const label = list === 'active' ? 'Expected profit' : `Profit in ${formatPeriod(period)}`;
 
   if (list === 'customers') {

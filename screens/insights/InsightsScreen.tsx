@@ -12,13 +12,12 @@ import { syncNow } from '../../store/sync/syncNow';
 import { ActiveOrders } from './ActiveOrders';
 import { PeriodPicker } from './PeriodPicker';
 import { PeriodReport } from './PeriodReport';
-import { useWhileShown } from './useWhileShown';
 
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactElement {
   const dispatch = useAppDispatch();
   const whenWritable = useWhenWritable();
   const today = useAppSelector(selectToday);
-  const hasSales = useWhileShown(state => selectSales(state).length > 0);
+  const hasSales = useAppSelector(state => selectSales(state).length > 0);
   const [period, setPeriod] = useState(() => periodAround(today, 'month'));
 
   return (

@@ -16,7 +16,6 @@ import {
 } from '../../shared/insights/periods';
 import { selectTradingDays } from '../../store/selectors/insights';
 import { selectToday } from '../../store/selectors/phone';
-import { useWhileShown } from './useWhileShown';
 
 const KINDS: { value: PeriodKind; label: string }[] = [
   { value: 'month', label: 'Month' },
@@ -32,7 +31,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const isNarrow = useIsNarrow();
   const today = useAppSelector(selectToday);
-  const { first, last } = useWhileShown(selectTradingDays);
+  const { first, last } = useAppSelector(selectTradingDays);
   const next = shiftPeriod(period, 1);
 
   return (

@@ -5,6 +5,7 @@ import type { TextButtonProps } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';
 import { Rows } from '../../components/lists/Rows';
+import { useAppSelector } from '../../hooks/useStore';
 import type { RootParams } from '../../navigation/params';
 import type { Period } from '../../shared/insights/periods';
 import { bestAndWorst } from '../../shared/insights/rankings';
@@ -17,7 +18,6 @@ import { RevenueCard } from './RevenueCard';
 import { CustomerValueRow } from './rows/CustomerValueRow';
 import { OrderProfitRow } from './rows/OrderProfitRow';
 import { RecipeProfitRow } from './rows/RecipeProfitRow';
-import { useWhileShown } from './useWhileShown';
 
 const TOP_FEW = 3;
 
@@ -25,8 +25,8 @@ type ListName = RootParams['InsightsList']['list'];
 
 export function PeriodReport({ period }: { period: Period }): ReactElement {
   const navigation = useNavigation();
-  const report = useWhileShown(state => selectReport(state, period));
-  const customers = useWhileShown(selectTopCustomers);
+  const report = useAppSelector(state => selectReport(state, period));
+  const customers = useAppSelector(selectTopCustomers);
   const { summary, byOrder, byRecipe } = report;
   const hasSales = byOrder.length > 0;
 

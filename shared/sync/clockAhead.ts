@@ -19,18 +19,20 @@ type Times = Partial<Record<(typeof CLOCK_TIMES)[number], Instant | null>>;
 const timesOf = (record: Times, fields: readonly (keyof Times)[]): Instant[] =>
   fields.map(field => record[field] ?? '');
 
-export const latestDecidingTime = (changes: readonly Change[]): Instant =>
-  changes
-    .flatMap(({ record }) => timesOf(record, DECIDING_TIMES))
-    .reduce((latest, time) => (time > latest ? time : latest), '');
+export function latestDecidingTime(changes: readonly Change[]): Instant {
+  let latest = '';
+  for (const field of DECIDING_TIMES) {
+    changes.forEach(({ record }: { record: Times }) => {
+      const time = record[field];
+      if (time && time > latest) latest = time;
+    });
+  }
+  return latest;
+}
 
 /** Such a push is refused whole: a stamp from the future would beat every edit made until then. */
-export function isClockAhead(changes: Changes, serverTime: Instant): boolean {
-  const limit = shiftInstant(serverTime, LIMITS.clockAheadMs);
-  return listChanges(changes).some(({ record }) =>
-    timesOf(record, DECIDING_TIMES).some(time => time > limit),
-  );
-}
+export const isClockAhead = (changes: Changes, serverTime: Instant): boolean =>
+  latestDecidingTime(listChanges(changes)) > shiftInstant(serverTime, LIMITS.clockAheadMs);
 
 /** The changes that hold a time after `floor`, with those times moved to just after it, in order. */
 export function lowerTimes(changes: readonly Change[], floor: Instant): Change[] {

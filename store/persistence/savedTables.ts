@@ -2,16 +2,14 @@ import { TABLE_NAMES, type AnyRecord, type TableName } from '../../shared/record
 import type { Change } from '../../shared/sync/changes';
 import { recordListSchema } from '../../shared/sync/replies';
 import { buildTables, EMPTY_TABLE, type Chunk, type Stored, type Tables } from '../tables/table';
-import type { Shelf } from './shelf';
+import { UNREADABLE, type Shelf } from './shelf';
 
 const chunkKey = (table: TableName, index: number): string => `${table}/${index}`;
 
 /** Deleted records too. */
 export const listRecords = (tables: Tables): Change[] =>
   TABLE_NAMES.flatMap(table =>
-    tables[table].flatMap((chunk: Chunk<AnyRecord>) =>
-      Array.from(chunk.values(), record => ({ table, record })),
-    ),
+    tables[table].flatMap((chunk: Chunk<AnyRecord>) => chunk.map(record => ({ table, record }))),
   );
 
 /** The tables as they stand on the disk, one value for each chunk. */
@@ -27,14 +25,12 @@ export class SavedTables {
     const tables = buildTables(table =>
       EMPTY_TABLE.map((_, index) => {
         const key = chunkKey(table, index);
-        const records = this.shelf.read(key, recordListSchema) ?? [];
-        const chunk = new Map<string, Stored>();
-        if (Array.isArray(records)) {
-          records.forEach(record => chunk.set(record.id, record));
-          this.onDisk.set(key, chunk);
-        } else {
+        const chunk = this.shelf.read(key, recordListSchema) ?? [];
+        if (chunk === UNREADABLE) {
           isWhole = false;
+          return [];
         }
+        this.onDisk.set(key, chunk);
         return chunk;
       }),
     );
@@ -47,7 +43,7 @@ export class SavedTables {
       tables[table].forEach((chunk: Chunk<Stored>, index) => {
         const key = chunkKey(table, index);
         if (chunk === this.onDisk.get(key)) return;
-        this.shelf.write(key, Array.from(chunk.values()));
+        this.shelf.write(key, chunk);
         this.onDisk.set(key, chunk);
       });
     }

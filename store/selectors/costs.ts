@@ -5,9 +5,10 @@ import { costRecipe, type RecipeCost } from '../../shared/recipes/cost';
 import type { Ingredient } from '../../shared/records/pantry';
 import type { Recipe, RecipeLine } from '../../shared/records/recipe';
 import type { TimeSession } from '../../shared/records/time';
+import { remember } from '../../shared/remember';
 import { trackedMinutes } from '../../shared/time/sessions';
 import type { RootState } from '../state';
-import { findIn, type Table } from '../tables/table';
+import { findIn } from '../tables/table';
 import { selectBusiness } from './account';
 import { selectDelivery, selectOrder } from './orders';
 import {
@@ -19,11 +20,11 @@ import {
 import { selectSessionReader } from './timer';
 
 const costSavedRecipe = weakMapMemoize(
-  (ingredients: Table<Ingredient>, recipe: Recipe, lines: readonly RecipeLine[]): RecipeCost =>
-    costRecipe(lines, recipe.yieldServings, id => findIn(ingredients, id)),
+  (recipe: Recipe, lines: readonly RecipeLine[], ...used: (Ingredient | undefined)[]): RecipeCost =>
+    costRecipe(lines, recipe.yieldServings, id => used.find(ingredient => ingredient?.id === id)),
 );
 
-/** Costs each recipe when first asked, and again only after it or an ingredient changes. */
+/** Costs each recipe when first asked, and again only after it or one of its ingredients changes. */
 export const selectPriceBook = createSelector(
   [
     (state: RootState) => state.tables.ingredients,
@@ -32,10 +33,11 @@ export const selectPriceBook = createSelector(
     selectLinesByRecipe,
   ],
   (ingredients, supplies, recipes, lines): PriceBook => ({
-    recipeCost(recipeId) {
+    recipeCost: remember(recipeId => {
       const recipe = findIn(recipes, recipeId);
-      return recipe && costSavedRecipe(ingredients, recipe, lines.of(recipeId));
-    },
+      const used = lines.of(recipeId).map(line => findIn(ingredients, line.ingredientId));
+      return recipe && costSavedRecipe(recipe, lines.of(recipeId), ...used);
+    }),
     supply: supplyId => findIn(supplies, supplyId),
   }),
 );

@@ -4,6 +4,7 @@ import {
   type RecordOf,
   type TableName,
 } from '../../shared/records/tables';
+import { rememberPerObject } from '../../shared/remember';
 
 /** Part of the stored format: a record's chunk is its place on the disk too. */
 export const CHUNKS_PER_TABLE = 32;
@@ -13,7 +14,8 @@ export interface Stored {
   deletedAt: string | null;
 }
 
-export type Chunk<Row> = ReadonlyMap<string, Row>;
+/** Just as it is saved, so start-up has nothing to build. A record keeps its place in the list. */
+export type Chunk<Row> = readonly Row[];
 
 /** Records are spread over chunks, so that a change copies, compares and saves only its own. */
 export type Table<Row> = readonly Chunk<Row>[];
@@ -26,7 +28,7 @@ export interface TableDifference<Row> {
   arrived: Row[];
 }
 
-const NO_RECORDS: Chunk<never> = new Map<string, never>();
+const NO_RECORDS: Chunk<never> = [];
 
 export const EMPTY_TABLE: Table<never> = Array.from({ length: CHUNKS_PER_TABLE }, () => NO_RECORDS);
 
@@ -37,17 +39,27 @@ export const EMPTY_TABLES = buildTables(() => EMPTY_TABLE);
 
 const chunkOf = (id: string): number => parseInt(id.slice(-2), 16) % CHUNKS_PER_TABLE;
 
-export const findIn = <Row>(table: Table<Row>, id: string): Row | undefined =>
-  table[chunkOf(id)]?.get(id);
+const indexOf = rememberPerObject((chunk: Chunk<Stored>) => {
+  const byId = new Map<string, Stored>();
+  chunk.forEach(record => byId.set(record.id, record));
+  return byId;
+});
+
+const recordsById = <Row extends Stored>(
+  chunk: Chunk<Row> = NO_RECORDS,
+): ReadonlyMap<string, Row> => indexOf(chunk) as Map<string, Row>;
+
+export const findIn = <Row extends Stored>(table: Table<Row>, id: string): Row | undefined =>
+  recordsById(table[chunkOf(id)]).get(id);
 
 function withRecords<Row extends Stored>(table: Table<Row>, records: readonly Row[]): Table<Row> {
   if (records.length === 0) return table;
   const copies: Map<string, Row>[] = [];
   for (const record of records) {
     const index = chunkOf(record.id);
-    (copies[index] ??= new Map(table[index])).set(record.id, record);
+    (copies[index] ??= new Map(recordsById(table[index]))).set(record.id, record);
   }
-  return table.map((chunk, index) => copies[index] ?? chunk);
+  return table.map((chunk, index) => (copies[index] ? Array.from(copies[index].values()) : chunk));
 }
 
 export const withChanges = (tables: Tables, changes: Changes): Tables =>
@@ -58,13 +70,11 @@ export function differenceOf<Row>(before: Table<Row>, after: Table<Row>): TableD
 }
 
 function onlyIn<Row>(table: Table<Row>, other: Table<Row>): Row[] {
-  const records: Row[] = [];
-  table.forEach((chunk, index) => {
+  const differing = table.map((chunk, index) => {
     const otherChunk = other[index] ?? NO_RECORDS;
-    if (chunk === otherChunk) return;
-    chunk.forEach((record, id) => {
-      if (otherChunk.get(id) !== record) records.push(record);
-    });
+    if (chunk === otherChunk) return NO_RECORDS;
+    if (otherChunk.length === 0) return chunk;
+    return chunk.filter((record, place) => record !== otherChunk[place]);
   });
-  return records;
+  return ([] as Row[]).concat(...differing);
 }

@@ -25,16 +25,14 @@ export const selectRecord = <Name extends TableName>(
 
 /** Lists each chunk once, so that after a save only the chunk that changed is read again. */
 function listing(
-  listChunk: (chunk: Chunk<Stored>) => Stored[],
+  listChunk: (chunk: Chunk<Stored>) => Chunk<Stored>,
 ): (table: Table<Stored>) => Stored[] {
   const remembered = rememberPerObject(listChunk);
   return rememberPerObject(table => ([] as Stored[]).concat(...table.map(remembered)));
 }
 
-const allInTable = listing(chunk => Array.from(chunk.values()));
-const liveInTable = listing(chunk =>
-  Array.from(chunk.values()).filter(record => !record.deletedAt),
-);
+const allInTable = listing(chunk => chunk);
+const liveInTable = listing(chunk => chunk.filter(record => !record.deletedAt));
 
 /** Every record, the deleted ones too, in no order. */
 export const selectAll = <Name extends TableName>(
@@ -101,20 +99,24 @@ export function groupedBy<Name extends TableName>(
 ): View<Groups<RecordOf<Name>>> {
   type Row = RecordOf<Name>;
   const compare = thenById(options.order);
+  // Most groups are of orders long past and never read, so each is sorted when it first is.
+  const inOrder = rememberPerObject((group: Row[]) => group.sort(compare));
   const groupsIn = (all: Map<string, Row[]>): Groups<Row> & { all: Map<string, Row[]> } => ({
     all,
-    of: key => all.get(key) ?? NONE,
+    of(key) {
+      const group = all.get(key);
+      return group && group.length > 1 ? inOrder(group) : (group ?? NONE);
+    },
   });
-  const listedKey = (record: Row): string | null =>
-    record.deletedAt && !options.withDeleted ? null : keyOf(record);
 
   return following(name, groupsIn(new Map()), (before, { gone, arrived }) => {
-    const changed = new Map<string, Row[]>();
+    let all = before.all;
     const copyOfGroup = (record: Row): Row[] | undefined => {
-      const key = listedKey(record);
+      const key = record.deletedAt && !options.withDeleted ? null : keyOf(record);
       if (key === null) return undefined;
-      let group = changed.get(key);
-      if (!group) changed.set(key, (group = before.all.get(key)?.slice() ?? []));
+      if (all === before.all) all = new Map(all);
+      let group = all.get(key);
+      if (!group || group === before.all.get(key)) all.set(key, (group = group?.slice() ?? []));
       return group;
     };
     gone.forEach(record => {
@@ -122,10 +124,6 @@ export function groupedBy<Name extends TableName>(
       group?.splice(group.indexOf(record), 1);
     });
     arrived.forEach(record => copyOfGroup(record)?.push(record));
-    if (changed.size === 0) return before;
-
-    const all = new Map(before.all);
-    changed.forEach((group, key) => all.set(key, group.length > 1 ? group.sort(compare) : group));
-    return groupsIn(all);
+    return all === before.all ? before : groupsIn(all);
   });
 }
