@@ -50,5 +50,3 @@ export function useAct(): Act {
     [dispatch, explain, toast],
   );
 }
-
-export { useWhenWritable } from './useWhenWritable';

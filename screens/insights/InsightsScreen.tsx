@@ -2,20 +2,20 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { InnerScreen } from '../../components/layout/InnerScreen';
-import { useWhenWritable } from '../../hooks/useAct';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useNewOrder } from '../../hooks/useNewOrder';
+import { useAppSelector } from '../../hooks/useStore';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { ScreenProps } from '../../navigation/params';
 import { periodAround } from '../../shared/insights/periods';
 import { selectToday } from '../../store/selectors/phone';
 import { selectSales } from '../../store/selectors/revenue';
-import { syncNow } from '../../store/sync/syncNow';
 import { ActiveOrders } from './ActiveOrders';
 import { PeriodPicker } from './PeriodPicker';
 import { PeriodReport } from './PeriodReport';
 
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const whenWritable = useWhenWritable();
+  const syncNow = useSyncNow();
+  const newOrder = useNewOrder();
   const today = useAppSelector(selectToday);
   const hasSales = useAppSelector(state => selectSales(state).length > 0);
   const [period, setPeriod] = useState(() => periodAround(today, 'month'));
@@ -24,7 +24,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
     <InnerScreen
       title="Insights"
       pinned={hasSales && <PeriodPicker period={period} onChange={setPeriod} />}
-      onRefresh={() => dispatch(syncNow())}
+      onRefresh={syncNow}
     >
       {hasSales ? (
         <PeriodReport period={period} />
@@ -33,10 +33,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
           icon={ChartColumn}
           title="No sales yet"
           hint="Deliver an order to see your revenue and profit."
-          action={{
-            label: 'New order',
-            onPress: () => whenWritable(() => navigation.navigate('OrderEditor')),
-          }}
+          action={{ label: 'New order', onPress: newOrder }}
         />
       )}
       <ActiveOrders

@@ -4,14 +4,13 @@ import { DateTile } from '../../components/graphics/DateTile';
 import { useIsNarrow } from '../../components/layout/useIsNarrow';
 import { ListRow } from '../../components/lists/ListRow';
 import type { ChipProps } from '../../components/surfaces/Chip';
+import { useMinorMoney } from '../../hooks/useMinorMoney';
 import { useMoney } from '../../hooks/useMoney';
 import { useAppSelector } from '../../hooks/useStore';
-import { minorUnitsOf } from '../../shared/money/minorUnits';
 import { nameOnOrder, titleOf } from '../../shared/orders/details';
 import { describeBesideDay, formatDue } from '../../shared/orders/dueWording';
 import type { Order } from '../../shared/records/order';
 import { dayOf } from '../../shared/time/days';
-import { selectCurrency } from '../../store/selectors/account';
 import { selectCustomer } from '../../store/selectors/customers';
 import { selectDebts } from '../../store/selectors/debts';
 import { selectUrgency } from '../../store/selectors/orderLists';
@@ -37,9 +36,9 @@ export const OrderRow = memo(function OrderRow({
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const money = useMoney();
+  const minorMoney = useMinorMoney();
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
-  const currency = useAppSelector(selectCurrency);
   const customer = useAppSelector(state => nameOnOrder(selectCustomer(state, order.customerId)));
   const urgency = useAppSelector(state => selectUrgency(state, order));
   const deliveredAt = useAppSelector(state => selectDelivery(state, id)?.deliveredAt);
@@ -49,7 +48,7 @@ export const OrderRow = memo(function OrderRow({
 
   function chooseChip(): ChipProps {
     if (!debt) return urgency ? urgencyChip(urgency) : statusChip(status);
-    const owed = money(minorUnitsOf(currency).toAmount(debt));
+    const owed = minorMoney(debt);
     return status === 'delivered'
       ? { label: `Owes ${owed}`, tone: 'danger' }
       : { label: `${owed} to pay`, tone: 'info' };

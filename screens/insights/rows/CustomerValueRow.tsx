@@ -3,11 +3,11 @@ import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/graphics/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
+import { useMinorMoney } from '../../../hooks/useMinorMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { CustomerValue } from '../../../shared/insights/sales';
 import { nameOnOrder } from '../../../shared/orders/details';
 import { selectCustomer } from '../../../store/selectors/customers';
-import { useMinorMoney } from '../useMinorMoney';
 
 export function CustomerValueRow({ value }: { value: CustomerValue }): ReactElement {
   const { customerId, orderCount, revenue } = value;

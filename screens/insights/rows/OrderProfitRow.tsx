@@ -4,6 +4,7 @@ import { DateTile } from '../../../components/graphics/DateTile';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow';
 import { ListRow } from '../../../components/lists/ListRow';
 import type { ChipProps } from '../../../components/surfaces/Chip';
+import { useMinorMoney } from '../../../hooks/useMinorMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Earning } from '../../../shared/insights/earnings';
 import { dec } from '../../../shared/numbers/decimal';
@@ -13,7 +14,6 @@ import { marginOf } from '../../../shared/orders/pricing';
 import { dayOf } from '../../../shared/time/days';
 import { selectCustomer } from '../../../store/selectors/customers';
 import { selectLocale } from '../../../store/selectors/phone';
-import { useMinorMoney } from '../useMinorMoney';
 
 function chipFor({ sale, profit, costs }: Earning, locale: string): ChipProps | null {
   if (sale.order.status === 'cancelled') return { label: 'Cancelled, kept' };

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { LevelBar } from '../../../components/graphics/LevelBar';
 import { ValueRow } from '../../../components/lists/ValueRow';
+import { useMinorMoney } from '../../../hooks/useMinorMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/params';
 import type { Period } from '../../../shared/insights/periods';
 import { isUnclaimed, UNCLAIMED_NAMES, type RecipeProfit } from '../../../shared/insights/rankings';
 import { nameOnOrder } from '../../../shared/orders/details';
 import { selectRecord } from '../../../store/tables/views';
-import { useMinorMoney } from '../useMinorMoney';
 
 interface RecipeProfitRowProps {
   share: RecipeProfit;

@@ -1,9 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
-import { MenuRow } from '../../../components/lists/MenuRow';
-import { ActionMenu } from '../../../components/overlays/ActionMenu';
+import type { ReactElement } from 'react';
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { useExplainRefusal } from '../../../hooks/useAct';
@@ -13,6 +11,7 @@ import { dropPhoto } from '../../../store/flows/unsent';
 import { mediaUrlOf } from '../../../store/media';
 import type { Upload } from '../../../store/persistence/storedShapes';
 import { selectPhotoName } from '../../../store/selectors/syncDetail';
+import { RefusedRow } from './RefusedRow';
 import { useSendAgain } from './useSendAgain';
 
 export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
@@ -22,9 +21,7 @@ export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
   const explain = useExplainRefusal();
   const whenWritable = useWhenWritable();
   const sendAgain = useSendAgain();
-  const [isOpen, setIsOpen] = useState(false);
   const title = useAppSelector(state => selectPhotoName(state, mediaUrlOf(upload.mediaId)));
-  const words = { title, subtitle: upload.refusal ?? undefined };
 
   async function drop(): Promise<void> {
     const agreed = await confirm({
@@ -40,29 +37,19 @@ export function RefusedPhotoRow({ upload }: { upload: Upload }): ReactElement {
   }
 
   return (
-    <>
-      <MenuRow
-        {...words}
-        icon={ImageOff}
-        tone="danger"
-        titleColour="ink"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionMenu
-          {...words}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            { icon: RefreshCw, label: 'Try again', onPress: () => sendAgain([upload]) },
-            {
-              icon: Trash2,
-              label: 'Remove photo',
-              tone: 'danger',
-              onPress: () => whenWritable(drop),
-            },
-          ]}
-        />
-      )}
-    </>
+    <RefusedRow
+      icon={ImageOff}
+      title={title}
+      subtitle={upload.refusal ?? undefined}
+      actions={[
+        { icon: RefreshCw, label: 'Try again', onPress: () => sendAgain([upload]) },
+        {
+          icon: Trash2,
+          label: 'Remove photo',
+          tone: 'danger',
+          onPress: () => whenWritable(drop),
+        },
+      ]}
+    />
   );
 }

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
-import { MenuRow } from '../../../components/lists/MenuRow';
-import { ActionMenu } from '../../../components/overlays/ActionMenu';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWhenWritable } from '../../../hooks/useWhenWritable';
 import type { Rejection } from '../../../shared/contract';
 import { explainRejection, type Subject } from '../../../shared/sync/subjects';
 import { selectRejectedSubject } from '../../../store/selectors/syncDetail';
+import { RefusedRow } from './RefusedRow';
 import { SUBJECT_ICONS } from './subjectIcons';
 import { useSendAgain } from './useSendAgain';
 
@@ -18,9 +17,7 @@ export function RejectedRecordRow({ rejection }: { rejection: Rejection }): Reac
   const navigation = useNavigation();
   const whenWritable = useWhenWritable();
   const sendAgain = useSendAgain();
-  const [isOpen, setIsOpen] = useState(false);
   const subject = useAppSelector(state => selectRejectedSubject(state, rejection), shallowEqual);
-  const words = { title: subject?.name ?? 'A change', subtitle: explainRejection(rejection) };
 
   function edit({ table, id }: Subject): void {
     switch (table) {
@@ -44,34 +41,24 @@ export function RejectedRecordRow({ rejection }: { rejection: Rejection }): Reac
   }
 
   return (
-    <>
-      <MenuRow
-        {...words}
-        icon={subject ? SUBJECT_ICONS[subject.table] : CloudAlert}
-        tone="danger"
-        titleColour="ink"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionMenu
-          {...words}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            subject?.isLive === true && {
-              icon: Pencil,
-              label: 'Open and fix',
-              hint: 'Saving a change sends it again',
-              onPress: () => whenWritable(() => edit(subject)),
-            },
-            {
-              icon: RefreshCw,
-              label: 'Try again',
-              hint: 'Send it just as it is',
-              onPress: () => sendAgain([rejection]),
-            },
-          ]}
-        />
-      )}
-    </>
+    <RefusedRow
+      icon={subject ? SUBJECT_ICONS[subject.table] : CloudAlert}
+      title={subject?.name ?? 'A change'}
+      subtitle={explainRejection(rejection)}
+      actions={[
+        subject?.isLive === true && {
+          icon: Pencil,
+          label: 'Open and fix',
+          hint: 'Saving a change sends it again',
+          onPress: () => whenWritable(() => edit(subject)),
+        },
+        {
+          icon: RefreshCw,
+          label: 'Try again',
+          hint: 'Send it just as it is',
+          onPress: () => sendAgain([rejection]),
+        },
+      ]}
+    />
   );
 }

@@ -1,7 +1,7 @@
-import { useMoney } from '../../hooks/useMoney';
-import { useAppSelector } from '../../hooks/useStore';
-import { minorUnitsOf } from '../../shared/money/minorUnits';
-import { selectCurrency } from '../../store/selectors/account';
+import { minorUnitsOf } from '../shared/money/minorUnits';
+import { selectCurrency } from '../store/selectors/account';
+import { useMoney } from './useMoney';
+import { useAppSelector } from './useStore';
 
 /** Words a total that is held in minor units. */
 export function useMinorMoney(): (units: number) => string {
