@@ -5,7 +5,7 @@ import type { DocumentKind } from '../../shared/records/document';
 import { type Change, groupChanges, keyOf, listChanges } from '../../shared/sync/changes';
 import type { Mailbox } from './mailbox';
 
-export interface Reachable {
+interface Reachable {
   url: string;
   mailbox: Mailbox;
 }
