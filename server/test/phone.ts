@@ -16,7 +16,8 @@ export async function signIn(server: Reachable, email = newEmail()) {
   await request(server.url).post('/auth/code').send({ email }).expect(204);
   const code = server.mailbox.latestCode(email);
   const { body } = await request(server.url).post('/auth/verify').send({ email, code }).expect(200);
-  return new Phone(server, body.account, body);
+  const { account, accessToken, refreshToken } = body;
+  return new Phone(server, account, { accessToken, refreshToken });
 }
 
 /** One signed-in device. Its async methods expect success; the others return the raw request. */
