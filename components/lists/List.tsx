@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import clsx from 'clsx';
-import { useContext, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { ClearanceContext } from '../layout/clearance';
 import { Column } from '../layout/Column';
@@ -18,12 +25,16 @@ type ListProps<Item> = {
   onRefresh?: Refresh;
   /** Space in place of hairlines, for rows that are cards. */
   spaced?: boolean;
+  /** A new one returns the list to the top. Unlike a `key`, it keeps the rows for reuse. */
+  filter?: string;
 } & (
   { items: readonly Item[]; groups?: never } | { groups: readonly ListGroup<Item>[]; items?: never }
 );
 
 // Left on, a filter or search that puts rows above the first one would scroll the list.
 const STAY_PUT = { disabled: true };
+/** In points, either side of what is in view. */
+const DRAW_AHEAD = 250;
 
 /** A virtualised list. It fills a screen whose frame has `scroll={false}`. */
 export function List<Item>({
@@ -36,6 +47,7 @@ export function List<Item>({
   empty,
   onRefresh,
   spaced,
+  filter,
 }: ListProps<Item>): ReactElement {
   const clearance = useContext(ClearanceContext);
   const refreshControl = usePullToRefresh(onRefresh);
@@ -45,6 +57,7 @@ export function List<Item>({
   const { scrollProps, contentRef } = useKeepInputInView(offset =>
     list.current?.scrollToOffset({ offset, animated: true }),
   );
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
 
   return (
     <View ref={contentRef} onLayout={scrollProps.onLayout} className="flex-1">
@@ -52,6 +65,7 @@ export function List<Item>({
         ref={list}
         onScroll={scrollProps.onScroll}
         data={entries}
+        drawDistance={DRAW_AHEAD}
         getItemType={entry => entry.type}
         keyExtractor={entry =>
           entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`

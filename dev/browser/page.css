@@ -40,3 +40,9 @@ body,
   place-items: center;
   background: theme('colors.page');
 }
+
+/* A covered screen keeps its size, as on a phone. At no height, every row of a list would "fit". */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

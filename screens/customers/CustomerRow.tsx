@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Avatar } from '../../components/graphics/Avatar';
 import { useIsNarrow } from '../../components/layout/useIsNarrow';
 import { ListRow } from '../../components/lists/ListRow';
@@ -10,7 +10,11 @@ import type { Customer } from '../../shared/records/customer';
 import { selectOwedBy } from '../../store/selectors/customerDetail';
 import { selectCustomerOrders } from '../../store/selectors/customers';
 
-export function CustomerRow({ customer: { id, name } }: { customer: Customer }): ReactElement {
+export const CustomerRow = memo(function CustomerRow({
+  customer: { id, name },
+}: {
+  customer: Customer;
+}): ReactElement {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const money = useMoney();
@@ -26,4 +30,4 @@ export function CustomerRow({ customer: { id, name } }: { customer: Customer }):
       onPress={() => navigation.navigate('Customer', { customerId: id })}
     />
   );
-}
+});

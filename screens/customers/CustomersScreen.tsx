@@ -42,7 +42,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
       footer={!hasNobody && <Button {...add} />}
     >
       <List
-        key={String(isSearching)}
+        filter={String(isSearching)}
         groups={groups}
         keyOf={({ id }) => id}
         renderItem={customer => <CustomerRow customer={customer} />}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../components/graphics/IconTile';
 import { useIsNarrow } from '../../components/layout/useIsNarrow';
@@ -24,7 +24,7 @@ interface DocumentRowProps {
   chases?: boolean;
 }
 
-export function DocumentRow({
+export const DocumentRow = memo(function DocumentRow({
   documentId,
   namesCustomer,
   chases,
@@ -67,4 +67,4 @@ export function DocumentRow({
       onPress={() => navigation.navigate('DocumentPreview', { documentId })}
     />
   );
-}
+});

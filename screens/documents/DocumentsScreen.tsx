@@ -33,7 +33,7 @@ export function DocumentsScreen(): ReactElement {
       {filter === 'outstanding' ? (
         <OutstandingDocuments />
       ) : (
-        <DocumentsOnFile key={filter} kind={filter} query={query} onClear={() => setQuery('')} />
+        <DocumentsOnFile kind={filter} query={query} onClear={() => setQuery('')} />
       )}
     </InnerScreen>
   );

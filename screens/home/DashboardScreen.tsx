@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useNewOrder } from '../../hooks/useNewOrder';
 import { useAppSelector } from '../../hooks/useStore';
@@ -28,8 +29,6 @@ export function DashboardScreen(): ReactElement {
   const name = useAppSelector(state => selectBusiness(state).name);
   const hasOrders = useAppSelector(state => selectHasAny(state, 'orders'));
   const trialDaysLeft = useAppSelector(selectTrialDaysLeft);
-  // Stock and debts read years of records, so the first frame is drawn without them.
-  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <TabScreen
@@ -51,8 +50,10 @@ export function DashboardScreen(): ReactElement {
       ) : (
         <FirstSteps />
       )}
-      {isPastFirstFrame && <LowStockCard />}
-      {isPastFirstFrame && <MoneyOwed />}
+      <AfterFirstFrame>
+        <LowStockCard />
+        <MoneyOwed />
+      </AfterFirstFrame>
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { useNewOrder } from '../../hooks/useNewOrder';
 import { useAppSelector } from '../../hooks/useStore';
@@ -36,9 +37,11 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
           action={{ label: 'New order', onPress: newOrder }}
         />
       )}
-      <ActiveOrders
-        onSeeAll={() => navigation.navigate('InsightsList', { list: 'active', period })}
-      />
+      <AfterFirstFrame>
+        <ActiveOrders
+          onSeeAll={() => navigation.navigate('InsightsList', { list: 'active', period })}
+        />
+      </AfterFirstFrame>
     </InnerScreen>
   );
 }

@@ -3,6 +3,7 @@ import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import type { TextButtonProps } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/feedback/Notice';
+import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
 import { Section } from '../../components/layout/Section';
 import { Rows } from '../../components/lists/Rows';
 import { useAppSelector } from '../../hooks/useStore';
@@ -56,26 +57,28 @@ export function PeriodReport({ period }: { period: Period }): ReactElement {
           ))}
         </Section>
       )}
-      <Section title="Top customers" action={seeAll('customers')}>
-        <Rows>
-          {customers.slice(0, TOP_FEW).map(value => (
-            <CustomerValueRow key={value.customerId} value={value} />
-          ))}
-        </Rows>
-      </Section>
-      {hasSales && (
-        <>
-          <Section title="Profit by order" action={seeAll('orders')}>
-            <Rows>
-              {bestAndWorst(byOrder, TOP_FEW).map(earning => (
-                <OrderProfitRow key={earning.sale.order.id} earning={earning} />
-              ))}
-            </Rows>
-          </Section>
-          <MoneyFlow summary={summary} />
-          <Comparison period={period} report={report} />
-        </>
-      )}
+      <AfterFirstFrame>
+        <Section title="Top customers" action={seeAll('customers')}>
+          <Rows>
+            {customers.slice(0, TOP_FEW).map(value => (
+              <CustomerValueRow key={value.customerId} value={value} />
+            ))}
+          </Rows>
+        </Section>
+        {hasSales && (
+          <>
+            <Section title="Profit by order" action={seeAll('orders')}>
+              <Rows>
+                {bestAndWorst(byOrder, TOP_FEW).map(earning => (
+                  <OrderProfitRow key={earning.sale.order.id} earning={earning} />
+                ))}
+              </Rows>
+            </Section>
+            <MoneyFlow summary={summary} />
+            <Comparison period={period} report={report} />
+          </>
+        )}
+      </AfterFirstFrame>
     </>
   );
 }

@@ -83,7 +83,7 @@ export function PantryScreen({
       }
     >
       <List
-        key={filter}
+        filter={filter}
         groups={shelvesFor(outlooks, filter, query)}
         keyOf={({ item }) => item.id}
         renderItem={outlook => <PantryRow outlook={outlook} />}

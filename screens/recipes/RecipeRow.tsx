@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../components/lists/ListRow';
 import { Chip } from '../../components/surfaces/Chip';
@@ -12,7 +12,11 @@ import { selectPriceBook } from '../../store/selectors/costs';
 import { CostBar } from './CostBar';
 import { RecipeTile } from './RecipeTile';
 
-export function RecipeRow({ recipe }: { recipe: Recipe }): ReactElement | null {
+export const RecipeRow = memo(function RecipeRow({
+  recipe,
+}: {
+  recipe: Recipe;
+}): ReactElement | null {
   const navigation = useNavigation();
   const money = useMoney();
   const cost = useAppSelector(state => selectPriceBook(state).recipeCost(recipe.id));
@@ -39,4 +43,4 @@ export function RecipeRow({ recipe }: { recipe: Recipe }): ReactElement | null {
       }
     />
   );
-}
+});

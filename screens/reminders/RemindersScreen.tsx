@@ -54,7 +54,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
       pinned={<FilterPills label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
     >
       <List
-        key={filter}
+        filter={filter}
         groups={groups}
         keyOf={keyOfCue}
         renderItem={reminder => <ReminderRow reminder={reminder} onPress={edit} />}

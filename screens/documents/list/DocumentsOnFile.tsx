@@ -26,6 +26,7 @@ export function DocumentsOnFile({ kind, query, onClear }: DocumentsOnFileProps):
   const documents = useMemo(() => search(kind, query), [kind, query, search]);
   return (
     <List
+      filter={kind}
       items={documents}
       keyOf={({ id }) => id}
       renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer />}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/feedback/Notice';
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { InnerScreen } from '../../../components/layout/InnerScreen';
 import { useOpenEditor } from '../../../hooks/useOpenEditor';
 import { useWhenWritable } from '../../../hooks/useWhenWritable';
@@ -71,14 +72,16 @@ export function OrderDetail({ order, pricing, arrivalTask }: OrderDetailProps): 
         onPay={() => open('payment')}
       />
       <TaskTiles tasks={tasksBesideFooter(order.status)} onPress={start} />
-      <OrderDocuments orderId={order.id} />
-      <ToMake order={order} onAdd={() => edit(true)} />
-      {!isUnanswered && <OrderNotes order={order} />}
-      {!leadsWithPhotos && <OrderPhotos order={order} />}
-      <OrderPayments orderId={order.id} />
-      <OrderTime orderId={order.id} />
-      <OrderReminders orderId={order.id} />
-      <DeleteOrderButton order={order} />
+      <AfterFirstFrame>
+        <OrderDocuments orderId={order.id} />
+        <ToMake order={order} onAdd={() => edit(true)} />
+        {!isUnanswered && <OrderNotes order={order} />}
+        {!leadsWithPhotos && <OrderPhotos order={order} />}
+        <OrderPayments orderId={order.id} />
+        <OrderTime orderId={order.id} />
+        <OrderReminders orderId={order.id} />
+        <DeleteOrderButton order={order} />
+      </AfterFirstFrame>
 
       {sheet === 'price' && (
         <SavedPriceSheet

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Chip } from '../../../components/surfaces/Chip';
@@ -15,7 +15,7 @@ import { LOW_STOCK, NEEDS_PRICE } from '../itemChips';
 import { ItemTile } from '../ItemTile';
 import { StockBar } from '../StockBar';
 
-export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
+export const PantryRow = memo(function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
   const navigation = useNavigation();
   const style = useAppSelector(selectMoneyStyle);
   const today = useAppSelector(selectToday);
@@ -52,4 +52,4 @@ export function PantryRow({ outlook }: { outlook: Outlook }): ReactElement {
       }
     />
   );
-}
+});
