@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 /** Top to bottom: a folder imports only from those after it. */
@@ -54,6 +55,12 @@ const closedFolders = folders => ({
   message: 'That folder sits above this one. See docs/architecture.md.',
 });
 
+const AREAS = readdirSync(new URL('screens', import.meta.url));
+const INSIDE_ANOTHER_AREA = {
+  regex: `^(\\.\\./)+(${AREAS.join('|')})/[^/]+/`,
+  message: 'An area shares only its top-level files. See docs/architecture.md.',
+};
+
 const layerBoundary = (layer, index) => ({
   files: [`${layer}/**`],
   ignores: TESTS,
@@ -78,6 +85,7 @@ const layerBoundary = (layer, index) => ({
             ...NEVER_SHIPPED,
             'server',
           ]),
+          ...(layer === 'screens' ? [INSIDE_ANOTHER_AREA] : []),
         ],
       },
     ],

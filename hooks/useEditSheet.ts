@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useWhenWritable } from './useWhenWritable';
 
-/** What a sheet is changing, or null while it is closed. After the trial, the upgrade prompt opens instead. */
+/** What a sheet is changing, or null. After the trial, the upgrade prompt opens in its place. */
 export function useEditSheet<Subject>(): [
   subject: Subject | null,
   open: (subject: Subject) => void,

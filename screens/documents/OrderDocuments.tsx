@@ -40,8 +40,8 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
   const [isChoosing, setIsChoosing] = useState(false);
   if (!order || paperwork.listed.length === 0) return null;
 
-  const held = sentWithOldPrice(paperwork, order, currency)?.content;
-  const moved = sentWithOldDate(paperwork, order)?.content;
+  const withOldPrice = sentWithOldPrice(paperwork, order, currency)?.content;
+  const withOldDate = sentWithOldDate(paperwork, order)?.content;
   const offer = (kind: DocumentKind): MenuAction => ({
     ...offerOf(kind, paperwork),
     icon: DOCUMENT_LOOKS[kind].icon,
@@ -58,20 +58,20 @@ export function OrderDocuments({ orderId }: { orderId: string }): ReactElement |
           <DocumentRow key={id} documentId={id} />
         ))}
       </Rows>
-      {held && (
+      {withOldPrice && (
         <Notice
           tone="warning"
           title="The price has changed"
-          message={`${documentName(held)} says ${formatMoney(held.total, held)}, but this order ${order.price ? `is now ${money(order.price)}` : 'now has no price'}.`}
-          action={offer(held.kind)}
+          message={`${documentName(withOldPrice)} says ${formatMoney(withOldPrice.total, withOldPrice)}, but this order ${order.price ? `is now ${money(order.price)}` : 'now has no price'}.`}
+          action={offer(withOldPrice.kind)}
         />
       )}
-      {moved && !held && (
+      {withOldDate && !withOldPrice && (
         <Notice
           tone="warning"
           title="The date has changed"
-          message={`${documentName(moved)} still says ${moved.order.when}.`}
-          action={offer(moved.kind)}
+          message={`${documentName(withOldDate)} still says ${withOldDate.order.when}.`}
+          action={offer(withOldDate.kind)}
         />
       )}
       {isChoosing && (

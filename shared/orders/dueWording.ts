@@ -13,7 +13,7 @@ interface Reader {
 export const formatDue = (dueAt: Instant | null, reader: Reader): string =>
   dueAt ? formatMoment(dueAt, reader) : 'No date yet';
 
-/** What there is to add to an order's due day and month: its time, its year, or another day of delivery. */
+/** What to add to an order's due day and month: its time, its year, or the day it was delivered. */
 export function describeBesideDay(
   { dueAt, deliveredAt }: { dueAt: Instant | null; deliveredAt?: Instant },
   reader: Reader,

@@ -69,11 +69,12 @@ test('a customer is reached, greeted, edited, deleted and restored', async ({ ba
     .expectState('openedLinks')
     .toEqual(['https://wa.me/447700900123', 'tel:+447700900123', 'mailto:priya@example.com']);
 
-  await test.step('a greeting starts from the baker’s wording, and survives a dismissed share', async () => {
+  await test.step('a greeting starts from the baker’s wording, and survives a slip or a dismissed share', async () => {
     await phone.set({ shareOutcome: 'dismissed' });
     await phone.tap('Send greeting');
     await expect(phone.field('Message')).toHaveValue('Cheers, Priya! From Rye & Rose');
     await phone.fill('Message', 'Cheers to you both!');
+    for (const step of ['Birthday', 'Close', 'Keep editing', 'Anniversary']) await phone.tap(step);
     await phone.tap('Share greeting');
     await phone.expectState('shares').toHaveLength(1);
     await phone.set({ shareOutcome: 'sent' });

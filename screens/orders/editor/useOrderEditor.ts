@@ -80,10 +80,8 @@ export function useOrderEditor(
       details => saveOnce(details, task),
       errors => {
         onInvalid('price' in errors);
-        toast(
-          `Not saved. ${errors.customerId?.message ?? errors.dueOn?.message ?? 'Check the field marked in red'}.`,
-          { tone: 'error' },
-        );
+        const reason = errors.customerId?.message ?? errors.dueOn?.message;
+        toast(`Not saved. ${reason ?? 'Check the field marked in red'}.`, { tone: 'error' });
       },
     )();
 

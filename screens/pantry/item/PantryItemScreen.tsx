@@ -18,7 +18,7 @@ import { RecipesUsing } from './RecipesUsing';
 import { StockActions } from './StockActions';
 import { StockCard } from './StockCard';
 
-export function PantryItemScreen({ route, navigation }: ScreenProps<'PantryItem'>): ReactElement {
+export function PantryItemScreen({ route }: ScreenProps<'PantryItem'>): ReactElement {
   const { itemId, itemKind } = route.params;
   const openEditor = useOpenEditor();
   const outlook = useAppSelector(state => selectOutlook(state, itemId));

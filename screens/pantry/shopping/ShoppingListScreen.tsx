@@ -12,7 +12,6 @@ import { useEditSheet } from '../../../hooks/useEditSheet';
 import { useNewOrder } from '../../../hooks/useNewOrder';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useSyncNow } from '../../../hooks/useSyncNow';
-import type { ScreenProps } from '../../../navigation/params';
 import type { ShoppingLine } from '../../../shared/pantry/shopping';
 import { describeDays, shoppingText } from '../../../shared/pantry/shoppingText';
 import { selectMoneyStyle } from '../../../store/selectors/account';
@@ -22,7 +21,7 @@ import { ShoppingLineSheet } from './ShoppingLineSheet';
 import { ShoppingRow } from './ShoppingRow';
 import { ShoppingSummary } from './ShoppingSummary';
 
-export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>): ReactElement {
+export function ShoppingListScreen(): ReactElement {
   const syncNow = useSyncNow();
   const toast = useToast();
   const newOrder = useNewOrder();
