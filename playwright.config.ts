@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium';
+import { CHROMIUM_ARGS, findChromium } from './dev/chromium';
 
 const TIME_ZONE = 'Europe/London';
 
@@ -24,6 +24,6 @@ export default defineConfig({
     timezoneId: TIME_ZONE,
     actionTimeout: 10_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
 });

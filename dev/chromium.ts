@@ -12,6 +12,26 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   app => `/Applications/${app}.app/Contents/MacOS/${app}`,
 );
 
+/** Chromium draws these two pages for every window, which takes it a second each time. */
+const ADDRESS_BAR = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+/** Playwright turns these off too, but Chromium reads only the last list that it is given. */
+const UNWANTED_IN_TESTS = [
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${[...ADDRESS_BAR, ...UNWANTED_IN_TESTS].join()}`,
+];
+
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const onPath = PATH.split(delimiter).flatMap(folder => NAMES.map(name => join(folder, name)));
