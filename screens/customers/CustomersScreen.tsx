@@ -10,12 +10,11 @@ import { List } from '../../components/lists/List';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useAppSelector } from '../../hooks/useStore';
 import { useSyncNow } from '../../hooks/useSyncNow';
-import type { ScreenProps } from '../../navigation/params';
 import { selectDirectory } from '../../store/selectors/customers';
 import { ComingOccasions } from './ComingOccasions';
 import { CustomerRow } from './CustomerRow';
 
-export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
+export function CustomersScreen(): ReactElement {
   const syncNow = useSyncNow();
   const openEditor = useOpenEditor();
   const [query, setQuery] = useState('');

@@ -21,13 +21,13 @@ interface DocumentRowProps {
   /** Among many customers' documents, the customer's name leads. */
   namesCustomer?: boolean;
   /** Shows what is left to pay, with a button that asks for it. */
-  chases?: boolean;
+  offersFollowUp?: boolean;
 }
 
 export const DocumentRow = memo(function DocumentRow({
   documentId,
   namesCustomer,
-  chases,
+  offersFollowUp,
 }: DocumentRowProps): ReactElement | null {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
@@ -37,7 +37,10 @@ export const DocumentRow = memo(function DocumentRow({
   if (!view) return null;
 
   const { content, standing, balance } = view;
-  const amount = formatMoney(chases && isOwing(standing) ? balance : content.total, content);
+  const amount = formatMoney(
+    offersFollowUp && isOwing(standing) ? balance : content.total,
+    content,
+  );
   const date = describeDocumentDate(view, today);
   const wording = namesCustomer
     ? { title: content.customer.name, subtitle: `${content.number} · ${date}`, value: amount }
@@ -51,11 +54,11 @@ export const DocumentRow = memo(function DocumentRow({
         !(isNarrow && namesCustomer) && (
           <IconTile
             icon={DOCUMENT_LOOKS[content.kind].icon}
-            tone={chases ? (chip.tone ?? 'neutral') : 'neutral'}
+            tone={offersFollowUp ? (chip.tone ?? 'neutral') : 'neutral'}
           />
         )
       }
-      chip={chases ? null : chip}
+      chip={offersFollowUp ? null : chip}
       below={
         sharesNumber && (
           <View className="items-start">
@@ -63,7 +66,9 @@ export const DocumentRow = memo(function DocumentRow({
           </View>
         )
       }
-      trailing={chases && isChased(standing) && <FollowUpButton view={view} standing={standing} />}
+      trailing={
+        offersFollowUp && isChased(standing) && <FollowUpButton view={view} standing={standing} />
+      }
       onPress={() => navigation.navigate('DocumentPreview', { documentId })}
     />
   );

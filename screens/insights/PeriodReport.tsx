@@ -75,8 +75,10 @@ export function PeriodReport({ period }: { period: Period }): ReactElement {
               </Rows>
             </Section>
             <MoneyFlow summary={summary} />
-            <Comparison period={period} report={report} />
           </>
+        )}
+        {(hasSales || report.before.revenue.gt(0)) && (
+          <Comparison period={period} report={report} />
         )}
       </AfterFirstFrame>
     </>

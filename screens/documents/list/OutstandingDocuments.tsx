@@ -36,7 +36,7 @@ export function OutstandingDocuments(): ReactElement {
     <List
       groups={groups}
       keyOf={({ id }) => id}
-      renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer chases />}
+      renderItem={({ id }) => <DocumentRow documentId={id} namesCustomer offersFollowUp />}
       onRefresh={syncNow}
       empty={
         <NoDocuments
