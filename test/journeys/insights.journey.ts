@@ -53,4 +53,11 @@ test('last year’s figures are set against the year before, and each row opens 
     await phone.tap('Back');
     await phone.tap('Back');
   }
+
+  await test.step('a quarter with no sales is still set against the one before', async () => {
+    await phone.tap('Quarter');
+    await phone.tap('Previous quarter');
+    await expect(phone.text('Nothing came in during this period.')).toBeVisible();
+    await expect(phone.text('Was £200.00')).toBeVisible();
+  });
 });
