@@ -57,7 +57,9 @@ export function startBackgroundWork(store: AppStore, services: StoreServices): (
     services.connectivity.onChange(wake),
     services.device.onForeground(wake),
   ];
-  wake();
+  lookAround();
+  // A sync reads every table, which can wait until the Dashboard is drawn.
+  poll.reset(AFTER_CHANGE_MS);
 
   return () => {
     stops.forEach(stop => stop());

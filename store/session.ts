@@ -1,5 +1,6 @@
 import { isAccountDeleted } from '../services/api';
 import type { Account, SignInReply } from '../shared/contract';
+import { finishLoading } from './persistence/finishLoading';
 import { LocalCopy, signedInAccount } from './persistence/localCopy';
 import { saveToDisk } from './persistence/saveToDisk';
 import { DiskFullError, UNREADABLE } from './persistence/shelf';
@@ -32,6 +33,7 @@ export const closeBakery =
   async (dispatch, getState, workspace) => {
     const { services } = workspace;
     if (!copy || copy !== workspace.copy) return;
+    dispatch(finishLoading());
     const erases = reason === 'deleted' || (reason === 'byChoice' && isAllOnServer(getState()));
 
     try {

@@ -102,7 +102,8 @@ export class EmbeddedFont {
         Descent: scaled(descent),
         CapHeight: scaled(capHeight),
         StemV: 0,
-        FontFile2: context.register(context.flateStream(outlines, { Length1: outlines.length })),
+        // Compressing a subset is slow on a phone, and saves only a few kilobytes.
+        FontFile2: context.register(context.stream(outlines, { Length1: outlines.length })),
       }),
     );
   }

@@ -8,7 +8,7 @@ type LineAmount = Pick<RecipeLine, 'ingredientId' | 'qty' | 'unit'>;
 /** Why a line's cost is missing. `notSynced` is an ingredient that has not reached this phone. */
 export type LineGap = 'needsPrice' | 'unitMismatch' | 'notSynced';
 
-interface CostedLine<Line extends LineAmount = RecipeLine> {
+export interface CostedLine<Line extends LineAmount = RecipeLine> {
   line: Line;
   ingredient: Ingredient | undefined;
   /** In the ingredient's own unit; null when it cannot be converted. */
@@ -37,13 +37,20 @@ export function costLine<Line extends LineAmount>(
   return { line, ingredient, amount, cost, gap: null };
 }
 
+export function addUpRecipe<Line extends LineAmount>(
+  lines: CostedLine<Line>[],
+  yieldServings: number,
+): RecipeCost<Line> {
+  const batch = sum(lines.map(({ cost }) => cost ?? 0));
+  const isComplete = lines.every(({ gap }) => !gap);
+  return { lines, batch, serving: batch.div(yieldServings), isComplete };
+}
+
 export function costRecipe<Line extends LineAmount>(
   recipeLines: readonly Line[],
   yieldServings: number,
   findIngredient: (id: string) => Ingredient | undefined,
 ): RecipeCost<Line> {
   const lines = recipeLines.map(line => costLine(line, findIngredient(line.ingredientId)));
-  const batch = sum(lines.map(({ cost }) => cost ?? 0));
-  const isComplete = lines.every(({ gap }) => !gap);
-  return { lines, batch, serving: batch.div(yieldServings), isComplete };
+  return addUpRecipe(lines, yieldServings);
 }

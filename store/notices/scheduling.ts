@@ -35,19 +35,8 @@ export function nearestNotices(state: RootState, now: Instant): ScheduledNotice[
 }
 
 function scheduleInputs(state: RootState): unknown[] {
-  const { orders, deliveries, customers, reminders } = state.tables;
-  const { today, timeZone } = state.phone;
-  const { permission } = state.notices;
-  return [
-    orders,
-    deliveries,
-    customers,
-    reminders,
-    today,
-    timeZone,
-    permission,
-    selectStage(state),
-  ];
+  const { tables, phone, notices } = state;
+  return [tables, phone.today, phone.timeZone, notices.permission, selectStage(state)];
 }
 
 /** Keeps the phone's pending notifications in step with the reminders. Returns its own stop. */

@@ -4,6 +4,7 @@ import { aCustomer, anOrder, anOrderSupply } from '../../test/support/records';
 import { deliverOrder } from '../actions/deliveries';
 import { selectStage } from '../selectors/account';
 import { selectSyncStanding } from '../selectors/sync';
+import { finishLoading } from './finishLoading';
 import { saveToDisk } from './saveToDisk';
 
 const priya = aCustomer({ name: 'Priya' });
@@ -47,15 +48,33 @@ describe('a full disk', () => {
   });
 });
 
+test('start-up reads a table only once it is asked for, with the queue replayed over it', async () => {
+  const { phone } = await openTestBakery({ customers: [priya] });
+  phone.act(addCustomers('Ada'));
+  const reads = jest.spyOn(phone.storage, 'get');
+  phone.restart();
+  expect(reads).not.toHaveBeenCalledWith(expect.stringContaining('/customers/'));
+  expect(namesOn(phone)).toEqual(['Ada', 'Priya']);
+  expect(reads).not.toHaveBeenCalledWith(expect.stringContaining('/documents/'));
+});
+
 describe('an unreadable chunk', () => {
   test.each(GARBAGE)('holding %j is fetched again, and the queue is kept', async garbage => {
     const { phone, addPhone } = await openTestBakery({ customers: [priya] });
     phone.act(addCustomers('Ada'));
     damage(phone, '/customers/', garbage);
+    phone.store.dispatch(finishLoading());
     expect([namesOn(phone), selectSyncStanding(phone.state)]).toEqual([['Ada'], 'repairing']);
     await phone.sync();
     expect([namesOn(phone), selectSyncStanding(phone.state)]).toEqual([['Ada', 'Priya'], 'synced']);
     expect(namesOn(await addPhone())).toEqual(['Ada', 'Priya']);
+  });
+
+  test('is fetched again though no screen has read its table', async () => {
+    const { phone } = await openTestBakery({ customers: [priya] });
+    damage(phone, '/customers/');
+    await phone.sync();
+    expect(namesOn(phone)).toEqual(['Priya']);
   });
 
   test('is still fetched after a kill at any point of the repair', async () => {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../services/storage';
 import type { Account } from '../../shared/contract';
+import { TABLE_NAMES } from '../../shared/records/tables';
 import { groupChanges, keyOf, recordKey } from '../../shared/sync/changes';
 import { accountSchema } from '../../shared/sync/replies';
-import { withChanges, type Tables } from '../tables/table';
+import { lazyTables, withChanges, type Tables } from '../tables/table';
 import { ChangeQueue } from './changeQueue';
 import { listRecords, SavedTables } from './savedTables';
 import { Shelf, UNREADABLE } from './shelf';
@@ -49,6 +50,7 @@ export class LocalCopy {
   private readonly lastWritten = new Map<string, unknown>();
   /** The bookmark that records what was found damaged, until it is on the disk. */
   private damageNote: Bookmark | null = null;
+  private hasReadAll = false;
 
   constructor(
     storage: KeyValueStorage,
@@ -67,15 +69,15 @@ export class LocalCopy {
   /** The queue is replayed over the tables, so a kill leaves the whole of an action or none. */
   load(): StoredBakery {
     const saved = this.savedTables.load();
-    const queued = this.queue.load(() => listRecords(saved.tables));
-    const tables = withChanges(saved.tables, groupChanges(this.queue.list()));
+    const queued = this.queue.load(() => listRecords(saved));
+    const tables = withChanges(saved, groupChanges(this.queue.list()), lazyTables);
     const marked = this.shelf.read('bookmark', bookmarkSchema) ?? FIRST_BOOKMARK;
     const uploads = this.shelf.read('uploads', uploadsSchema) ?? [];
     const preferences = this.shelf.readOr('preferences', savedPreferencesSchema, {});
 
     // With no epoch, the next sync offers the server everything that this phone holds.
     let bookmark = marked === UNREADABLE ? FIRST_BOOKMARK : marked;
-    if (!saved.isWhole || !queued.isWhole || marked === UNREADABLE) {
+    if (!queued.isWhole || marked === UNREADABLE) {
       this.damageNote = bookmark = rewound(bookmark, tables);
     }
     if (uploads === UNREADABLE) this.damageNote = bookmark = { ...bookmark, owesPhotos: true };
@@ -86,6 +88,14 @@ export class LocalCopy {
       uploads: uploads === UNREADABLE ? [] : uploads,
       unsent: this.queue.size,
     };
+  }
+
+  /** Reads every table, once. Gives the bookmark to go on from if any of them was damaged. */
+  checkTables(tables: Tables, bookmark: Bookmark): Bookmark | null {
+    if (this.hasReadAll) return null;
+    TABLE_NAMES.forEach(name => tables[name]);
+    this.hasReadAll = true;
+    return this.savedTables.isWhole ? null : (this.damageNote = rewound(bookmark, tables));
   }
 
   /** In this order, a kill between any two writes loses nothing. */

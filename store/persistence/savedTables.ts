@@ -1,7 +1,7 @@
 import { TABLE_NAMES, type AnyRecord, type TableName } from '../../shared/records/tables';
 import type { Change } from '../../shared/sync/changes';
 import { recordListSchema } from '../../shared/sync/replies';
-import { buildTables, EMPTY_TABLE, type Chunk, type Stored, type Tables } from '../tables/table';
+import { EMPTY_TABLE, lazyTables, type Chunk, type Stored, type Tables } from '../tables/table';
 import { UNREADABLE, type Shelf } from './shelf';
 
 const chunkKey = (table: TableName, index: number): string => `${table}/${index}`;
@@ -14,27 +14,27 @@ export const listRecords = (tables: Tables): Change[] =>
 
 /** The tables as they stand on the disk, one value for each chunk. */
 export class SavedTables {
+  /** Of the tables read so far. */
+  isWhole = true;
   private readonly onDisk = new Map<string, Chunk<Stored>>();
   private lastSaved: Tables | null = null;
 
   constructor(private readonly shelf: Shelf) {}
 
   /** An unreadable chunk loads as empty, and is overwritten by the next save. */
-  load(): { tables: Tables; isWhole: boolean } {
-    let isWhole = true;
-    const tables = buildTables(table =>
+  load(): Tables {
+    return lazyTables(table =>
       EMPTY_TABLE.map((_, index) => {
         const key = chunkKey(table, index);
         const chunk = this.shelf.read(key, recordListSchema) ?? [];
         if (chunk === UNREADABLE) {
-          isWhole = false;
+          this.isWhole = false;
           return [];
         }
         this.onDisk.set(key, chunk);
         return chunk;
       }),
     );
-    return { tables, isWhole };
   }
 
   save(tables: Tables): void {

@@ -1,8 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { stockNeeds, type OrderLines, type PriceBook } from '../../shared/orders/materials';
 import { priceOnBasis, type Pricing, type PricingBasis } from '../../shared/orders/pricing';
-import { costRecipe, type RecipeCost } from '../../shared/recipes/cost';
-import type { Ingredient } from '../../shared/records/pantry';
+import { addUpRecipe, costLine, type CostedLine } from '../../shared/recipes/cost';
 import type { Recipe, RecipeLine } from '../../shared/records/recipe';
 import type { TimeSession } from '../../shared/records/time';
 import { remember } from '../../shared/remember';
@@ -19,9 +18,9 @@ import {
 } from './relations';
 import { selectSessionReader } from './timer';
 
-const costSavedRecipe = weakMapMemoize(
-  (recipe: Recipe, lines: readonly RecipeLine[], ...used: (Ingredient | undefined)[]): RecipeCost =>
-    costRecipe(lines, recipe.yieldServings, id => used.find(ingredient => ingredient?.id === id)),
+const costSavedLine = weakMapMemoize(costLine<RecipeLine>);
+const addUpSaved = weakMapMemoize((recipe: Recipe, ...lines: CostedLine[]) =>
+  addUpRecipe(lines, recipe.yieldServings),
 );
 
 /** Costs each recipe when first asked, and again only after it or one of its ingredients changes. */
@@ -35,8 +34,10 @@ export const selectPriceBook = createSelector(
   (ingredients, supplies, recipes, lines): PriceBook => ({
     recipeCost: remember(recipeId => {
       const recipe = findIn(recipes, recipeId);
-      const used = lines.of(recipeId).map(line => findIn(ingredients, line.ingredientId));
-      return recipe && costSavedRecipe(recipe, lines.of(recipeId), ...used);
+      const costed = lines
+        .of(recipeId)
+        .map(line => costSavedLine(line, findIn(ingredients, line.ingredientId)));
+      return recipe && addUpSaved(recipe, ...costed);
     }),
     supply: supplyId => findIn(supplies, supplyId),
   }),

@@ -63,6 +63,9 @@ export const syncSlice = createSlice({
     diskFilled(sync) {
       sync.problem = 'diskFull';
     },
+    damageFound(sync, { payload }: PayloadAction<Bookmark>) {
+      sync.bookmark = payload;
+    },
     pushAnswered(sync, { payload }: PayloadAction<PushAnswer>) {
       sync.unsent = payload.unsent;
       dropRejectionsOf(payload.pushed, sync.bookmark);
@@ -116,6 +119,7 @@ export const {
   syncStarted,
   syncEnded,
   diskFilled,
+  damageFound,
   pushAnswered,
   pagePulled,
   stampAccepted,

@@ -4,6 +4,7 @@ import {
   SignedOutError,
   VaultLockedError,
 } from '../../services/api';
+import { finishLoading } from '../persistence/finishLoading';
 import type { LocalCopy } from '../persistence/localCopy';
 import { saveToDisk } from '../persistence/saveToDisk';
 import { DiskFullError } from '../persistence/shelf';
@@ -37,6 +38,7 @@ const runRound =
     };
 
     if (!isOpen()) return;
+    dispatch(finishLoading());
     dispatch(syncStarted());
     const failure = await exchange({ dispatch, getState, services, copy, assertOpen }).then(
       () => null,

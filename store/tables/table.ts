@@ -4,7 +4,7 @@ import {
   type RecordOf,
   type TableName,
 } from '../../shared/records/tables';
-import { rememberPerObject } from '../../shared/remember';
+import { remember, rememberPerObject } from '../../shared/remember';
 
 /** Part of the stored format: a record's chunk is its place on the disk too. */
 export const CHUNKS_PER_TABLE = 32;
@@ -35,6 +35,16 @@ export const EMPTY_TABLE: Table<never> = Array.from({ length: CHUNKS_PER_TABLE }
 export const buildTables = (tableFor: (name: TableName) => Table<Stored>): Tables =>
   Object.fromEntries(TABLE_NAMES.map(name => [name, tableFor(name)])) as Tables;
 
+/** Makes each table when it is first read. */
+export function lazyTables(tableFor: (name: TableName) => Table<Stored>): Tables {
+  const tableNamed = remember(tableFor);
+  const tables = {};
+  for (const name of TABLE_NAMES) {
+    Object.defineProperty(tables, name, { enumerable: true, get: () => tableNamed(name) });
+  }
+  return tables as Tables;
+}
+
 export const EMPTY_TABLES = buildTables(() => EMPTY_TABLE);
 
 const chunkOf = (id: string): number => parseInt(id.slice(-2), 16) % CHUNKS_PER_TABLE;
@@ -62,8 +72,8 @@ function withRecords<Row extends Stored>(table: Table<Row>, records: readonly Ro
   return table.map((chunk, index) => (copies[index] ? Array.from(copies[index].values()) : chunk));
 }
 
-export const withChanges = (tables: Tables, changes: Changes): Tables =>
-  buildTables(name => withRecords<Stored>(tables[name], changes[name] ?? []));
+export const withChanges = (tables: Tables, changes: Changes, build = buildTables): Tables =>
+  build(name => withRecords<Stored>(tables[name], changes[name] ?? []));
 
 export function differenceOf<Row>(before: Table<Row>, after: Table<Row>): TableDifference<Row> {
   return { gone: onlyIn(before, after), arrived: onlyIn(after, before) };

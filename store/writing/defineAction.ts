@@ -3,6 +3,7 @@ import { changedFields } from '../../shared/records/changedFields';
 import type { Instant } from '../../shared/records/fields';
 import type { Change } from '../../shared/sync/changes';
 import { enqueue } from '../persistence/enqueue';
+import { finishLoading } from '../persistence/finishLoading';
 import { DiskFullError } from '../persistence/shelf';
 import { correctedTime } from '../selectors/phone';
 import type { RootState, Thunk } from '../state';
@@ -52,6 +53,7 @@ export const checkWritable = (): Thunk<Refusal | null> => (dispatch, getState) =
 export const attemptWrite =
   <Result>(write: Thunk<Result>): Thunk<Result | Refusal> =>
   dispatch => {
+    dispatch(finishLoading());
     try {
       return dispatch(checkWritable()) ?? dispatch(write);
     } catch (error) {

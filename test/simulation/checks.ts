@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Changes } from '../../shared/records/tables';
 import { groupChanges, keyOf, type Change } from '../../shared/sync/changes';
+import { finishLoading } from '../../store/persistence/finishLoading';
 import { listRecords } from '../../store/persistence/savedTables';
 import { selectSharesNumber } from '../../store/selectors/documents';
 import { selectOrder } from '../../store/selectors/orders';
@@ -19,6 +20,8 @@ function check(holds: unknown, promise: string, detail: string): asserts holds {
 
 /** What must hold on a device at every moment. */
 export function checkDevice({ ledger }: World, device: Device) {
+  // The app does this a moment after it starts, and only then knows of a damaged table.
+  device.store.dispatch(finishLoading());
   const { name, state } = device;
   if (!state.session.account || state.sync.bookmark.isRepairing) return;
   checkNumbers(device);
