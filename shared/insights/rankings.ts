@@ -47,8 +47,8 @@ export function bestAndWorst<Row extends Ranked>(ranked: readonly Row[], count: 
 }
 
 /**
- * Each order's profit is shared among its recipes in proportion to their cost, or equally if none
- * cost anything. Rounding the running share makes the parts add up to the whole.
+ * A recipe's part of an order's profit follows its part of the recipes' cost. Recipes that all
+ * cost nothing take even parts. Rounding the running share makes the parts add up to the whole.
  */
 export function profitByRecipe(earnings: readonly Earning[], currency: string): RecipeProfit[] {
   const { count } = minorUnitsOf(currency);

@@ -24,7 +24,7 @@ export function removeDrafts(draft: Draft, { orderId, kind }: OrderDocument): vo
   }
 }
 
-/** The copy has an id of its own, so that no stale edit of the draft can touch it. */
+/** Another phone may still be editing the draft, so the copy gets an id of its own. */
 export function freezeCopy(
   draft: Draft,
   draftId: string,
