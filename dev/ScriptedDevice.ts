@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Api } from '../services/api';
 import { createHttpApi } from '../services/httpApi';
-import type { Tokens, TokenVault } from '../services/storage';
 import type { SignInReply } from '../shared/contract';
 import { LIMITS } from '../shared/limits';
 import type { Changes, RecordOf, TableName } from '../shared/records/tables';
 import { groupChanges, listChanges } from '../shared/sync/changes';
 import { signInByMail } from './inbox';
+import { memoryVault } from './memoryVault';
 import { postFile } from './postFile';
 import type { Backend } from './stack/backend';
-
-function memoryVault(): TokenVault {
-  let tokens: Tokens | null = null;
-  const keep = (latest: Tokens | null): Promise<void> => {
-    tokens = latest;
-    return Promise.resolve();
-  };
-  return { read: () => Promise.resolve(tokens), write: keep, clear: () => keep(null) };
-}
 
 /** A signed-in device without screens: the app's own HTTP client, driven by a script. */
 export class ScriptedDevice {

@@ -16,7 +16,7 @@ export interface Mail {
   replyTo?: Mailbox[];
 }
 
-const LOOKS = 200;
+const LONGEST_WAIT_MS = 10_000;
 const PAUSE_MS = 25;
 
 /** What the local mailbox holds, newest first. */
@@ -29,22 +29,32 @@ export async function readInbox(inboxUrl: string, to?: string): Promise<Mail[]> 
 export const signInCodeOf = ({ subject }: Mail): string | undefined =>
   /^\d{6}\b/.exec(subject)?.[0];
 
-/** The real sign-in, with the code read from the mailbox. Its mail is thrown away afterwards. */
+/** Waits for a sign-in code that is in none of the earlier mails, and throws its mail away. */
+export async function takeSignInCode(
+  inboxUrl: string,
+  email: string,
+  earlier: Mail[] = [],
+): Promise<string> {
+  const deadline = Date.now() + LONGEST_WAIT_MS;
+  while (Date.now() < deadline) {
+    for (const mail of await readInbox(inboxUrl, email)) {
+      const code = signInCodeOf(mail);
+      if (!code || earlier.some(({ id }) => id === mail.id)) continue;
+      await fetch(`${inboxUrl}/email/${mail.id}`, { method: 'DELETE' });
+      return code;
+    }
+    await new Promise(resume => setTimeout(resume, PAUSE_MS));
+  }
+  throw new Error(`No sign-in code reached ${email}`);
+}
+
+/** The real sign-in, with the code read from the mailbox. */
 export async function signInByMail(
   api: AccountApi,
   inboxUrl: string,
   email: string,
 ): Promise<SignInReply> {
-  const earlier = new Set((await readInbox(inboxUrl, email)).map(({ id }) => id));
+  const earlier = await readInbox(inboxUrl, email);
   await api.requestCode(email);
-  for (let look = 0; look < LOOKS; look++) {
-    for (const mail of await readInbox(inboxUrl, email)) {
-      const code = signInCodeOf(mail);
-      if (!code || earlier.has(mail.id)) continue;
-      await fetch(`${inboxUrl}/email/${mail.id}`, { method: 'DELETE' });
-      return api.verifyCode(email, code);
-    }
-    await new Promise(resume => setTimeout(resume, PAUSE_MS));
-  }
-  throw new Error(`No sign-in code reached ${email}`);
+  return api.verifyCode(email, await takeSignInCode(inboxUrl, email, earlier));
 }

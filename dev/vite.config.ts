@@ -70,6 +70,8 @@ export default defineConfig({
       ...forward(CONTROLS_PATH, process.env.CONTROLS_URL),
     },
   },
+  // Vite would otherwise compress the whole app again for every phone that opens it.
+  preview: { headers: { 'Content-Encoding': 'identity' } },
   build: {
     outDir: resolve('.cache/browser'),
     emptyOutDir: true,

@@ -5,7 +5,8 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { Tokens, TokenVault } from '../services/storage';
+import type { TokenVault } from '../services/storage';
+import type { Tokens } from '../shared/contract';
 
 const service = 'com.crumbcoat.tokens';
 

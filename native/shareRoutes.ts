@@ -13,7 +13,7 @@ const KEEPS_IT_ON_THE_PHONE =
 
 export type DirectApp = (typeof ANDROID_APPS)[number]['name'];
 
-export interface Addressing {
+interface Addressing {
   whatsAppNumber?: string;
   email?: string;
   subject?: string;

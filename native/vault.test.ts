@@ -1,4 +1,4 @@
-import type { Tokens } from '../services/storage';
+import type { Tokens } from '../shared/contract';
 import { createVault } from './vault';
 
 const OLD = { accessToken: 'old access', refreshToken: 'old refresh' };

@@ -5,8 +5,6 @@ import { draw, invoiceContent, quoteContent } from '../test/support/documents';
 import { readPdf } from '../test/support/readPdf';
 import { travelTo } from '../test/support/timeZone';
 
-jest.setTimeout(60_000);
-
 const MISSING_FROM_HERMES = ['WebAssembly', 'SharedArrayBuffer', 'Atomics', 'FinalizationRegistry'];
 const ADDED_ON_A_PHONE = [
   'global',

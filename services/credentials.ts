@@ -1,5 +1,6 @@
+import type { Tokens } from '../shared/contract';
 import { RefusedError, SignedOutError, UnreachableError, VaultLockedError } from './api';
-import type { Tokens, TokenVault } from './storage';
+import type { TokenVault } from './storage';
 
 const isUnauthorized = (error: unknown): boolean =>
   error instanceof RefusedError && error.reply.code === 'unauthorized';

@@ -1,5 +1,5 @@
 import { MemoryServer } from '../test/support/memoryServer';
-import { memoryVault } from '../test/support/standIns';
+import { memoryVault } from '../dev/memoryVault';
 import { RefusedError, SignedOutError, UnreachableError, VaultLockedError, type Api } from './api';
 import { createHttpApi } from './httpApi';
 

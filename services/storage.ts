@@ -1,7 +1,5 @@
 import type { Tokens } from '../shared/contract';
 
-export type { Tokens };
-
 export interface KeyValueStorage {
   get(key: string): string | null;
   /** Writes the whole value or, as on a full disk, throws and leaves the old one. */

@@ -5,8 +5,6 @@ import {
   type ContentChanges,
 } from '../../test/support/documents';
 
-jest.setTimeout(60_000);
-
 const paypalLink = 'https://paypal.me/wrenandwhisk';
 const paying = (...amounts: string[]) => amounts.map(amount => ({ date: '2027-01-04', amount }));
 

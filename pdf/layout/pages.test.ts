@@ -8,8 +8,6 @@ import {
 } from '../../test/support/documents';
 import type { ReadPdf } from '../../test/support/readPdf';
 
-jest.setTimeout(120_000);
-
 const LEAST_MARGIN = 32;
 const paypalLink = 'https://paypal.me/wrenandwhisk';
 

@@ -1,9 +1,8 @@
 import { CURRENCIES } from '../../shared/money/currency';
-import { draw, drawAndRead, quoteContent, readFont } from '../../test/support/documents';
+import { draw, drawAndRead, quoteContent } from '../../test/support/documents';
+import { readFont } from '../../test/support/standIns';
 import { drawDocument } from '../drawDocument';
 import { withTypesetter } from './typesetter';
-
-jest.setTimeout(60_000);
 
 const quoteFor = (name: string) => quoteContent({ customer: { name } });
 

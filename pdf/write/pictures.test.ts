@@ -1,12 +1,11 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { draw, quoteContent, readFont } from '../../test/support/documents';
+import { draw, quoteContent } from '../../test/support/documents';
+import { readFont } from '../../test/support/standIns';
 import { readPdf } from '../../test/support/readPdf';
 import { drawDocument } from '../drawDocument';
 import { uprightMatrix } from './jpeg';
 import { embedPictures } from './pictures';
-
-jest.setTimeout(60_000);
 
 const illustrated = quoteContent({ business: { logoUrl: 'logo' }, order: { photoUrl: 'photo' } });
 

@@ -10,5 +10,5 @@ describeSyncContract(newBackend);
 
 it.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
   'keeps every promise to three devices in simulation %i',
-  seed => simulate(seed, newBackend()),
+  seed => expect(simulate(seed, newBackend())).resolves.toBeDefined(),
 );

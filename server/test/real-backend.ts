@@ -1,11 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { EntityManager } from 'typeorm';
+import { memoryVault } from '../../dev/memoryVault';
 import type { Files } from '../../services/files';
 import { createHttpApi } from '../../services/httpApi';
 import type { Backend } from '../../test/support/backend';
 import { TestClock } from '../../test/support/phone';
-import { memoryFiles, memoryVault } from '../../test/support/standIns';
+import { memoryFiles } from '../../test/support/standIns';
 import { runCommand } from '../src/operator/commands';
 import { backUp } from './back-up';
 import { useServer } from './harness';

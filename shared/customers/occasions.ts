@@ -19,7 +19,7 @@ export const UNKNOWN_YEAR = '1904';
 const COUNTDOWN_DAYS = 60;
 const BELATED_DAYS = 3;
 
-export interface Occasion {
+interface Occasion {
   kind: OccasionKind;
   date: PlainDate;
   next: PlainDate;

@@ -4,7 +4,7 @@ import { notationOf } from '../numbers/notation';
 type Cell = string | number | null | undefined;
 
 /** A spreadsheet's columns in order, by heading. */
-export type Columns<Row> = Record<string, (row: Row) => Cell>;
+type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 /** Without it, Excel reads "Zoë" in the computer's own encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -7,7 +7,7 @@ import type { Instant } from '../records/fields';
 import type { Order } from '../records/order';
 import type { Books } from './books';
 
-export interface OrderFigures {
+interface OrderFigures {
   money: Record<CostPart | 'cost' | 'paid', number> & Record<'balance' | 'profit', number | null>;
   minutes: number;
   costsComplete: boolean;

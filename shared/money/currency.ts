@@ -1,6 +1,6 @@
 import currencies from './currencies.json';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   symbol: string;

@@ -9,7 +9,7 @@ import { formatPack, isSoldSingly } from './prices';
 import type { ShoppingLine, ShoppingList } from './shopping';
 
 /** "2 packs of 1.5 kg", or the plain amount where it is not whole packs. */
-export function formatPacks(qty: Decimal, item: PantryItem, locale: string): string {
+function formatPacks(qty: Decimal, item: PantryItem, locale: string): string {
   const packs = packsIn(qty, item);
   if (isSoldSingly(item) || !packs.isInteger()) return formatStock(qty, item, locale);
   return `${formatNumber(packs, locale)} ${packs.eq(1) ? 'pack' : 'packs'} of ${formatPack(item, locale)}`;

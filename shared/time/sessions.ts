@@ -51,7 +51,7 @@ const follows = (session: TimeSession, other: TimeSession): boolean =>
  * ending where the next timer began; that end is never saved. Give it deleted sessions too, so that
  * deleting the next one does not set this one running again.
  */
-export function readSession(session: TimeSession, all: readonly TimeSession[]): TimeSession {
+function readSession(session: TimeSession, all: readonly TimeSession[]): TimeSession {
   if (session.endedAt) return session;
   let next: TimeSession | undefined;
   for (const other of all) {

@@ -18,8 +18,6 @@ import { selectOrder } from '../selectors/orders';
 import { freezeForSharing } from './documents';
 import { drawPdf, findAbsentImages, keepPreview } from './pdfs';
 
-jest.setTimeout(60_000);
-
 test('a draft follows its order, the settings and the day, except where it was changed', async () => {
   const { phone, order } = await openBakeryWithEnquiries({ notes: 'Haggles', extraCost: '13.37' });
   const { id } = await makeDraft(phone, order.id, 'quote');

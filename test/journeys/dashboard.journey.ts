@@ -1,4 +1,4 @@
-import { shiftInstant } from '../../shared/time/days';
+import { atTime, shiftInstant } from '../../shared/time/days';
 import { formatDay } from '../../shared/time/wording';
 import { shiftMonth } from '../../shared/time/months';
 import { aCustomer, anIngredient, anOrder, aPayment } from '../support/records';
@@ -121,7 +121,7 @@ test('the calendar reads out each day’s load on a small phone, and adds to a d
   baker,
 }) => {
   const day = shiftMonth(dayIn(0), 1);
-  const dueAt = `${day}T12:00:00Z`;
+  const dueAt = atTime(day, '12:00');
   await baker.seed({
     customers: [zoe],
     orders: [

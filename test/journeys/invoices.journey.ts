@@ -1,6 +1,7 @@
 import { momentIn } from './support/days';
-import { openTheOrder, previewSaying, seedEnquiry } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { seedEnquiry } from './support/orders';
+import { openTheOrder, previewSaying } from './support/steps';
 
 const PAYPAL = 'https://paypal.me/ryeandrose';
 

@@ -1,18 +1,8 @@
 import { dayIn } from './support/days';
-import { openTheOrder, previewSaying } from './support/documents';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { codeSentTo, freshEmail } from './support/stack';
-
-/** Returns the code, so that a later sign-in can wait for a newer one. */
-async function signIn(phone: Phone, email: string, usedCode?: string) {
-  await phone.fill('Email', email);
-  await phone.tap('Email me a code');
-  await expect.poll(() => codeSentTo(email)).not.toBe(usedCode);
-  const code = await codeSentTo(email);
-  await phone.fill('Sign-in code', code);
-  return code;
-}
+import { freshEmail } from './support/stack';
+import { chooseDay, openTheOrder, previewSaying, signIn } from './support/steps';
 
 async function expectTheSentQuote(phone: Phone) {
   await phone.tap('Recipes');
@@ -30,8 +20,8 @@ test('a new baker prices a cake and shares its quote offline, and a second phone
 }) => {
   test.slow();
   const email = freshEmail();
-  const phone = await phones.open();
-  const firstCode = await signIn(phone, email);
+  const phone = await phones.open({ reducedMotion: 'no-preference' });
+  await signIn(phone, email);
   await expect(phone.role('heading', 'Business setup')).toBeVisible();
   await phone.set({ offline: true });
 
@@ -76,9 +66,7 @@ test('a new baker prices a cake and shares its quote offline, and a second phone
     await phone.dialog.fill('Phone', '07700 900123');
     await phone.tap('Save customer');
     await phone.fill('Cake', 'Birthday sponge');
-    await phone.tap(/^Due date:/);
-    await phone.pickDay(dayIn(10));
-    await phone.tap('Done');
+    await chooseDay(phone, 'Due date', dayIn(10));
     await phone.tap('Add recipe');
     await phone.dialog.tap(/^Butter sponge/);
     await phone.fill('Estimated hours', '2');
@@ -104,7 +92,7 @@ test('a new baker prices a cake and shares its quote offline, and a second phone
   await test.step('it syncs on reconnect, and reaches a second phone', async () => {
     await phone.sync(() => phone.set({ offline: false }));
     const second = await phones.open();
-    await signIn(second, email, firstCode);
+    await signIn(second, email);
     await expectTheSentQuote(second);
   });
 });

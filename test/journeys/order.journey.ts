@@ -3,21 +3,17 @@ import { demoPicture } from '../../dev/demo/stockDemo';
 import { atTime, dayOf } from '../../shared/time/days';
 import { formatDay } from '../../shared/time/wording';
 import { aDelivery, aPayment } from '../support/records';
-import { aCakeOrder, openCakeOrder } from './support/cakeOrder';
 import { dayIn, momentIn } from './support/days';
 import { expect, test } from './support/fixtures';
+import { aCakeOrder } from './support/orders';
+import { chooseDay, openTheOrder } from './support/steps';
 
 test('an order goes from enquiry to delivered and paid, with a date change and an undo', async ({
   baker,
 }) => {
   const { orders, orderRecipes, orderSupplies, ...kitchen } = aCakeOrder().records;
   await baker.seed(kitchen);
-  const phone = await baker.openPhone();
-  const chooseDate = async (days: number) => {
-    await phone.tap(/^Due date:/);
-    await phone.pickDay(dayIn(days));
-    await phone.tap('Done');
-  };
+  const phone = await baker.openPhone({ reducedMotion: 'no-preference' });
 
   await test.step('an enquiry needs only a customer', async () => {
     await phone.tap('Orders');
@@ -52,14 +48,14 @@ test('an order goes from enquiry to delivered and paid, with a date change and a
 
   await test.step('it is agreed, the deposit is paid and the date moves', async () => {
     await phone.tap('Already agreed');
-    await chooseDate(10);
+    await chooseDay(phone, 'Due date', dayIn(10));
     await phone.tap('Confirm order');
     await phone.tap('Add payment');
     await phone.tap('Deposit £64.23');
     await phone.tap('Save payment');
     await expect(phone.text('£64.23 paid · £64.22 to pay')).toBeVisible();
     await phone.tap('Edit');
-    await chooseDate(12);
+    await chooseDay(phone, 'Due date', dayIn(12));
     await phone.tap('Save order');
     await baker
       .expectOnServer('orders')
@@ -76,7 +72,7 @@ test('an order goes from enquiry to delivered and paid, with a date change and a
     await phone.tap('Mark in progress');
     await phone.tap('Mark ready');
     await phone.openApp();
-    await openCakeOrder(phone);
+    await openTheOrder(phone);
     await phone.tap('Mark status');
     await phone.tap(/^Undo “Ready”/);
     await phone.tap('Mark ready');
@@ -111,7 +107,7 @@ test('a repeat order for next month takes five taps, at today’s costs', async 
     deliveries: [aDelivery({ orderId: order.id, ingredientCost: '3', hourlyRate: '10' })],
     payments: [aPayment({ orderId: order.id, amount: '60' })],
   });
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await expect(phone.control('Price £60.00, Profit £37.00')).toBeVisible();
   const day = dayOf(addMonths(Date.now(), 1));
   let taps = 0;
@@ -137,7 +133,7 @@ test('a payment is corrected, and the order is cancelled with a refund and reope
 }) => {
   const { order, records } = aCakeOrder();
   await baker.seed({ ...records, payments: [aPayment({ orderId: order.id, amount: '300' })] });
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await expect(phone.text('£300.00 paid · Overpaid by £240.00')).toBeVisible();
   await phone.tap(/^Payment.*£300.00/);
   await phone.fill('Amount', '30');
@@ -167,7 +163,7 @@ test('a photo added offline reaches another device, and can be viewed and remove
   baker,
 }) => {
   await baker.seed(aCakeOrder().records);
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await phone.set({ offline: true });
   await phone.pickPhotos('Add photos', await demoPicture('sketch'));
   await expect(phone.role('img', 'Photo 1')).toBeVisible();
@@ -176,7 +172,7 @@ test('a photo added offline reaches another device, and can be viewed and remove
   await expect(phone.control('Add photos')).toBeHidden();
   await phone.sync();
 
-  const tablet = await openCakeOrder(await baker.openPhone());
+  const tablet = await openTheOrder(await baker.openPhone());
   await tablet.tap('View photo 1');
   await expect(tablet.role('img', 'Photo 1 of 1')).toBeVisible();
   await tablet.tap('Remove photo');
@@ -188,10 +184,10 @@ test('an order deleted on another device while it is open says so, and can be re
 }) => {
   const { order, records } = aCakeOrder();
   await baker.seed({ ...records, payments: [aPayment({ orderId: order.id })] });
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await phone.tap('Edit');
 
-  const tablet = await openCakeOrder(await baker.openPhone());
+  const tablet = await openTheOrder(await baker.openPhone());
   await tablet.tap('Delete order');
   await expect(tablet.dialog.text(/^It has 1 payment/)).toBeVisible();
   await tablet.dialog.tap('Delete order');

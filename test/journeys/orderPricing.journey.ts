@@ -1,7 +1,8 @@
 import { aTimeSession, LONG_AGO } from '../support/records';
-import { aCakeOrder, openCakeOrder } from './support/cakeOrder';
 import { dayIn } from './support/days';
 import { expect, test } from './support/fixtures';
+import { aCakeOrder } from './support/orders';
+import { chooseDay, openTheOrder } from './support/steps';
 
 test('acceptance 2: a cost of 20 and 2 h at 15, with a 30% margin, suggests 71.43', async ({
   baker,
@@ -13,9 +14,7 @@ test('acceptance 2: a cost of 20 and 2 h at 15, with a 30% margin, suggests 71.4
   await phone.tap(/^Customer:/);
   await phone.dialog.tap(/Priya Raman/);
   await phone.fill('Cake', 'Lemon drizzle');
-  await phone.tap(/^Due date:/);
-  await phone.pickDay(dayIn(9));
-  await phone.tap('Done');
+  await chooseDay(phone, 'Due date', dayIn(9));
   await phone.fill('Extra costs', '20');
   await phone.fill('Estimated hours', '2');
   await phone.tap('Price this cake');
@@ -38,7 +37,7 @@ test('the price sheet stops at 0 and 90%, warns of a loss and refuses what is no
   const { order, records } = aCakeOrder({ targetMarginPct: '3' });
   const session = aTimeSession({ orderId: order.id, endedAt: LONG_AGO, minutes: 30 });
   await baker.seed({ ...records, timeSessions: [session] });
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await phone.tap(/^Price £60.00/);
 
   await phone.tap('Decrease Target margin');
@@ -73,7 +72,7 @@ test('the editor keeps archived records, and points out a missing price and extr
     supplies: [{ ...box, deletedAt: LONG_AGO }],
     ingredients: [{ ...butter, packPrice: '0', needsPrice: true }],
   });
-  const phone = await openCakeOrder(await baker.openPhone());
+  const phone = await openTheOrder(await baker.openPhone());
   await expect(phone.control(/Cost incomplete.*Add a price for Butter/)).toBeVisible();
 
   await phone.tap('Edit');

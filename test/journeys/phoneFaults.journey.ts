@@ -1,8 +1,8 @@
 import { aCustomer } from '../support/records';
 import { Baker } from './support/Baker';
 import { expect, test } from './support/fixtures';
-import { openSettings, saveDeposit, signInAgain } from './support/settings';
 import { freshEmail } from './support/stack';
+import { openSettings, saveDeposit, signIn } from './support/steps';
 
 test('signing out warns of unsent changes, which wait for their own account', async ({
   baker,
@@ -21,13 +21,13 @@ test('signing out warns of unsent changes, which wait for their own account', as
   await expect(phone.control('Email me a code')).toBeVisible();
   await phone.set({ offline: false });
 
-  await signInAgain(phone, other.account.email);
+  await signIn(phone, other.account.email);
   await openSettings(phone);
   await expect(phone.text(/^50% deposit/)).toBeVisible();
   await phone.tap('Sign out');
   await phone.dialog.tap('Sign out');
 
-  await signInAgain(phone, baker.account.email);
+  await signIn(phone, baker.account.email);
   await baker.expectOnServer('businesses').toMatchObject([{ depositPct: '25' }]);
   expect(await other.onServer('businesses')).toMatchObject([{ depositPct: '50' }]);
 });
@@ -45,7 +45,7 @@ test('a forced sign-out says why, and loses nothing', async ({ baker }) => {
   await expect(phone.text('Please sign in again')).toBeVisible();
 
   await phone.page.unrouteAll();
-  await signInAgain(phone, baker.account.email);
+  await signIn(phone, baker.account.email);
   await baker.expectOnServer('businesses').toMatchObject([{ depositPct: '25' }]);
 });
 

@@ -1,7 +1,8 @@
 import { demoPicture } from '../../dev/demo/stockDemo';
 import { dayIn } from './support/days';
-import { openTheOrder, previewSaying, seedEnquiry } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { seedEnquiry } from './support/orders';
+import { chooseDay, openTheOrder, previewSaying } from './support/steps';
 
 test('acceptance 4: sharing a quote marks it Sent and the enquiry quoted', async ({ baker }) => {
   await seedEnquiry(baker, { notes: 'Always haggles' });
@@ -37,9 +38,7 @@ test('offline, a bare enquiry is completed, dismissed, emailed and accepted', as
   await phone.tap('Preview quote');
   await expect(phone.text('Say what the cake is')).toBeVisible();
   await phone.fill('Cake', 'Unicorn 🦄 cake');
-  await phone.tap(/^Due date/);
-  await phone.pickDay(dayIn(5));
-  await phone.dialog.tap('Done');
+  await chooseDay(phone, 'Due date', dayIn(5));
   await phone.tap('Preview quote');
   await expect(phone.text('The PDF can’t print 🦄')).toBeVisible();
 
@@ -99,7 +98,7 @@ test('a draft takes its own deposit and a photo, which it waits for', async ({ b
 
   await expect(phone.text('Waiting for the photo to download')).toBeVisible();
   await phone.set({ offline: false });
-  await expect(phone.text('Waiting for the photo to download')).toBeHidden({ timeout: 20_000 });
+  await expect(phone.text('Waiting for the photo to download')).toBeHidden();
   await phone.tap('Options');
   await phone.tap('Discard draft');
   await phone.tap('Undo');

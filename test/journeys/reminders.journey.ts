@@ -3,6 +3,7 @@ import { aCustomer, anOrder } from '../support/records';
 import { dayIn, momentIn } from './support/days';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { chooseDay, openTheOrder } from './support/steps';
 
 const priya = aCustomer();
 const lemon = anOrder({ customerId: priya.id, status: 'confirmed', dueAt: momentIn(5) });
@@ -19,19 +20,14 @@ test('acceptance 11: reminders follow the due date, on the phone too', async ({ 
     customers: [priya],
     orders: [{ ...lemon, status: 'quoted', dueAt: on('10', '15:00') }],
   });
-  const phone = await baker.openPhone();
-  await phone.tap('Orders');
-  await phone.tap('All');
-  await phone.tap(/^Lemon drizzle/);
+  const phone = await openTheOrder(await baker.openPhone());
   await phone.expectState('notificationsAsked').toBe(false);
   await phone.tap('Mark confirmed');
   await phone.expectState('notificationsAsked').toBe(true);
   await expectScheduled(phone, [on('08', '09:00'), on('09', '09:00'), on('10', '13:00')]);
 
   await phone.tap('Edit');
-  await phone.tap(/^Due date:/);
-  await phone.pickDay(the('12'));
-  await phone.dialog.tap('Done');
+  await chooseDay(phone, 'Due date', the('12'));
   await phone.tap('Save order');
 
   await expect(phone.control(/^Prep reminder, .* 10 \w+( \d{4})?, 09:00,/)).toBeVisible();
@@ -61,9 +57,7 @@ test('a reminder is edited or turned off, and the banner follows the permission'
   await phone.tap('Delivery reminder for Lemon drizzle');
   await phone.tap('Prep reminder');
   async function moveTo(day: string) {
-    await phone.tap(/^Day:/);
-    await phone.pickDay(day);
-    await phone.tap('Done');
+    await chooseDay(phone, 'Day', day);
     await phone.tap('Save reminder');
   }
   await phone.fill('Note to self', 'Buy lemons');

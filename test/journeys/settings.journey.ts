@@ -1,6 +1,6 @@
 import { demoPicture } from '../../dev/demo/stockDemo';
 import { expect, test } from './support/fixtures';
-import { openSettings } from './support/settings';
+import { openSettings } from './support/steps';
 
 test('each page saves only what was edited on it, and a new currency is asked about', async ({
   baker,

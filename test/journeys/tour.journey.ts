@@ -6,8 +6,6 @@ import { HEADINGS, walk, type Stop } from './tour/stop';
 import { EMPTY_BAKERY, FULL_BAKERY, signingUp } from './tour/stops';
 import { stretched } from './tour/stretched';
 
-const STILL = { reducedMotion: 'reduce' } as const;
-
 const routesOf = (stops: Stop[]): string[] =>
   stops.flatMap(({ route, beyond }) => [route ?? [], routesOf(beyond)].flat());
 
@@ -28,14 +26,14 @@ test('the tour stops at every route', () => {
 for (const [tabs, stops] of Object.entries(FULL_BAKERY)) {
   test(`all of ${tabs} is sound with long names and large amounts`, async ({ baker }) => {
     await baker.seedDemoBakery(stretched);
-    await tour(await baker.openPhone(STILL), stops);
+    await tour(await baker.openPhone(), stops);
   });
 }
 
 test('an empty bakery is sound, in the dark', async ({ baker }) => {
-  await tour(await baker.openPhone({ ...STILL, colorScheme: 'dark' }), EMPTY_BAKERY);
+  await tour(await baker.openPhone({ colorScheme: 'dark' }), EMPTY_BAKERY);
 });
 
 test('signing up is sound', async ({ phones }) => {
-  await tour(await phones.open(STILL), signingUp(freshEmail()));
+  await tour(await phones.open(), signingUp(freshEmail()));
 });

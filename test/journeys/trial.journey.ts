@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../shared/time/days';
-import { openTheOrder, seedEnquiry } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { openSettings, saveDeposit } from './support/settings';
+import { seedEnquiry } from './support/orders';
+import { openSettings, openTheOrder, saveDeposit } from './support/steps';
 
 const PROMPT = 'Your free trial has ended';
 

@@ -1,8 +1,8 @@
 import { demoPicture } from '../../dev/demo/stockDemo';
-import { seedEnquiry } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { seedEnquiry } from './support/orders';
 import type { Phone } from './support/Phone';
-import { openSettings } from './support/settings';
+import { openSettings } from './support/steps';
 
 const DELETED = 'Your data has been deleted';
 

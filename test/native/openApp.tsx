@@ -1,5 +1,4 @@
 import { act, render } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
 import { View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { App } from '../../App';
@@ -15,8 +14,7 @@ function servicesOf({ services, files, notifications }: TestPhone): Services {
   const nothing = async () => {};
   return {
     ...services,
-    // Read at once, since the fake timers would not wait for the disk.
-    files: { ...files, readFont: async font => readFileSync(`assets/fonts/${font}.ttf`) },
+    files,
     notifications,
     device: { ...services.device, openLink: nothing, openSettings: nothing, hideSplash: nothing },
     sharing: { reachesDirectly: async () => false, shareFile: dismissed, shareText: dismissed },

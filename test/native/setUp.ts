@@ -14,6 +14,3 @@ Dimensions.set({ window: display, screen: display });
 
 // React Native has this, but its Jest preset does not.
 Object.assign(globalThis, { requestIdleCallback: (work: () => void) => setTimeout(work) });
-
-// The first screen compiles much of React Native.
-jest.setTimeout(120_000);

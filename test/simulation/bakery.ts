@@ -3,7 +3,7 @@ import type { Dice } from './dice';
 
 /** What one order takes from the pantry. */
 export const USED = { flour: 500, box: 1 };
-export const DUE_AT = '2027-01-16T14:00:00.000Z';
+const DUE_AT = '2027-01-16T14:00:00.000Z';
 
 /** Few records, so that the phones often change the same one. */
 export function smallBakery(businessId: string, { id }: Dice) {

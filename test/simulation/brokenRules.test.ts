@@ -6,7 +6,6 @@ import type { World } from './world';
 
 const MOST_SEEDS = 300;
 
-jest.setTimeout(120_000);
 afterEach(() => jest.restoreAllMocks());
 
 /** Breaks a rule from outside the app, and plays seeds until the simulation notices. */

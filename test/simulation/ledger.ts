@@ -4,7 +4,7 @@ import type { AnyRecord } from '../../shared/records/tables';
 import { rememberPerObject } from '../../shared/remember';
 import { keyOf, type Change } from '../../shared/sync/changes';
 
-export interface Version extends Change {
+interface Version extends Change {
   savedOn: string;
   /** The devices that saw this version and changed it. It must never come back. */
   replacedOn: string[];

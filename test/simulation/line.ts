@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { UnreachableError } from '../../services/api';
-import type { Connection } from '../support/phone';
+import type { Connection } from '../support/connection';
 
 interface Call {
   reachServer(): Promise<unknown>;

@@ -3,8 +3,6 @@ import { simulate } from './simulate';
 
 const SEEDS_PER_TEST = 50;
 
-jest.setTimeout(120_000);
-
 test.each([1, 51, 101, 151])('every promise is kept in fifty seeds from %i', async first => {
   for (let seed = first; seed < first + SEEDS_PER_TEST; seed++) {
     await expect(simulate(seed, memoryBackend())).resolves.toBeDefined();

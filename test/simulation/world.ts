@@ -4,7 +4,7 @@ import { differenceOf } from '../../store/tables/table';
 import { selectRecord } from '../../store/tables/views';
 import type { Action } from '../../store/writing/defineAction';
 import type { Backend } from '../support/backend';
-import type { Connection } from '../support/phone';
+import type { Connection } from '../support/connection';
 import { memoryFiles } from '../support/standIns';
 import { smallBakery, type Bakery } from './bakery';
 import { Device } from './device';

@@ -1,7 +1,8 @@
 import type { Files } from '../../services/files';
 import { toInstant } from '../../shared/time/days';
+import type { Connection } from './connection';
 import { MemoryServer } from './memoryServer';
-import { TestClock, type Connection } from './phone';
+import { TestClock } from './phone';
 import { aBusiness } from './records';
 
 /** One new account on a server, in memory or real, with what an operator can do to it. */

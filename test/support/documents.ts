@@ -1,18 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { drawDocument } from '../../pdf/drawDocument';
 import type { DrawnDocument } from '../../pdf/types';
-import type { FontFile } from '../../services/files';
 import type { DocumentContent } from '../../shared/records/document';
 import { readPdfs, type ReadPdf } from './readPdf';
+import { readFont } from './standIns';
 
 type Part = 'business' | 'customer' | 'order';
 export type ContentChanges = Partial<Omit<DocumentContent, Part>> & {
   [Name in Part]?: Partial<DocumentContent[Name]>;
 };
-
-export const readFont = async (font: FontFile) =>
-  new Uint8Array(await readFile(join(__dirname, '../../assets/fonts', `${font}.ttf`)));
 
 export const quoteContent = (changes: ContentChanges = {}): DocumentContent => ({
   kind: 'quote',

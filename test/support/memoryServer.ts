@@ -10,7 +10,7 @@ import { checkPush } from '../../shared/sync/checkPush';
 import { isClockAhead } from '../../shared/sync/clockAhead';
 import { judge, LOCKED_REASON } from '../../shared/sync/judge';
 import { DAY_MS, toInstant } from '../../shared/time/days';
-import type { Connection } from './phone';
+import type { Connection } from './connection';
 import { aBusiness } from './records';
 import { memoryFiles } from './standIns';
 

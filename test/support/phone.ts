@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { UnreachableError, type Api, type MediaApi, type SyncApi } from '../../services/api';
-import type { Account } from '../../shared/contract';
+import { memoryVault } from '../../dev/memoryVault';
+import { UnreachableError, type Api } from '../../services/api';
 import type { Changes } from '../../shared/records/tables';
 import { createStore, type AppStore } from '../../store/createStore';
 import { beginSession } from '../../store/session';
@@ -8,9 +8,10 @@ import { phoneRead, readPhone } from '../../store/slices/phone';
 import type { StoreServices } from '../../store/state';
 import { syncNow } from '../../store/sync/syncNow';
 import type { Action } from '../../store/writing/defineAction';
+import type { Connection } from './connection';
 import { MemoryServer } from './memoryServer';
 import { aBusiness } from './records';
-import { memoryFiles, MemoryNotifications, MemoryStorage, memoryVault } from './standIns';
+import { memoryFiles, MemoryNotifications, MemoryStorage } from './standIns';
 
 /** Friday 8 January 2027, 10:00 in London. */
 export const TEST_MORNING = '2027-01-08T10:00:00.000Z';
@@ -24,14 +25,6 @@ export class TestClock {
   }
 
   now = () => this.time;
-}
-
-/** A signed-in device's view of a server, in memory or real. */
-export interface Connection {
-  sync: SyncApi;
-  media: MediaApi;
-  account: Account;
-  serverTime: string;
 }
 
 const unreachable = () => Promise.reject(new UnreachableError('Offline'));

@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { postFile } from '../../dev/postFile';
 import type { Files } from '../../services/files';
 import type { Notice, Notifications, ScheduledNotice } from '../../services/notifications';
-import type { KeyValueStorage, Tokens, TokenVault } from '../../services/storage';
+import type { KeyValueStorage } from '../../services/storage';
 
 export class MemoryStorage implements KeyValueStorage {
   /** Runs before every write or removal. Throwing from it is a full disk, or a kill. */
@@ -28,13 +29,9 @@ export class MemoryStorage implements KeyValueStorage {
   }
 }
 
-export function memoryVault(tokens: Tokens | null = null): TokenVault {
-  return {
-    read: async () => tokens,
-    write: async next => void (tokens = next),
-    clear: async () => void (tokens = null),
-  };
-}
+/** Reads at once, since fake timers would not wait for the disk. */
+export const readFont: Files['readFont'] = async font =>
+  new Uint8Array(readFileSync(`assets/fonts/${font}.ttf`));
 
 export function memoryFiles(): Files & { contents: Map<string, Uint8Array> } {
   const contents = new Map<string, Uint8Array>();
@@ -48,14 +45,8 @@ export function memoryFiles(): Files & { contents: Map<string, Uint8Array> } {
     clear: async prefix =>
       contents.forEach((_, name) => name.startsWith(prefix) && contents.delete(name)),
     uriOf: async name => `file:///${name}`,
-    readFont: font => readFile(`assets/fonts/${font}.ttf`),
-    async upload({ url, headers, fields, fileName }) {
-      const body = new FormData();
-      Object.entries(fields).forEach(([name, value]) => body.append(name, value));
-      body.append('file', new Blob([Buffer.from(contents.get(fileName)!)]), fileName);
-      const response = await fetch(url, { method: 'POST', headers, body });
-      return { status: response.status, body: await response.text() };
-    },
+    readFont,
+    upload: request => postFile(request, contents.get(request.fileName)!),
   };
 }
 

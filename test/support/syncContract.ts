@@ -4,7 +4,7 @@ import { listChanges } from '../../shared/sync/changes';
 import { LOCKED_REASON } from '../../shared/sync/judge';
 import { DAY_MS, toInstant } from '../../shared/time/days';
 import type { Backend } from './backend';
-import type { Connection } from './phone';
+import type { Connection } from './connection';
 import { A_PHOTO } from './photo';
 import { aCustomer, aDocument, aPayment } from './records';
 import { memoryFiles } from './standIns';

@@ -1,4 +1,5 @@
-import type { Tokens, TokenVault } from '../../../services/storage';
+import type { TokenVault } from '../../../services/storage';
+import type { Tokens } from '../../../shared/contract';
 import { phoneState, updatePhone } from '../phoneState';
 
 const KEY = 'tokens';

@@ -1,6 +1,6 @@
 import type { ErrorReply } from '../../../../shared/contract';
 
-export interface Notice {
+interface Notice {
   /** The name of a symbol in templates/icons.hbs. */
   icon: 'calendar' | 'search' | 'clock' | 'alert';
   title: string;

@@ -16,8 +16,26 @@ export async function saveDeposit(phone: Phone, percent: string) {
 }
 
 /** From Welcome. */
-export async function signInAgain(phone: Phone, email: string) {
+export async function signIn(phone: Phone, email: string) {
   await phone.fill('Email', email);
   await phone.tap('Email me a code');
   await phone.fill('Sign-in code', await codeSentTo(email));
 }
+
+/** Priya's order, from any tab. */
+export async function openTheOrder(phone: Phone) {
+  await phone.tap('Orders');
+  await phone.tap('All');
+  await phone.tap(/Priya Raman/);
+  return phone;
+}
+
+/** In a form with a date field of that label. */
+export async function chooseDay(phone: Phone, label: string, day: string) {
+  await phone.tap(new RegExp(`^${label}:`));
+  await phone.pickDay(day);
+  await phone.dialog.tap('Done');
+}
+
+export const previewSaying = (phone: Phone, words: RegExp) =>
+  phone.role('document').getByRole('img', { name: words });

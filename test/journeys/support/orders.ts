@@ -9,8 +9,8 @@ import {
   aRecipeLine,
   aSupply,
 } from '../../support/records';
+import type { Baker } from './Baker';
 import { momentIn } from './days';
-import type { Phone } from './Phone';
 
 /** A confirmed order for 60.00: a sponge with 4.00 of butter in it, a 1.50 box and two hours. */
 export function aCakeOrder(fields: Partial<Order> = {}) {
@@ -44,9 +44,9 @@ export function aCakeOrder(fields: Partial<Order> = {}) {
   return { order, customer, butter, box, sponge, records };
 }
 
-export async function openCakeOrder(phone: Phone) {
-  await phone.tap('Orders');
-  await phone.tap('All');
-  await phone.tap(/Lemon drizzle/);
-  return phone;
+/** Priya's £60 lemon drizzle, due in ten days. */
+export async function seedEnquiry(baker: Baker, fields: Partial<Order> = {}) {
+  const priya = aCustomer({ phone: '07700 900123', email: 'priya@example.com' });
+  const order = anOrder({ customerId: priya.id, price: '60', dueAt: momentIn(10), ...fields });
+  await baker.seed({ customers: [priya], orders: [order] });
 }
