@@ -9,28 +9,15 @@ import { TestClock } from '../../test/support/phone';
 import { memoryFiles } from '../../test/support/standIns';
 import { runCommand } from '../src/operator/commands';
 import { backUp } from './back-up';
+import { stopClock } from './clock';
 import { useServer } from './harness';
 import { newEmail } from './phone';
-
-const ALL_BUT_DATE = [
-  'hrtime',
-  'nextTick',
-  'performance',
-  'queueMicrotask',
-  'setImmediate',
-  'clearImmediate',
-  'setInterval',
-  'clearInterval',
-  'setTimeout',
-  'clearTimeout',
-] as const;
 
 /** The real server and PostgreSQL, reached through the app's HTTP client, on the test's clock. */
 export function useRealBackend() {
   const server = useServer();
   const clock = new TestClock();
-  beforeEach(() => jest.useFakeTimers({ now: clock.time, doNotFake: [...ALL_BUT_DATE] }));
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => stopClock(clock.time));
 
   return (): Backend => {
     const email = newEmail();

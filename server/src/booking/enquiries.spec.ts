@@ -5,6 +5,7 @@ import { LIMITS } from '../../../shared/limits';
 import { addDays, HOUR_MS, toInstant } from '../../../shared/time/days';
 import { aCustomer, LONG_AGO } from '../../../test/support/records';
 import { ANSWERS, BookingForm } from '../../test/bookings';
+import { stopClock } from '../../test/clock';
 import { useServer } from '../../test/harness';
 import { aJpeg, aPicture } from '../../test/samples';
 import { OutboxService } from '../mail/outbox.service';
@@ -107,6 +108,7 @@ describe('a booking', () => {
     ['Nowhere/Known', 0],
   ])('takes today and noon from the business’s zone, %s', async (timeZone, hoursAhead) => {
     const form = await BookingForm.open(server, { timeZone });
+    stopClock();
     const today = toInstant(Date.now() + hoursAhead * HOUR_MS).slice(0, 10);
     await form.send({ eventDate: addDays(today, -1) }).expect(400, /That date has passed/);
     await form.send({ eventDate: today }).expect(303);

@@ -83,7 +83,7 @@ export class Baker {
       ...options,
       switches: { ...options.switches, handedSession },
     });
-    await phone.sync(() => phone.openApp());
+    await phone.pullAfter(() => phone.openApp());
     return phone;
   }
 }

@@ -63,8 +63,15 @@ export class Phone extends Area {
     await this.set({ clockOffsetMs: (await this.state()).clockOffsetMs + milliseconds });
   }
 
-  /** Waits for a round of sync, which sends the phone's changes and then fetches the server's. */
+  /** Waits for a round of sync, which fetches the server's changes and then sends the phone's. */
   async sync(begin: () => Promise<unknown> = () => this.set({})) {
+    await this.pullAfter(begin);
+    // Rounds never overlap, so the next one's pull shows that this one has ended.
+    await this.pullAfter(() => this.set({}));
+  }
+
+  /** Waits only for the first half of a round. */
+  async pullAfter(begin: () => Promise<unknown>) {
     const started = new Set<unknown>();
     const note = (request: unknown) => started.add(request);
     this.page.on('request', note);
