@@ -5,8 +5,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { TokenVault } from '../services/storage';
-import type { Tokens } from '../shared/contract';
+import type { Tokens, TokenVault } from '../services/storage';
 
 const service = 'com.crumbcoat.tokens';
 

@@ -1,5 +1,4 @@
-import type { TokenVault } from '../services/storage';
-import type { Tokens } from '../shared/contract';
+import type { Tokens, TokenVault } from '../services/storage';
 import type { InstallFlag } from './installFlag';
 import { takeTurns } from './turns';
 

@@ -1,5 +1,8 @@
 import type { Tokens } from '../shared/contract';
 
+// For native/, which may not import shared/.
+export type { Tokens };
+
 export interface KeyValueStorage {
   get(key: string): string | null;
   /** Writes the whole value or, as on a full disk, throws and leaves the old one. */

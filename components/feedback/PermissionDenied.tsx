@@ -15,13 +15,11 @@ export function PermissionDenied(words: PermissionDeniedProps): ReactElement {
   const { device } = useServices();
   const toast = useToast();
   const openSettings = (): Promise<void> =>
-    device
-      .openSettings()
-      .catch(() =>
-        toast('Couldn’t open settings. Find Crumbcoat in your phone’s Settings app.', {
-          tone: 'error',
-        }),
-      );
+    device.openSettings().catch(() =>
+      toast('Couldn’t open settings. Find Crumbcoat in your phone’s Settings app.', {
+        tone: 'error',
+      }),
+    );
 
   return (
     <Notice tone="warning" {...words} action={{ label: 'Open settings', onPress: openSettings }} />
