@@ -3,6 +3,11 @@ import type { RecordField, RecordTable } from './record-table';
 
 export const PAGE_RECORDS = 5_000;
 export const PAGE_BYTES = 2 * 1024 * 1024;
+/**
+ * How many sequence numbers a page may cover. Edits leave gaps in them. Without a bound, PostgreSQL
+ * sorts all that is still to come for every page.
+ */
+export const PAGE_SPAN = 2 * PAGE_RECORDS;
 const STORED_VERSIONS_BYTES = 32 * 1024 * 1024;
 
 const INSTANT_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
@@ -63,9 +68,10 @@ export const storedVersionsStatement = (table: RecordTable): PreparedStatement =
 
 /** Takes the business and a cursor. Being one statement, it reads every table from one snapshot. */
 export function pageStatement(tables: RecordTable[]): PreparedStatement {
-  const firstInLine = `ORDER BY sequence LIMIT ${PAGE_RECORDS + 1}`;
+  const spanEnd = `$2::bigint + ${PAGE_SPAN}`;
   const waitingIn = ({ sqlName }: RecordTable): string =>
-    `(SELECT sequence, byte_size FROM ${sqlName} WHERE business_id = $1 AND sequence > $2 ${firstInLine})`;
+    `SELECT sequence, byte_size FROM ${sqlName}
+     WHERE business_id = $1 AND sequence > $2 AND sequence <= ${spanEnd}`;
   const pageOf = (table: RecordTable): string =>
     `'"${table.kind}":' || ${recordsAsJson(table, 'sequence > $2 AND sequence <= page.cursor')}`;
   return {
@@ -73,13 +79,15 @@ export function pageStatement(tables: RecordTable[]): PreparedStatement {
     text: `
       WITH waiting AS (
         SELECT sequence, count(*) OVER in_order AS records, sum(byte_size) OVER in_order AS bytes
-        FROM (${tables.map(waitingIn).join(' UNION ALL ')} ${firstInLine}) every_table
+        FROM (
+          ${tables.map(waitingIn).join(' UNION ALL ')} ORDER BY sequence LIMIT ${PAGE_RECORDS + 1}
+        ) every_table
         WINDOW in_order AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
       ), page AS MATERIALIZED (
         SELECT head, coalesce((
           SELECT min(sequence) - 1 FROM waiting
           WHERE records > ${PAGE_RECORDS} OR (records > 1 AND bytes > ${PAGE_BYTES})
-        ), head) AS cursor
+        ), least(head, ${spanEnd})) AS cursor
         FROM accounts WHERE business_id = $1
       )
       SELECT head, cursor, '{' || concat_ws(',', ${tables.map(pageOf).join()}) || '}' AS "changesJson"

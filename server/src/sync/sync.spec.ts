@@ -19,7 +19,7 @@ import { useServer } from '../../test/harness';
 import type { Phone } from '../../test/phone';
 import { aSentInvoice, everyKindOfRecord, LATER, LATEST } from '../../test/samples';
 import { RecordWriter } from './record-writer';
-import { PAGE_BYTES, PAGE_RECORDS } from './statements';
+import { PAGE_BYTES, PAGE_RECORDS, PAGE_SPAN } from './statements';
 
 const server = useServer();
 let phone: Phone;
@@ -151,6 +151,15 @@ describe('a pull', () => {
     expect(sizesOf(pages)).toEqual([PAGE_RECORDS, 6_001 - PAGE_RECORDS]);
     const { head } = pages[0]!;
     expect(await phone.pull(pages[1]!.cursor)).toMatchObject({ cursor: head, more: false });
+  });
+
+  it('crosses the gap that years of edits leave in the sequence', async () => {
+    await server.sql('UPDATE accounts SET head = $1 WHERE business_id = $2', [
+      2 * PAGE_SPAN,
+      phone.account.businessId,
+    ]);
+    await phone.push({ customers: [aCustomer()] });
+    expect(sizesOf(await phone.pullPages())).toEqual([1, 0, 1]);
   });
 
   it('is cut by bytes', async () => {
