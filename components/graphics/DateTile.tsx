@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PlainDate } from '../../shared/records/fields';
 import { formatDay } from '../../shared/time/wording';
@@ -13,7 +13,10 @@ interface DateTileProps {
   tone?: Tone;
 }
 
-export function DateTile({ day, tone = 'neutral' }: DateTileProps): ReactElement {
+export const DateTile = memo(function DateTile({
+  day,
+  tone = 'neutral',
+}: DateTileProps): ReactElement {
   if (!day) return <IconTile icon={CalendarOff} tone={tone} />;
 
   const { fill, colour } = TONES[tone];
@@ -33,4 +36,4 @@ export function DateTile({ day, tone = 'neutral' }: DateTileProps): ReactElement
       </Text>
     </View>
   );
-}
+});

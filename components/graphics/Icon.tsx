@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Colour } from '../../theme/colours';
 import { usePalette } from '../../theme/usePalette';
@@ -11,11 +11,15 @@ interface IconProps {
 }
 
 /** Always decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 20, colour = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  colour = 'ink',
+}: IconProps): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Glyph size={size} color={palette[colour]} />
     </View>
   );
-}
+});

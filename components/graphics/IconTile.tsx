@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '../tones';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ interface IconTileProps {
   size?: keyof typeof SIZES;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'neutral',
   size = 'regular',
@@ -27,4 +27,4 @@ export function IconTile({
       <Icon icon={icon} size={SIZES[size].icon} colour={TONES[tone].colour} />
     </View>
   );
-}
+});

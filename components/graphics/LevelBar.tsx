@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FILLS, type Fill } from './fills';
 
@@ -11,7 +11,11 @@ interface LevelBarProps {
 }
 
 /** Pictures a figure that is written beside it, so screen readers skip it. */
-export function LevelBar({ level, fill = 'leaf', thin }: LevelBarProps): ReactElement {
+export const LevelBar = memo(function LevelBar({
+  level,
+  fill = 'leaf',
+  thin,
+}: LevelBarProps): ReactElement {
   const percent = level > 0 ? Math.min(level, 1) * 100 : 0;
   return (
     <View
@@ -21,4 +25,4 @@ export function LevelBar({ level, fill = 'leaf', thin }: LevelBarProps): ReactEl
       <View className={clsx('h-full', FILLS[fill])} style={{ width: `${percent}%` }} />
     </View>
   );
-}
+});

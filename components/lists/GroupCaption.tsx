@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text/Text';
 
@@ -8,7 +8,10 @@ interface GroupCaptionProps {
   aside?: string;
 }
 
-export function GroupCaption({ title, aside }: GroupCaptionProps): ReactElement {
+export const GroupCaption = memo(function GroupCaption({
+  title,
+  aside,
+}: GroupCaptionProps): ReactElement {
   return (
     <View className="flex-row items-baseline justify-between gap-3 pt-2">
       <Text variant="overline" role="heading" aria-level={2} className="shrink">
@@ -21,4 +24,4 @@ export function GroupCaption({ title, aside }: GroupCaptionProps): ReactElement 
       ) : null}
     </View>
   );
-}
+});

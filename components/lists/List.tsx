@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import clsx from 'clsx';
 import {
+  useCallback,
   useContext,
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -35,6 +37,8 @@ type ListProps<Item> = {
 const STAY_PUT = { disabled: true };
 /** In points, either side of what is in view. */
 const DRAW_AHEAD = 250;
+/** Rows kept for reuse are redrawn by every filter and search, though nobody sees them. */
+const SPARE_ROWS = 2;
 
 /** A virtualised list. It fills a screen whose frame has `scroll={false}`. */
 export function List<Item>({
@@ -58,6 +62,25 @@ export function List<Item>({
     list.current?.scrollToOffset({ offset, animated: true }),
   );
   useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
+  // After a filter or search, the rows in view are shown without waiting for those beyond them.
+  const selection = `${filter} ${entries.length}`;
+  const isSettled = useDeferredValue(selection) === selection;
+
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: ListEntry<Item> }) => (
+      <Column>
+        {entry.type === 'row' ? (
+          <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
+        ) : (
+          <GroupCaption
+            title={entry.title}
+            aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
+          />
+        )}
+      </Column>
+    ),
+    [divider, renderItem],
+  );
 
   return (
     <View ref={contentRef} onLayout={scrollProps.onLayout} className="flex-1">
@@ -65,23 +88,13 @@ export function List<Item>({
         ref={list}
         onScroll={scrollProps.onScroll}
         data={entries}
-        drawDistance={DRAW_AHEAD}
+        drawDistance={isSettled ? DRAW_AHEAD : 0}
+        maxItemsInRecyclePool={SPARE_ROWS}
         getItemType={entry => entry.type}
         keyExtractor={entry =>
           entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`
         }
-        renderItem={({ item: entry }) => (
-          <Column>
-            {entry.type === 'row' ? (
-              <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
-            ) : (
-              <GroupCaption
-                title={entry.title}
-                aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
-              />
-            )}
-          </Column>
-        )}
+        renderItem={renderEntry}
         ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
         ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}
         ListEmptyComponent={<Column>{empty}</Column>}

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -39,8 +40,6 @@ const LAYOUTS = {
     figures: 'flex-row flex-wrap items-center justify-between gap-1',
   },
 };
-
-const BODY = 'min-h-target flex-1 flex-row items-center gap-3 py-3';
 
 export function ListRow({
   title,
@@ -90,15 +89,20 @@ export function ListRow({
     </>
   );
 
+  const isAlone = trailing === undefined;
+  const className = clsx('min-h-target flex-row items-center gap-3 py-3', !isAlone && 'flex-1');
+  const body = onPress ? (
+    <Tappable aria-label={spokenLabel} onPress={onPress} className={className}>
+      {content}
+    </Tappable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+  if (isAlone) return body;
+
   return (
     <View className="flex-row items-center gap-2">
-      {onPress ? (
-        <Tappable aria-label={spokenLabel} onPress={onPress} className={BODY}>
-          {content}
-        </Tappable>
-      ) : (
-        <View className={BODY}>{content}</View>
-      )}
+      {body}
       {trailing}
     </View>
   );

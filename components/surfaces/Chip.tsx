@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
@@ -13,7 +13,12 @@ export interface ChipProps {
   className?: string;
 }
 
-export function Chip({ label, tone = 'neutral', icon, className }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  className,
+}: ChipProps): ReactElement {
   const { fill, colour } = TONES[tone];
   return (
     <View
@@ -29,4 +34,4 @@ export function Chip({ label, tone = 'neutral', icon, className }: ChipProps): R
       </Text>
     </View>
   );
-}
+});

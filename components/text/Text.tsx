@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANTS = {
@@ -55,7 +55,7 @@ interface TextProps extends NativeTextProps {
   colour?: TextColour;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   colour = MUTED_BY_DEFAULT.has(variant) ? 'muted' : 'ink',
   className,
@@ -68,4 +68,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

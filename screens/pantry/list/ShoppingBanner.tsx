@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import pluralize from 'pluralize';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Notice } from '../../../components/feedback/Notice';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeCost, describeDays } from '../../../shared/pantry/shoppingText';
@@ -9,7 +9,7 @@ import { selectMoneyStyle } from '../../../store/selectors/account';
 import { selectShoppingList } from '../../../store/selectors/shopping';
 import { selectShoppingDays } from '../../../store/selectors/stock';
 
-export function ShoppingBanner(): ReactElement {
+export const ShoppingBanner = memo(function ShoppingBanner(): ReactElement {
   const navigation = useNavigation();
   const list = useAppSelector(selectShoppingList);
   const period = describeDays(useAppSelector(selectShoppingDays));
@@ -26,4 +26,4 @@ export function ShoppingBanner(): ReactElement {
       onPress={() => navigation.navigate('ShoppingList')}
     />
   );
-}
+});
