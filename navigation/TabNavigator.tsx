@@ -4,7 +4,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import House from 'lucide-react-native/icons/house';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { TabBar } from '../components/layout/TabBar';
 import { useAppSelector } from '../hooks/useStore';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
@@ -31,16 +31,22 @@ const TABS = [
 
 function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const lowCount = useAppSelector(selectLowCount);
+  const lowBadge = useMemo(() => ({ count: lowCount, meaning: 'running low' }), [lowCount]);
+  const open = useCallback(
+    (name: string) => {
+      const { routes, index } = navigation.getState();
+      const target = routes.find(route => route.name === name)?.key;
+      const press = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      if (target !== routes[index]?.key && !press.defaultPrevented) navigation.navigate(name);
+    },
+    [navigation],
+  );
   const tabs = TABS.map(({ name, icon }, index) => ({
     label: name,
     icon,
     selected: index === state.index,
-    badge: name === 'Pantry' ? { count: lowCount, meaning: 'running low' } : undefined,
-    onPress: () => {
-      const target = state.routes[index]?.key;
-      const press = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-      if (index !== state.index && !press.defaultPrevented) navigation.navigate(name);
-    },
+    badge: name === 'Pantry' ? lowBadge : undefined,
+    onPress: open,
   }));
   return <TabBar tabs={tabs} above={<SyncIndicator />} />;
 }

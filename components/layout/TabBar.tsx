@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { LIFT } from '../../theme/shape';
@@ -19,10 +19,16 @@ interface Tab {
   icon: LucideIcon;
   selected: boolean;
   badge?: { count: number; meaning: string };
-  onPress: () => void;
+  onPress: (label: string) => void;
 }
 
-function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement {
+const TabButton = memo(function TabButton({
+  label,
+  icon,
+  selected,
+  badge,
+  onPress,
+}: Tab): ReactElement {
   const narrow = useIsNarrow();
   const colour = selected ? 'onBrand' : 'muted';
   return (
@@ -32,7 +38,7 @@ function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement
       aria-label={badge?.count ? `${label}, ${badge.count} ${badge.meaning}` : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onPress(label)}
       className={clsx(
         'items-center justify-center gap-px rounded-full',
         selected ? 'bg-brand' : 'bg-card',
@@ -66,7 +72,7 @@ function TabButton({ label, icon, selected, badge, onPress }: Tab): ReactElement
       </Text>
     </Tappable>
   );
-}
+});
 
 /** Rows fade out as they pass under the bar. */
 function Fade(): ReactElement {

@@ -20,6 +20,7 @@ import { listEntries, type ListEntry, type ListGroup } from './listEntries';
 
 type ListProps<Item> = {
   keyOf: (item: Item) => string;
+  /** While it and the items stay the same, drawing the screen again skips the rows. */
   renderItem: (item: Item) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
@@ -62,8 +63,11 @@ export function List<Item>({
     list.current?.scrollToOffset({ offset, animated: true }),
   );
   useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
+
+  const keyOfEntry = (entry: ListEntry<Item>): string =>
+    entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`;
   // After a filter or search, the rows in view are shown without waiting for those beyond them.
-  const selection = `${filter} ${entries.length}`;
+  const selection = `${filter} ${entries.length} ${entries[0] && keyOfEntry(entries[0])}`;
   const isSettled = useDeferredValue(selection) === selection;
 
   const renderEntry = useCallback(
@@ -91,9 +95,7 @@ export function List<Item>({
         drawDistance={isSettled ? DRAW_AHEAD : 0}
         maxItemsInRecyclePool={SPARE_ROWS}
         getItemType={entry => entry.type}
-        keyExtractor={entry =>
-          entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`
-        }
+        keyExtractor={keyOfEntry}
         renderItem={renderEntry}
         ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
         ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}

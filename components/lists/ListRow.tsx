@@ -57,34 +57,41 @@ export function ListRow({
   spokenLabel,
 }: ListRowProps): ReactElement {
   const layout = LAYOUTS[stacked ? 'stacked' : 'beside'];
+  const summary = (
+    <View className={clsx(layout.whole, !below && 'flex-1')}>
+      <View className={layout.text}>
+        <Text variant="strong" colour={titleColour} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value || chip ? (
+        <View className={layout.figures}>
+          {value ? (
+            <Text variant="strong" colour={valueColour} className="text-right">
+              {value}
+            </Text>
+          ) : null}
+          {chip && <Chip {...chip} />}
+        </View>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-1.5">
-        <View className={layout.whole}>
-          <View className={layout.text}>
-            <Text variant="strong" colour={titleColour} numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="secondary" numberOfLines={3}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {value || chip ? (
-            <View className={layout.figures}>
-              {value ? (
-                <Text variant="strong" colour={valueColour} className="text-right">
-                  {value}
-                </Text>
-              ) : null}
-              {chip && <Chip {...chip} />}
-            </View>
-          ) : null}
+      {below ? (
+        <View className="flex-1 gap-1.5">
+          {summary}
+          {below}
         </View>
-        {below}
-      </View>
+      ) : (
+        summary
+      )}
       {chevron && <Icon icon={ChevronRight} size={18} colour="muted" />}
     </>
   );

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { FilterPills } from '../../components/buttons/FilterPills';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -14,12 +14,15 @@ import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useAppSelector } from '../../hooks/useStore';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import type { TabParams } from '../../navigation/params';
+import type { Outlook } from '../../shared/pantry/outlook';
 import { shelvesFor, type PantryFilter } from '../../shared/pantry/shelves';
 import { selectUnpriced } from '../../store/selectors/pantry';
 import { selectLowCount, selectOutlooks } from '../../store/selectors/stock';
 import { EmptyShelf } from './list/EmptyShelf';
 import { PantryRow } from './list/PantryRow';
 import { ShoppingBanner } from './list/ShoppingBanner';
+
+const renderRow = (outlook: Outlook): ReactElement => <PantryRow outlook={outlook} />;
 
 export function PantryScreen({
   route,
@@ -41,6 +44,7 @@ export function PantryScreen({
     filters.push({ value: 'needsPrice', label: 'Needs price', count: unpricedCount });
   const filter =
     filters.find(({ value }) => value === route.params?.filter)?.value ?? 'ingredients';
+  const shelves = useMemo(() => shelvesFor(outlooks, filter, query), [outlooks, filter, query]);
 
   const add = (): void =>
     openEditor('PantryItemEditor', {
@@ -84,9 +88,9 @@ export function PantryScreen({
     >
       <List
         filter={filter}
-        groups={shelvesFor(outlooks, filter, query)}
+        groups={shelves}
         keyOf={({ item }) => item.id}
-        renderItem={outlook => <PantryRow outlook={outlook} />}
+        renderItem={renderRow}
         onRefresh={syncNow}
         header={
           filter === 'needsPrice' && (
