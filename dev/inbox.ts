@@ -26,8 +26,7 @@ export async function readInbox(inboxUrl: string, to?: string): Promise<Mail[]> 
   return ((await response.json()) as Mail[]).reverse();
 }
 
-export const signInCodeOf = ({ subject }: Mail): string | undefined =>
-  /^\d{6}\b/.exec(subject)?.[0];
+const signInCodeOf = ({ subject }: Mail): string | undefined => /^\d{6}\b/.exec(subject)?.[0];
 
 /** Waits for a sign-in code that is in none of the earlier mails, and throws its mail away. */
 export async function takeSignInCode(

@@ -7,7 +7,7 @@ import {
 import { remember, rememberPerObject } from '../../shared/remember';
 
 /** Part of the stored format: a record's chunk is its place on the disk too. */
-export const CHUNKS_PER_TABLE = 32;
+const CHUNKS_PER_TABLE = 32;
 
 export interface Stored {
   id: string;
@@ -32,7 +32,7 @@ const NO_RECORDS: Chunk<never> = [];
 
 export const EMPTY_TABLE: Table<never> = Array.from({ length: CHUNKS_PER_TABLE }, () => NO_RECORDS);
 
-export const buildTables = (tableFor: (name: TableName) => Table<Stored>): Tables =>
+const buildTables = (tableFor: (name: TableName) => Table<Stored>): Tables =>
   Object.fromEntries(TABLE_NAMES.map(name => [name, tableFor(name)])) as Tables;
 
 /** Makes each table when it is first read. */
