@@ -66,17 +66,18 @@ export const storedVersionsStatement = (table: RecordTable): PreparedStatement =
     HAVING coalesce(sum(byte_size), 0) <= ${STORED_VERSIONS_BYTES}`,
 });
 
-/** Takes the business and a cursor. Being one statement, it reads every table from one snapshot. */
-export function pageStatement(tables: RecordTable[]): PreparedStatement {
+/**
+ * Takes the business and a cursor. Being one statement, it reads every table from one snapshot.
+ * It is planned each time: a plan kept from earlier pulls made a large business's pages slower.
+ */
+export function pageStatement(tables: RecordTable[]): string {
   const spanEnd = `$2::bigint + ${PAGE_SPAN}`;
   const waitingIn = ({ sqlName }: RecordTable): string =>
     `SELECT sequence, byte_size FROM ${sqlName}
      WHERE business_id = $1 AND sequence > $2 AND sequence <= ${spanEnd}`;
   const pageOf = (table: RecordTable): string =>
     `'"${table.kind}":' || ${recordsAsJson(table, 'sequence > $2 AND sequence <= page.cursor')}`;
-  return {
-    name: 'pull page',
-    text: `
+  return `
       WITH waiting AS (
         SELECT sequence, count(*) OVER in_order AS records, sum(byte_size) OVER in_order AS bytes
         FROM (
@@ -91,6 +92,5 @@ export function pageStatement(tables: RecordTable[]): PreparedStatement {
         FROM accounts WHERE business_id = $1
       )
       SELECT head, cursor, '{' || concat_ws(',', ${tables.map(pageOf).join()}) || '}' AS "changesJson"
-      FROM page`,
-  };
+      FROM page`;
 }

@@ -8,7 +8,6 @@ import { accountDeleted } from '../account/lock-account';
 import type { Caller } from '../auth/caller';
 import { DeviceEntity } from '../auth/entities/device.entity';
 import { ApiError } from '../common/api-error';
-import { type PreparedStatement, runPrepared } from '../database/prepared';
 import { describeTable } from './record-table';
 import { RecordWriter } from './record-writer';
 import { pageStatement } from './statements';
@@ -21,7 +20,7 @@ interface Page {
 
 @Injectable()
 export class SyncService {
-  private readonly page: PreparedStatement;
+  private readonly page: string;
 
   constructor(
     private readonly manager: EntityManager,
@@ -62,7 +61,7 @@ export class SyncService {
     if (request.since >= head) return { changesJson: '{}', cursor: head, head };
 
     const values = [account.businessId, request.since];
-    const [row] = await runPrepared<Record<keyof Page, string>>(this.manager, this.page, values);
+    const [row] = await this.manager.query<Record<keyof Page, string>[]>(this.page, values);
     if (!row) throw accountDeleted();
     return { changesJson: row.changesJson, cursor: Number(row.cursor), head: Number(row.head) };
   }
