@@ -1,6 +1,6 @@
 import { DataSource, EntityManager } from 'typeorm';
 import { findPostgres, withClient } from '../../dev/database';
-import { aCustomer } from '../../test/support/records';
+import { aCustomer, aPayment } from '../../test/support/records';
 import { OutboxService } from '../src/mail/outbox.service';
 import { SmtpService } from '../src/mail/smtp.service';
 import { backUp } from './back-up';
@@ -69,6 +69,36 @@ describe('when the database drops its connections', () => {
     expect([...statuses]).toEqual([200, 503]);
     const stored = new Set((await phone.pullAll()).customers!.map(({ id }) => id));
     expect(acknowledged.filter(id => !stored.has(id))).toEqual([]);
+  });
+});
+
+describe('when the database fails part of the way through a page', () => {
+  const makePaymentsUnreadable = () =>
+    server.sql(`
+      ALTER TABLE payments RENAME amount TO sound_amount;
+      ALTER TABLE payments RENAME TO sound_payments;
+      CREATE VIEW payments AS SELECT *, sound_amount::uuid AS amount FROM sound_payments`);
+  afterEach(() =>
+    server.sql(`
+      DROP VIEW payments;
+      ALTER TABLE sound_payments RENAME TO payments;
+      ALTER TABLE payments RENAME sound_amount TO amount`),
+  );
+
+  it('a short page is refused', async () => {
+    const phone = await server.signIn();
+    await phone.push({ payments: [aPayment()] });
+    await makePaymentsUnreadable();
+    expect((await phone.get('/sync/pull').expect(500)).body.code).toBe('server_error');
+  });
+
+  it('a page that is already on its way is cut off, so that it never passes for whole', async () => {
+    const phone = await server.signIn();
+    const customers = Array.from({ length: 1_000 }, () => aCustomer());
+    await phone.push({ customers, payments: [aPayment()] });
+    await makePaymentsUnreadable();
+    await expect(phone.get('/sync/pull')).rejects.toMatchObject({ code: 'ECONNRESET' });
+    await server.http.get('/health').expect(200);
   });
 });
 

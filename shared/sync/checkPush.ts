@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Rejection } from '../contract';
 import { shortText } from '../records/fields';
-import { RECORD_SCHEMAS, TABLE_NAMES, type Changes } from '../records/tables';
-import { groupChanges, keyOf, type Change } from './changes';
+import { RECORD_SCHEMAS, TABLE_NAMES, type Changes, type TableName } from '../records/tables';
+import { remember } from '../remember';
+import { groupChanges, type Change } from './changes';
 import { judge } from './judge';
 
 interface CheckedPush {
@@ -13,9 +14,13 @@ interface CheckedPush {
 
 const withAnyId = z.object({ id: shortText }).catch({ id: '' });
 
+const compiledSchemaOf = remember((table: TableName) =>
+  z.compile(RECORD_SCHEMAS[table], { strict: true }),
+);
+
 /** Checks each pushed record by itself, so that a bad one blocks nothing. */
 export function checkPush(changes: Record<string, unknown>, businessId: string): CheckedPush {
-  const accepted = new Map<string, Change>();
+  const accepted: Change[] = [];
   const rejected: Rejection[] = [];
 
   for (const [table, records] of Object.entries(changes)) {
@@ -23,17 +28,19 @@ export function checkPush(changes: Record<string, unknown>, businessId: string):
       rejected.push({ table, id: '', reason: 'Expected a list of records' });
       continue;
     }
+    const latest = new Map<string, Change>();
     for (const pushed of records) {
       const result = checkRecord(table, pushed, businessId);
       if ('reason' in result) {
         rejected.push({ table, id: withAnyId.parse(pushed).id, reason: result.reason });
         continue;
       }
-      const key = keyOf(result);
-      if (judge(result.record, accepted.get(key)?.record) === 'wins') accepted.set(key, result);
+      const { record } = result;
+      if (judge(record, latest.get(record.id)?.record) === 'wins') latest.set(record.id, result);
     }
+    latest.forEach(change => accepted.push(change));
   }
-  return { accepted: groupChanges(accepted.values()), rejected };
+  return { accepted: groupChanges(accepted), rejected };
 }
 
 function checkRecord(
@@ -45,7 +52,7 @@ function checkRecord(
   if (!table) return { reason: 'Unknown table' };
   if (typeof pushed !== 'object' || Array.isArray(pushed)) return { reason: 'Expected a record' };
 
-  const { data: record, error } = RECORD_SCHEMAS[table].safeParse({ ...pushed, businessId });
+  const { data: record, error } = compiledSchemaOf(table).safeParse({ ...pushed, businessId });
   if (error) return { reason: describeFault(error) };
   if (table === 'businesses' && (record.id !== businessId || record.deletedAt)) {
     return { reason: 'An account has exactly one business' };

@@ -23,7 +23,7 @@ export const listWaiting =
   (): Thunk<Waiting[]> =>
   (_dispatch, getState, { copy }) => {
     const waiting = new Map<string, Waiting>();
-    for (const change of copy?.queue.list() ?? []) {
+    for (const change of copy?.queue ?? []) {
       const subject = selectSubject(getState(), change);
       if (!subject) continue;
       const parts = new Set(waiting.get(subject.id)?.parts).add(RECORD_NAMES[change.table]);

@@ -36,8 +36,8 @@ export class ChangeQueue {
     return this.waiting.size;
   }
 
-  list(): Change[] {
-    return [...this.waiting.values()];
+  [Symbol.iterator](): Iterator<Change> {
+    return this.waiting.values();
   }
 
   holds(change: Change): boolean {

@@ -70,7 +70,7 @@ export class LocalCopy {
   load(): StoredBakery {
     const saved = this.savedTables.load();
     const queued = this.queue.load(() => listRecords(saved));
-    const tables = withChanges(saved, groupChanges(this.queue.list()), lazyTables);
+    const tables = withChanges(saved, groupChanges(this.queue), lazyTables);
     const marked = this.shelf.read('bookmark', bookmarkSchema) ?? FIRST_BOOKMARK;
     const uploads = this.shelf.read('uploads', uploadsSchema) ?? [];
     const preferences = this.shelf.readOr('preferences', savedPreferencesSchema, {});

@@ -5,10 +5,11 @@ import type { Change } from '../../shared/sync/changes';
 const MOST_CHARACTERS = LIMITS.pushBytes / 4;
 
 /** As many of the first changes as one push may hold. */
-export function firstBatch(changes: readonly Change[], mostRecords: number): Change[] {
+export function firstBatch(changes: Iterable<Change>, mostRecords: number): Change[] {
   const batch: Change[] = [];
   let characters = 0;
-  for (const change of changes.slice(0, mostRecords)) {
+  for (const change of changes) {
+    if (batch.length === mostRecords) break;
     characters += JSON.stringify(change.record).length;
     if (characters > MOST_CHARACTERS && batch.length > 0) break;
     batch.push(change);

@@ -24,7 +24,7 @@ export async function pushQueue(link: Link): Promise<void> {
   let hasLowered = false;
   let mostRecords: number = LIMITS.pushRecords;
   while (link.copy.queue.size > 0 && !selectIsReadOnly(link.getState())) {
-    const batch = firstBatch(link.copy.queue.list(), mostRecords);
+    const batch = firstBatch(link.copy.queue, mostRecords);
     try {
       await pushBatch(link, batch);
     } catch (error) {
@@ -50,17 +50,18 @@ async function pushBatch(link: Link, batch: readonly Change[]): Promise<void> {
   const reply = await hear(link, server => server.push({ changes: pushed, epoch }));
   copy.queue.markAnswered(batch);
 
+  const refused = new Set(reply.rejected.map(({ table, id }) => recordKey(table, id)));
+  const isRefused = (change: Change): boolean => refused.size > 0 && refused.has(keyOf(change));
+
   // Nothing is left to fix in a record that has since been edited, or replaced by the server's.
-  const editedSince = batch.filter(change => copy.queue.holds(change));
+  const editedSince = batch.filter(change => isRefused(change) && copy.queue.holds(change));
   const replaced = new Set([...listChanges(reply.current), ...editedSince].map(keyOf));
   const rejections = reply.rejected.filter(({ table, id }) => !replaced.has(recordKey(table, id)));
   dispatch(pushAnswered({ pushed, rejections, unsent: copy.queue.size }));
   takeRecords(link, reply.current);
-
-  const refused = new Set(reply.rejected.map(({ table, id }) => recordKey(table, id)));
   noteStamps(
     link,
-    batch.filter(change => !refused.has(keyOf(change))),
+    batch.filter(change => !isRefused(change)),
   );
   followEpoch(link, reply.epoch);
 }
@@ -71,5 +72,5 @@ function lowerQueuedTimes({ dispatch, getState, services, copy }: Link, serverTi
   const { latestStamp } = getState().sync.bookmark;
   const isJustAhead =
     latestStamp > serverTime && latestStamp <= shiftInstant(serverTime, LIMITS.clockAheadMs);
-  dispatch(enqueue(lowerTimes(copy.queue.list(), isJustAhead ? latestStamp : serverTime)));
+  dispatch(enqueue(lowerTimes([...copy.queue], isJustAhead ? latestStamp : serverTime)));
 }

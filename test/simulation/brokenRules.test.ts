@@ -39,7 +39,7 @@ test.each([
       jest.spyOn(ChangeQueue.prototype, 'markAnswered').mockImplementation(function (
         this: ChangeQueue,
       ) {
-        markAnswered.call(this, this.list());
+        markAnswered.call(this, [...this]);
       });
     },
   ],

@@ -2,7 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { subscriptionAt } from '../../../shared/account/access';
 import type { Account } from '../../../shared/contract';
-import { runPrepared } from '../database/prepared';
+import { runPrepared } from '../database/direct-queries';
 import { SETTINGS, type Settings } from '../settings/settings';
 import type { Caller } from './caller';
 

@@ -11,7 +11,7 @@ import { type Change, groupChanges } from '../../../shared/sync/changes';
 import { judge, LOCKED_REASON } from '../../../shared/sync/judge';
 import { accountDeleted, lockAccount } from '../account/lock-account';
 import { ApiError } from '../common/api-error';
-import { type PreparedStatement, runPrepared } from '../database/prepared';
+import { type PreparedStatement, runPrepared } from '../database/direct-queries';
 import { describeTable } from './record-table';
 import { storedVersionsStatement, upsertStatement } from './statements';
 
@@ -42,21 +42,22 @@ async function readStored(manager: EntityManager, batch: Batch): Promise<AnyReco
   return row.records;
 }
 
-async function upsert(manager: EntityManager, batch: Batch): Promise<Set<string>> {
+/** Gives the records that were not written. */
+async function upsert(manager: EntityManager, batch: Batch): Promise<AnyRecord[]> {
   const texts = batch.records.map(record => JSON.stringify(record));
   const values = [
     batch.businessId,
     `[${texts.join()}]`,
     texts.map(text => Buffer.byteLength(text)),
   ];
-  const [row] = await runPrepared<{ writtenIds: string[] }>(manager, batch.upsert, values);
+  const [row] = await runPrepared<{ writtenIds: string[] | null }>(manager, batch.upsert, values);
   if (!row) throw accountDeleted();
-  return new Set(row.writtenIds);
+  const written = new Set(row.writtenIds);
+  return row.writtenIds ? batch.records.filter(record => !written.has(record.id)) : [];
 }
 
 async function writeLatest(manager: EntityManager, batch: Batch): Promise<Kept[]> {
-  const written = await upsert(manager, batch);
-  const losers = batch.records.filter(record => !written.has(record.id));
+  const losers = await upsert(manager, batch);
   const stored = await readStored(manager, { ...batch, records: losers });
   return stored.map(record => ({ table: batch.table, record, isLocked: false }));
 }

@@ -1,4 +1,5 @@
-import type { PreparedStatement } from '../database/prepared';
+import type { TableName } from '../../../shared/records/tables';
+import type { PreparedStatement } from '../database/direct-queries';
 import type { RecordField, RecordTable } from './record-table';
 
 export const PAGE_RECORDS = 5_000;
@@ -17,17 +18,15 @@ const selectField = ({ property, column, type }: RecordField): string =>
     ? `to_char(${column} AT TIME ZONE 'UTC', ${INSTANT_FORMAT}) AS ${property}`
     : `${column} AS ${property}`;
 
-/** A JSON list of the business's matching records as their schema would give them, or null. */
-const recordsAsJson = ({ sqlName, fields }: RecordTable, condition: string): string => `(
-  SELECT json_agg(record) FROM (
-    SELECT ${fields.map(selectField).join()} FROM ${sqlName} WHERE business_id = $1 AND ${condition}
-  ) record
-)`;
+/** The business's matching records as their schema would give them, under the name `record`. */
+const recordsWhere = ({ sqlName, fields }: RecordTable, condition: string): string => `(
+  SELECT ${fields.map(selectField).join()} FROM ${sqlName} WHERE business_id = $1 AND ${condition}
+) record`;
 
 /**
  * Takes the business, the records as JSON and their sizes. Moving the head locks its row until the
  * commit, so sequence numbers become visible in order and a pull never steps over one.
- * Gives no row if the account is gone.
+ * Gives no row if the account is gone, and lists the ids written only if some were not.
  */
 export function upsertStatement(
   table: RecordTable,
@@ -53,7 +52,9 @@ export function upsertStatement(
         ${replaces === 'earlier' ? 'WHERE stored.updated_at < excluded.updated_at' : ''}
         RETURNING id
       )
-      SELECT to_json(ARRAY(SELECT id FROM written)) AS "writtenIds" FROM account`,
+      SELECT CASE WHEN (SELECT count(*) FROM written) < cardinality($3::integer[])
+        THEN to_json(ARRAY(SELECT id FROM written)) END AS "writtenIds"
+      FROM account`,
   };
 }
 
@@ -61,36 +62,45 @@ export function upsertStatement(
 export const storedVersionsStatement = (table: RecordTable): PreparedStatement => ({
   name: `stored ${table.kind}`,
   text: `
-    SELECT coalesce(${recordsAsJson(table, 'id = ANY($2)')}, '[]') AS records
+    SELECT (SELECT coalesce(json_agg(record), '[]') FROM ${recordsWhere(table, 'id = ANY($2)')}) AS records
     FROM ${table.sqlName} WHERE business_id = $1 AND id = ANY($2)
     HAVING coalesce(sum(byte_size), 0) <= ${STORED_VERSIONS_BYTES}`,
 });
 
+/** A record, or under `end` the page's `cursor` and `head`. */
+export interface PageRow {
+  kind: TableName | 'end';
+  json: string;
+}
+
 /**
  * Takes the business and a cursor. Being one statement, it reads every table from one snapshot.
+ * The tables come one after another, since no parallel worker may read `page`.
  * It is planned each time: a plan kept from earlier pulls made a large business's pages slower.
  */
 export function pageStatement(tables: RecordTable[]): string {
   const spanEnd = `$2::bigint + ${PAGE_SPAN}`;
-  const waitingIn = ({ sqlName }: RecordTable): string =>
-    `SELECT sequence, byte_size FROM ${sqlName}
-     WHERE business_id = $1 AND sequence > $2 AND sequence <= ${spanEnd}`;
-  const pageOf = (table: RecordTable): string =>
-    `'"${table.kind}":' || ${recordsAsJson(table, 'sequence > $2 AND sequence <= page.cursor')}`;
+  // With each table in order, PostgreSQL merges them and stops reading when the page is full.
+  const waitingIn = ({ sqlName }: RecordTable): string => `(
+    SELECT sequence, byte_size FROM ${sqlName}
+    WHERE business_id = $1 AND sequence > $2 AND sequence <= ${spanEnd} ORDER BY sequence
+  )`;
+  const pageOf = (table: RecordTable): string => `
+    SELECT '${table.kind}', row_to_json(record)::text
+    FROM ${recordsWhere(table, 'sequence > $2 AND sequence <= (SELECT cursor FROM page)')}`;
   return `
-      WITH waiting AS (
-        SELECT sequence, count(*) OVER in_order AS records, sum(byte_size) OVER in_order AS bytes
-        FROM (
-          ${tables.map(waitingIn).join(' UNION ALL ')} ORDER BY sequence LIMIT ${PAGE_RECORDS + 1}
-        ) every_table
-        WINDOW in_order AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
-      ), page AS MATERIALIZED (
-        SELECT head, coalesce((
-          SELECT min(sequence) - 1 FROM waiting
-          WHERE records > ${PAGE_RECORDS} OR (records > 1 AND bytes > ${PAGE_BYTES})
-        ), least(head, ${spanEnd})) AS cursor
-        FROM accounts WHERE business_id = $1
-      )
-      SELECT head, cursor, '{' || concat_ws(',', ${tables.map(pageOf).join()}) || '}' AS "changesJson"
-      FROM page`;
+    WITH waiting AS (
+      SELECT sequence, count(*) OVER in_order AS records, sum(byte_size) OVER in_order AS bytes
+      FROM (${tables.map(waitingIn).join(' UNION ALL ')}) every_table
+      WINDOW in_order AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
+    ), page AS MATERIALIZED (
+      SELECT head, coalesce((
+        SELECT sequence - 1 FROM waiting
+        WHERE records > ${PAGE_RECORDS} OR (records > 1 AND bytes > ${PAGE_BYTES})
+        ORDER BY sequence LIMIT 1
+      ), least(head, ${spanEnd})) AS cursor
+      FROM accounts WHERE business_id = $1
+    )
+    SELECT 'end' AS kind, row_to_json(page)::text AS json FROM page
+    UNION ALL ${tables.map(pageOf).join(' UNION ALL ')}`;
 }

@@ -2,17 +2,19 @@ import {
   Body,
   Controller,
   Get,
-  Header,
   HttpCode,
   HttpStatus,
   Post,
   Query,
+  Res,
   UseGuards,
 } from '@nestjs/common';
+import type { Response } from 'express';
 import type { PushReply } from '../../../shared/contract';
 import { WritableGuard } from '../account/writable.guard';
 import { type Caller, SignedIn } from '../auth/caller';
 import { PullDto } from './dto/pull.dto';
+import { PageWriter } from './page-writer';
 import { PushedChangesPipe } from './pushed-changes.pipe';
 import { SyncService } from './sync.service';
 
@@ -31,8 +33,11 @@ export class SyncController {
   }
 
   @Get('pull')
-  @Header('Content-Type', 'application/json')
-  pull(@SignedIn() caller: Caller, @Query() request: PullDto): Promise<string> {
-    return this.sync.pull(caller, request);
+  pull(
+    @SignedIn() caller: Caller,
+    @Query() request: PullDto,
+    @Res() reply: Response,
+  ): Promise<void> {
+    return this.sync.pull(caller, request, new PageWriter(reply.type('json')));
   }
 }

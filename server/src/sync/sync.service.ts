@@ -8,15 +8,13 @@ import { accountDeleted } from '../account/lock-account';
 import type { Caller } from '../auth/caller';
 import { DeviceEntity } from '../auth/entities/device.entity';
 import { ApiError } from '../common/api-error';
+import { forEachRow } from '../database/direct-queries';
+import type { PageWriter } from './page-writer';
 import { describeTable } from './record-table';
 import { RecordWriter } from './record-writer';
-import { pageStatement } from './statements';
+import { type PageRow, pageStatement } from './statements';
 
-interface Page {
-  changesJson: string;
-  cursor: number;
-  head: number;
-}
+type PageEnd = Pick<PullReply, 'cursor' | 'head'>;
 
 @Injectable()
 export class SyncService {
@@ -44,26 +42,27 @@ export class SyncService {
     };
   }
 
-  /** A PullReply as JSON text. PostgreSQL writes the records' part, which is passed on unparsed. */
-  async pull(caller: Caller, request: PullRequest): Promise<string> {
-    const { changesJson, cursor, head } = await this.readPage(caller, request);
-    const rest: Omit<PullReply, 'changes'> = {
-      cursor,
-      head,
-      more: cursor < head,
-      ...(await this.finish(caller)),
-    };
-    return `{"changes":${changesJson},${JSON.stringify(rest).slice(1)}`;
+  async pull(caller: Caller, request: PullRequest, writer: PageWriter): Promise<void> {
+    const { cursor, head } = await this.readPage(caller, request, writer);
+    writer.end({ cursor, head, more: cursor < head, ...(await this.finish(caller)) });
   }
 
-  private async readPage({ account, head, epoch }: Caller, request: PullRequest): Promise<Page> {
-    if (request.epoch && request.epoch !== epoch) return { changesJson: '{}', cursor: 0, head };
-    if (request.since >= head) return { changesJson: '{}', cursor: head, head };
+  private async readPage(
+    { account, head, epoch }: Caller,
+    request: PullRequest,
+    writer: PageWriter,
+  ): Promise<PageEnd> {
+    if (request.epoch && request.epoch !== epoch) return { cursor: 0, head };
+    if (request.since >= head) return { cursor: head, head };
 
-    const values = [account.businessId, request.since];
-    const [row] = await this.manager.query<Record<keyof Page, string>[]>(this.page, values);
-    if (!row) throw accountDeleted();
-    return { changesJson: row.changesJson, cursor: Number(row.cursor), head: Number(row.head) };
+    let end: PageEnd | undefined;
+    const query = { text: this.page, values: [account.businessId, request.since] };
+    await forEachRow<PageRow>(this.manager, query, ({ kind, json }) => {
+      if (kind === 'end') end = JSON.parse(json) as PageEnd;
+      else writer.add(kind, json);
+    });
+    if (!end) throw accountDeleted();
+    return end;
   }
 
   private async finish({ account, epoch, deviceId, lastSyncIsStale }: Caller): Promise<SyncReply> {

@@ -134,6 +134,20 @@ describe('a push', () => {
     const { body } = await phone.post('/sync/push', { changes: { customers } }).expect(413);
     expect(body.code).toBe('too_large');
   });
+
+  it('is refused when the stored versions that beat it are too large to send back', async () => {
+    const longest = '₦'.repeat(LIMITS.textLength);
+    const orders = many(200, () =>
+      anOrder({ notes: longest, description: longest, allergies: longest, updatedAt: LATER }),
+    );
+    for (let from = 0; from < orders.length; from += 25) {
+      await phone.push({ orders: orders.slice(from, from + 25) });
+    }
+    const stale = orders.map(({ id }) => anOrder({ id }));
+    const { body } = await phone.post('/sync/push', { changes: { orders: stale } }).expect(413);
+    expect(body.code).toBe('too_large');
+    expect((await phone.push({ orders: stale.slice(0, 10) })).current.orders).toHaveLength(10);
+  });
 });
 
 describe('a pull', () => {
