@@ -7,9 +7,49 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* The panel is plain HTML, and starts from the same blank as the app's views. */
+:where(
+  a,
+  button,
+  dialog,
+  div,
+  h1,
+  h2,
+  iframe,
+  img,
+  input,
+  label,
+  li,
+  main,
+  p,
+  section,
+  select,
+  span,
+  ul
+) {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-decoration: none;
+  list-style: none;
+}
+
+button {
+  cursor: pointer;
+}
+
 #root {
   display: flex;
   flex-direction: column;
+}
+
+/* A tap on a phone leaves no caret, which a browser is slow to move off a covered screen. */
+#root > div {
+  user-select: none;
 }
 
 /* A phone draws no focus ring inside a text field; the app's fields draw their own. */

@@ -31,8 +31,8 @@ export function ToggleRow({
       >
         <span
           className={clsx(
-            'block h-6 w-6 rounded-full bg-card transition-transform',
-            value && 'translate-x-5',
+            'block h-6 w-6 rounded-full bg-card transition-[margin]',
+            value && 'ml-5',
           )}
         />
       </button>
