@@ -109,21 +109,31 @@ export function groupedBy<Name extends TableName>(
     },
   });
 
-  return following(name, groupsIn(new Map()), (before, { gone, arrived }) => {
-    let all = before.all;
-    const copyOfGroup = (record: Row): Row[] | undefined => {
-      const key = record.deletedAt && !options.withDeleted ? null : keyOf(record);
-      if (key === null) return undefined;
-      if (all === before.all) all = new Map(all);
-      let group = all.get(key);
-      if (!group || group === before.all.get(key)) all.set(key, (group = group?.slice() ?? []));
-      return group;
-    };
-    gone.forEach(record => {
-      const group = copyOfGroup(record);
-      group?.splice(group.indexOf(record), 1);
-    });
-    arrived.forEach(record => copyOfGroup(record)?.push(record));
-    return all === before.all ? before : groupsIn(all);
+  const groupOf = (record: Row): string | null =>
+    record.deletedAt && !options.withDeleted ? null : keyOf(record);
+
+  return following(name, groupsIn(new Map()), (before, difference) => {
+    const gone = gather(difference.gone, groupOf);
+    const arrived = gather(difference.arrived, groupOf);
+    if (gone.size + arrived.size === 0) return before;
+    if (before.all.size === 0) return groupsIn(arrived);
+
+    const all = new Map(before.all);
+    const dropped = new Set(difference.gone);
+    gone.forEach((_, key) => all.set(key, all.get(key)?.filter(row => !dropped.has(row)) ?? []));
+    arrived.forEach((rows, key) => all.set(key, all.get(key)?.concat(rows) ?? rows));
+    return groupsIn(all);
   });
+}
+
+function gather<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  rows.forEach(row => {
+    const key = keyOf(row);
+    if (key === null) return;
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  });
+  return groups;
 }
