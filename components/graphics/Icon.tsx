@@ -8,6 +8,8 @@ interface IconProps {
   icon: LucideIcon;
   size?: number;
   colour?: Colour;
+  /** For the box around it. */
+  className?: string;
 }
 
 /** Always decorative: the control or text beside it carries the meaning. */
@@ -15,10 +17,11 @@ export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   colour = 'ink',
+  className,
 }: IconProps): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden>
+    <View aria-hidden className={className}>
       <Glyph size={size} color={palette[colour]} />
     </View>
   );

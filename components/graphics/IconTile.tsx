@@ -1,7 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { TONES, type Tone } from '../tones';
 import { Icon } from './Icon';
 
@@ -23,8 +22,11 @@ export const IconTile = memo(function IconTile({
   size = 'regular',
 }: IconTileProps): ReactElement {
   return (
-    <View className={clsx('items-center justify-center', SIZES[size].tile, TONES[tone].fill)}>
-      <Icon icon={icon} size={SIZES[size].icon} colour={TONES[tone].colour} />
-    </View>
+    <Icon
+      icon={icon}
+      size={SIZES[size].icon}
+      colour={TONES[tone].colour}
+      className={clsx('items-center justify-center', SIZES[size].tile, TONES[tone].fill)}
+    />
   );
 });

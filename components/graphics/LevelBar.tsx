@@ -8,6 +8,7 @@ interface LevelBarProps {
   level: number;
   fill?: Fill;
   thin?: boolean;
+  className?: string;
 }
 
 /** Pictures a figure that is written beside it, so screen readers skip it. */
@@ -15,12 +16,17 @@ export const LevelBar = memo(function LevelBar({
   level,
   fill = 'leaf',
   thin,
+  className,
 }: LevelBarProps): ReactElement {
   const percent = level > 0 ? Math.min(level, 1) * 100 : 0;
   return (
     <View
       aria-hidden
-      className={clsx('overflow-hidden rounded-full bg-hairline', thin ? 'h-1' : 'h-1.5')}
+      className={clsx(
+        'overflow-hidden rounded-full bg-hairline',
+        thin ? 'h-1' : 'h-1.5',
+        className,
+      )}
     >
       <View className={clsx('h-full', FILLS[fill])} style={{ width: `${percent}%` }} />
     </View>

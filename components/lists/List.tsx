@@ -11,8 +11,8 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { COLUMN_WIDTH, SPACING } from '../../theme/shape';
 import { ClearanceContext } from '../layout/clearance';
-import { Column } from '../layout/Column';
 import { useKeepInputInView } from '../layout/useKeepInputInView';
 import { usePullToRefresh, type Refresh } from '../layout/usePullToRefresh';
 import { GroupCaption } from './GroupCaption';
@@ -34,6 +34,13 @@ type ListProps<Item> = {
   { items: readonly Item[]; groups?: never } | { groups: readonly ListGroup<Item>[]; items?: never }
 );
 
+/** A Column around each row would be one more view in every one. */
+const ONE_COLUMN = {
+  width: '100%',
+  maxWidth: COLUMN_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.gutter,
+} as const;
 // Left on, a filter or search that puts rows above the first one would scroll the list.
 const STAY_PUT = { disabled: true };
 /** In points, either side of what is in view. */
@@ -71,18 +78,15 @@ export function List<Item>({
   const isSettled = useDeferredValue(selection) === selection;
 
   const renderEntry = useCallback(
-    ({ item: entry }: { item: ListEntry<Item> }) => (
-      <Column>
-        {entry.type === 'row' ? (
-          <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
-        ) : (
-          <GroupCaption
-            title={entry.title}
-            aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
-          />
-        )}
-      </Column>
-    ),
+    ({ item: entry }: { item: ListEntry<Item> }) =>
+      entry.type === 'row' ? (
+        <View className={clsx(!entry.first && divider)}>{renderItem(entry.item)}</View>
+      ) : (
+        <GroupCaption
+          title={entry.title}
+          aside={typeof entry.aside === 'function' ? entry.aside() : entry.aside}
+        />
+      ),
     [divider, renderItem],
   );
 
@@ -97,10 +101,10 @@ export function List<Item>({
         getItemType={entry => entry.type}
         keyExtractor={keyOfEntry}
         renderItem={renderEntry}
-        ListHeaderComponent={header ? <Column className="gap-3 pb-2 pt-1">{header}</Column> : null}
-        ListFooterComponent={footer ? <Column className="gap-3 pt-3">{footer}</Column> : null}
-        ListEmptyComponent={<Column>{empty}</Column>}
-        contentContainerStyle={{ paddingBottom: clearance }}
+        ListHeaderComponent={header ? <View className="gap-3 pb-2 pt-1">{header}</View> : null}
+        ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
+        ListEmptyComponent={<View>{empty}</View>}
+        contentContainerStyle={{ ...ONE_COLUMN, paddingBottom: clearance }}
         maintainVisibleContentPosition={STAY_PUT}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -31,13 +31,15 @@ export interface ListRowProps {
 const LAYOUTS = {
   beside: {
     whole: 'flex-row items-center gap-2',
-    text: 'flex-1 gap-px',
+    text: 'min-w-0 flex-1 gap-px',
     figures: 'max-w-[60%] items-end gap-0.5',
+    loneFigure: 'max-w-[60%] shrink-0',
   },
   stacked: {
     whole: 'gap-1',
     text: 'gap-px',
     figures: 'flex-row flex-wrap items-center justify-between gap-1',
+    loneFigure: 'self-start',
   },
 };
 
@@ -57,28 +59,46 @@ export function ListRow({
   spokenLabel,
 }: ListRowProps): ReactElement {
   const layout = LAYOUTS[stacked ? 'stacked' : 'beside'];
+  // A line that is alone takes the place of its column: each view counts in a list of these.
+  const heading = (
+    <Text
+      variant="strong"
+      colour={titleColour}
+      numberOfLines={2}
+      className={clsx(!subtitle && layout.text)}
+    >
+      {title}
+    </Text>
+  );
+  const figure = value ? (
+    <Text
+      variant="strong"
+      colour={valueColour}
+      className={clsx('text-right', !chip && layout.loneFigure)}
+    >
+      {value}
+    </Text>
+  ) : null;
   const summary = (
     <View className={clsx(layout.whole, !below && 'flex-1')}>
-      <View className={layout.text}>
-        <Text variant="strong" colour={titleColour} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
+      {subtitle ? (
+        <View className={layout.text}>
+          {heading}
           <Text variant="secondary" numberOfLines={3}>
             {subtitle}
           </Text>
-        ) : null}
-      </View>
-      {value || chip ? (
-        <View className={layout.figures}>
-          {value ? (
-            <Text variant="strong" colour={valueColour} className="text-right">
-              {value}
-            </Text>
-          ) : null}
-          {chip && <Chip {...chip} />}
         </View>
-      ) : null}
+      ) : (
+        heading
+      )}
+      {chip ? (
+        <View className={layout.figures}>
+          {figure}
+          <Chip {...chip} />
+        </View>
+      ) : (
+        figure
+      )}
     </View>
   );
   const content = (

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { FilterPills } from '../../components/buttons/FilterPills';
 import { SearchField } from '../../components/fields/SearchField';
 import { InnerScreen } from '../../components/layout/InnerScreen';
-import { DocumentsOnFile } from './list/DocumentsOnFile';
-import { OutstandingDocuments } from './list/OutstandingDocuments';
+import type { DocumentFilter } from '../../store/selectors/documentLists';
+import { DocumentList } from './list/DocumentList';
 import { usePreparedDrawing } from './usePreparedDrawing';
 
 const FILTERS = [
@@ -13,7 +13,7 @@ const FILTERS = [
 ] as const;
 
 export function DocumentsScreen(): ReactElement {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]['value']>('outstanding');
+  const [filter, setFilter] = useState<DocumentFilter>('outstanding');
   const [query, setQuery] = useState('');
   usePreparedDrawing();
 
@@ -30,11 +30,7 @@ export function DocumentsScreen(): ReactElement {
         </>
       }
     >
-      {filter === 'outstanding' ? (
-        <OutstandingDocuments />
-      ) : (
-        <DocumentsOnFile kind={filter} query={query} onClear={() => setQuery('')} />
-      )}
+      <DocumentList filter={filter} query={query} onClear={() => setQuery('')} />
     </InnerScreen>
   );
 }

@@ -13,6 +13,7 @@ import { List } from '../../components/lists/List';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useAppSelector } from '../../hooks/useStore';
 import { useSyncNow } from '../../hooks/useSyncNow';
+import { useWhenAsked } from '../../hooks/useWhenAsked';
 import type { TabParams } from '../../navigation/params';
 import type { Outlook } from '../../shared/pantry/outlook';
 import { shelvesFor, type PantryFilter } from '../../shared/pantry/shelves';
@@ -25,8 +26,7 @@ import { ShoppingBanner } from './list/ShoppingBanner';
 const renderRow = (outlook: Outlook): ReactElement => <PantryRow outlook={outlook} />;
 
 export function PantryScreen({
-  route,
-  navigation: tab,
+  route: { params: asked },
 }: BottomTabScreenProps<TabParams, 'Pantry'>): ReactElement {
   const syncNow = useSyncNow();
   const openEditor = useOpenEditor();
@@ -34,6 +34,12 @@ export function PantryScreen({
   const lowCount = useAppSelector(selectLowCount);
   const unpricedCount = useAppSelector(state => selectUnpriced(state).length);
   const [query, setQuery] = useState('');
+  const [chosen, choose] = useState(asked?.filter);
+  useWhenAsked(asked, () => {
+    if (!asked) return;
+    choose(asked.filter);
+    setQuery('');
+  });
 
   const filters: { value: PantryFilter; label: string; count?: number }[] = [
     { value: 'ingredients', label: 'Ingredients' },
@@ -42,8 +48,7 @@ export function PantryScreen({
   ];
   if (unpricedCount > 0)
     filters.push({ value: 'needsPrice', label: 'Needs price', count: unpricedCount });
-  const filter =
-    filters.find(({ value }) => value === route.params?.filter)?.value ?? 'ingredients';
+  const filter = filters.find(({ value }) => value === chosen)?.value ?? 'ingredients';
   const shelves = useMemo(() => shelvesFor(outlooks, filter, query), [outlooks, filter, query]);
 
   const add = (): void =>
@@ -77,12 +82,7 @@ export function PantryScreen({
         <>
           {isStocked && query === '' && <ShoppingBanner />}
           {isStocked && <SearchField label="Search the pantry" value={query} onChange={setQuery} />}
-          <FilterPills
-            label="Show"
-            options={filters}
-            value={filter}
-            onChange={chosen => tab.setParams({ filter: chosen })}
-          />
+          <FilterPills label="Show" options={filters} value={filter} onChange={choose} />
         </>
       }
     >

@@ -8,6 +8,12 @@ function fillFor({ isLow, firstUnmet }: Outlook): Fill {
   return isLow ? 'amber' : 'leaf';
 }
 
-export function StockBar({ outlook, thin }: { outlook: Outlook; thin?: boolean }): ReactElement {
-  return <LevelBar level={shelfFullness(outlook)} fill={fillFor(outlook)} thin={thin} />;
+interface StockBarProps {
+  outlook: Outlook;
+  thin?: boolean;
+  className?: string;
+}
+
+export function StockBar({ outlook, ...look }: StockBarProps): ReactElement {
+  return <LevelBar level={shelfFullness(outlook)} fill={fillFor(outlook)} {...look} />;
 }

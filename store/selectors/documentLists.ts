@@ -12,6 +12,8 @@ import { selectOrders } from './orders';
 import { selectToday } from './phone';
 import { selectDocumentsByOrder, selectPaymentsByOrder } from './relations';
 
+export type DocumentFilter = 'outstanding' | DocumentKind;
+
 export const selectOutstandingDocuments = createSelector(
   [selectOrders, selectDocumentsByOrder, selectPaymentsByOrder, selectToday, selectCurrency],
   (orders, documents, payments, today, currency) =>

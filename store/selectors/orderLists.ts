@@ -30,13 +30,18 @@ function selectCandidates(state: RootState, { filter }: OrderView, query = ''): 
 export const selectOrdersIn = createSelector(
   [
     selectCandidates,
-    (_: RootState, view: OrderView) => view,
+    (_: RootState, view: OrderView) => view.filter,
+    (_: RootState, view: OrderView) => view.narrowTo,
     selectUrgencyRule,
     // Debts take a pass over every payment, which no other view has to wait for.
     (state: RootState, view: OrderView) => (view.narrowTo === 'owing' ? selectDebts(state) : null),
   ],
-  (orders, view, urgencyOf, debts) =>
-    ordersIn(orders, view, { urgencyOf, isOwing: ({ id }) => debts?.has(id) ?? false }),
+  (orders, filter, narrowTo, urgencyOf, debts) =>
+    ordersIn(
+      orders,
+      { filter, narrowTo },
+      { urgencyOf, isOwing: ({ id }) => debts?.has(id) ?? false },
+    ),
 );
 
 export const selectOrderGroups = createSelector(

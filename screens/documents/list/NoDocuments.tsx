@@ -1,20 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useNewOrder } from '../../../hooks/useNewOrder';
 import { useAppSelector } from '../../../hooks/useStore';
+import type { DocumentFilter } from '../../../store/selectors/documentLists';
 import { selectOrders } from '../../../store/selectors/orders';
+import { DOCUMENT_LOOKS } from '../documentLooks';
 
-interface NoDocumentsProps {
-  icon: LucideIcon;
-  title: string;
-  hint: string;
-}
+const WHEN_EMPTY = {
+  outstanding: {
+    icon: CircleCheck,
+    title: 'Nothing to follow up',
+    hint: 'Unanswered quotes and unpaid invoices wait here.',
+  },
+  quote: {
+    icon: DOCUMENT_LOOKS.quote.icon,
+    title: 'No quotes yet',
+    hint: 'Open an order and tap Create quote PDF.',
+  },
+  invoice: {
+    icon: DOCUMENT_LOOKS.invoice.icon,
+    title: 'No invoices yet',
+    hint: 'Open an order and tap Create invoice.',
+  },
+};
 
 /** Every document starts from an order, so that is where an empty list leads. */
-export function NoDocuments(props: NoDocumentsProps): ReactElement {
+export function NoDocuments({ filter }: { filter: DocumentFilter }): ReactElement {
   const navigation = useNavigation();
   const newOrder = useNewOrder();
   const hasOrders = useAppSelector(state => selectOrders(state).length > 0);
@@ -27,5 +41,5 @@ export function NoDocuments(props: NoDocumentsProps): ReactElement {
     icon: Plus,
     onPress: newOrder,
   };
-  return <EmptyState {...props} action={hasOrders ? choose : create} />;
+  return <EmptyState {...WHEN_EMPTY[filter]} action={hasOrders ? choose : create} />;
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWhenAsked } from '../../../hooks/useWhenAsked';
 import type { OrderView } from '../../../shared/orders/filters';
 
 export interface ListChoices {
@@ -15,13 +16,10 @@ export interface ListChoices {
 export function useListChoices(asked: OrderView | undefined): ListChoices {
   const [view, setView] = useState<OrderView>(asked ?? { filter: 'active' });
   const [query, setQuery] = useState('');
-  const [answered, setAnswered] = useState(asked);
-
-  if (asked !== answered) {
-    setAnswered(asked);
+  useWhenAsked(asked, () => {
     setView(asked ?? { filter: view.filter });
     if (asked) setQuery('');
-  }
+  });
 
   return { view, setView, query, setQuery };
 }

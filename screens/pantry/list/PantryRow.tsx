@@ -29,19 +29,15 @@ export const PantryRow = memo(function PantryRow({ outlook }: { outlook: Outlook
       onPress={() => navigation.navigate('PantryItem', { itemId: item.id, itemKind: item.kind })}
       below={
         <View className="-mt-1 gap-1">
-          <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-1">
-            <Text variant="secondary" className="shrink">
+          <View className="min-h-5 flex-row flex-wrap items-center gap-1">
+            <Text variant="secondary" className="shrink grow">
               {item.needsPrice ? 'No price yet' : formatPackPrice(item, style)}
             </Text>
-            <View className="shrink flex-row flex-wrap gap-1">
-              {item.needsPrice && <Chip {...NEEDS_PRICE} />}
-              {isLow && <Chip {...LOW_STOCK} />}
-            </View>
+            {item.needsPrice && <Chip {...NEEDS_PRICE} />}
+            {isLow && <Chip {...LOW_STOCK} />}
           </View>
           <View className="flex-row items-center gap-2">
-            <View className="flex-1">
-              <StockBar outlook={outlook} thin />
-            </View>
+            <StockBar outlook={outlook} thin className="flex-1" />
             {!short.isZero() && (
               <Text variant="chip" colour="danger" className="max-w-[80%] text-right">
                 {describeShortfall(outlook, today, style.locale)}
