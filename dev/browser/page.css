@@ -38,6 +38,12 @@ body,
   list-style: none;
 }
 
+iframe,
+img,
+svg {
+  display: block;
+}
+
 button {
   cursor: pointer;
 }
