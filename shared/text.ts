@@ -33,9 +33,6 @@ export function fold(text: string): string {
     .replace(SPECIAL_LETTERS, letter => UNACCENTED[letter] ?? letter);
 }
 
-/** Folds thousands of saved texts in one go, which is far quicker. No record can hold a NUL. */
-export const foldAll = (texts: readonly string[]): string[] => fold(texts.join('\0')).split('\0');
-
 const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
 
 export const searchWords = (query: string): string[] => wordsOf(fold(query));

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { countOrders } from '../../shared/orders/countOrders';
 import type { Customer } from '../../shared/records/customer';
 import { selectOwedBy } from '../../store/selectors/customerDetail';
-import { selectCustomerOrders } from '../../store/selectors/customers';
+import { selectCustomerOrders } from '../../store/selectors/orders';
 
 export const CustomerRow = memo(function CustomerRow({
   customer: { id, name },

@@ -96,7 +96,7 @@ export const frozenMaterials = (frozen: FrozenCosts, currency: string): Material
 });
 
 /** What the order takes from the pantry: one entry for each item, in the item's base unit. */
-export function stockNeeds(lines: OrderLines, book: PriceBook): StockNeed[] {
+export function stockNeeds(lines: OrderLines, book: Pick<PriceBook, 'recipeCost'>): StockNeed[] {
   const needs = new Map<string, StockNeed>();
   const add = (itemId: string, itemKind: ItemKind, qty: Decimal): void => {
     const before = needs.get(itemId)?.qty;

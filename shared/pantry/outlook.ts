@@ -1,14 +1,17 @@
 import { atLeastZero, dec, sum, ZERO, type Decimal } from '../numbers/decimal';
-import type { StockNeed } from '../orders/materials';
 import type { Instant, PlainDate } from '../records/fields';
 import type { Order } from '../records/order';
 import { addDays, startOfDay } from '../time/days';
 import { isLowAt, type PantryItem } from './items';
 
 /** What one active order will take of an item. */
-export interface Demand {
+export interface Claim {
   order: Order;
+  itemId: string;
   qty: Decimal;
+}
+
+export interface Demand extends Omit<Claim, 'itemId'> {
   /** `qty`, plus what every order due before this one takes. */
   runningTotal: Decimal;
 }
@@ -51,32 +54,23 @@ export const packsFor = (qty: Decimal, item: PantryItem): Decimal =>
 export const totalDemand = (demands: readonly Demand[]): Decimal =>
   demands.at(-1)?.runningTotal ?? ZERO;
 
-/** `orders` come soonest due first. */
-export function demandsByItem(
-  orders: readonly Order[],
-  needsOf: (order: Order) => readonly StockNeed[],
-): ReadonlyMap<string, readonly Demand[]> {
-  const byItem = new Map<string, Demand[]>();
-  for (const order of orders) {
-    for (const { itemId, qty } of needsOf(order)) {
-      const demands = byItem.get(itemId) ?? [];
-      demands.push({ order, qty, runningTotal: totalDemand(demands).plus(qty) });
-      byItem.set(itemId, demands);
-    }
-  }
-  return byItem;
+function withRunningTotals(claims: readonly Claim[]): Demand[] {
+  let total = ZERO;
+  return claims.map(({ order, qty }) => ({ order, qty, runningTotal: (total = total.plus(qty)) }));
 }
 
 /** Orders due before this moment are shopped for: it is the end of day `days`. */
 export const shoppingHorizon = (today: PlainDate, days: number): Instant =>
   startOfDay(addDays(today, days + 1));
 
+/** `claims` come soonest due first. */
 export function outlookOf(
   item: PantryItem,
   stock: Decimal,
-  demands: readonly Demand[],
   horizon: Instant,
+  ...claims: Claim[]
 ): Outlook {
+  const demands = withRunningTotals(claims);
   const needed = totalDemand(demands);
   const upcoming = demands.filter(({ order }) => order.dueAt && order.dueAt < horizon);
   const firstUnmet = needed.gt(stock)

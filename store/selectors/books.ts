@@ -5,10 +5,10 @@ import type { Order } from '../../shared/records/order';
 import type { RootState } from '../state';
 import { selectLive, selectRecord } from '../tables/views';
 import { selectCurrency } from './account';
-import { selectCustomer, selectCustomerOrders } from './customers';
+import { selectCustomer } from './customers';
 import { selectPaidByOrder } from './debts';
 import { selectCostSources } from './insights';
-import { selectOrders } from './orders';
+import { selectCustomerOrders, selectOrders } from './orders';
 import { selectCustomers } from './relations';
 import { selectSales, selectTopCustomers } from './revenue';
 

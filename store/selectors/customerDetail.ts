@@ -4,7 +4,7 @@ import { owedOn } from '../../shared/orders/owing';
 import type { OrderDocument } from '../../shared/records/document';
 import { compareText } from '../../shared/text';
 import { selectCurrency } from './account';
-import { selectCustomerOrders } from './customers';
+import { selectCustomerOrders } from './orders';
 import { selectDebts } from './debts';
 import { selectDocumentsByOrder } from './relations';
 

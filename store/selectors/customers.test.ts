@@ -4,7 +4,8 @@ import { openTestBakery } from '../../test/support/phone';
 import { aCustomer, aDocument, anOrder, aPayment } from '../../test/support/records';
 import { deleteCustomer, editCustomer } from '../actions/customers';
 import { selectCustomerDocuments, selectOwedBy } from './customerDetail';
-import { selectCustomerOrders, selectCustomerWith, selectDirectory } from './customers';
+import { selectCustomerWith, selectDirectory } from './customers';
+import { selectCustomerOrders } from './orders';
 
 const emile = aCustomer({ name: 'Émile Roy', phone: '07700 900123' });
 const customers = [

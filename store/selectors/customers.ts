@@ -4,15 +4,11 @@ import { byInitial, searchCustomers } from '../../shared/customers/directory';
 import { comingOccasions } from '../../shared/customers/occasions';
 import { countryOf } from '../../shared/money/currency';
 import type { Customer } from '../../shared/records/customer';
-import type { Order } from '../../shared/records/order';
 import type { RootState } from '../state';
 import { selectLive, selectRecord } from '../tables/views';
 import { selectBusiness } from './account';
-import { selectOrders } from './orders';
 import { selectLocale, selectToday } from './phone';
 import { selectCustomers } from './relations';
-
-const NO_ORDERS: readonly Order[] = [];
 
 export const selectCustomer = (state: RootState, customerId: string): Customer | undefined =>
   selectRecord(state, 'customers', customerId);
@@ -33,17 +29,3 @@ export const selectComingOccasions = createSelector(
   [selectCustomers, selectToday],
   comingOccasions,
 );
-
-const selectOrdersByCustomer = createSelector([selectOrders], orders => {
-  const groups = new Map<string, Order[]>();
-  orders.forEach(order => {
-    const group = groups.get(order.customerId);
-    if (group) group.push(order);
-    else groups.set(order.customerId, [order]);
-  });
-  return groups;
-});
-
-/** Earliest due first and those without a date last, cancelled ones included. */
-export const selectCustomerOrders = (state: RootState, customerId: string): readonly Order[] =>
-  selectOrdersByCustomer(state).get(customerId) ?? NO_ORDERS;

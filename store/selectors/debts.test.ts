@@ -9,7 +9,7 @@ import { selectLive } from '../tables/views';
 import { FIGURES, selectCount } from './dashboard';
 import { selectDebts } from './debts';
 import { selectOwedIn } from './orderLists';
-import { selectOpenOrders, selectOrders } from './orders';
+import { selectCustomerOrders, selectOpenOrders, selectOrders } from './orders';
 import { selectDeliveriesByOrder, selectPaymentsByOrder } from './relations';
 
 test('one customer’s overpayment does not hide another’s debt, and only agreed orders owe', async () => {
@@ -45,6 +45,7 @@ test('one customer’s overpayment does not hide another’s debt, and only agre
 test('whatever changes arrive, in any order, statuses and debts match a fresh working-out', async () => {
   const { phone } = await openTestBakery();
   const id = fc.constantFrom(...Array.from({ length: 3 }, () => anOrder().id));
+  const { customerId } = anOrder();
   const deletedAt = fc.constantFrom(null, null, LONG_AGO);
   const amount = fc.constantFrom('0.1', '19.99', '30', '60');
   const change = fc.oneof(
@@ -55,7 +56,7 @@ test('whatever changes arrive, in any order, statuses and debts match a fresh wo
         price: fc.option(amount),
         status: fc.constantFrom(...ORDER_STATUSES),
       })
-      .map(order => ({ orders: [anOrder(order)] })),
+      .map(order => ({ orders: [anOrder({ ...order, customerId })] })),
     fc.record({ id, deletedAt, orderId: id, amount }).map(paid => ({ payments: [aPayment(paid)] })),
     fc.record({ id, deletedAt, orderId: id }).map(made => ({ deliveries: [aDelivery(made)] })),
   );
@@ -81,6 +82,7 @@ test('whatever changes arrive, in any order, statuses and debts match a fresh wo
           .filter(([, pence]) => pence > 0);
 
         expect(new Set(selectOrders(state))).toEqual(new Set(orders));
+        expect(selectCustomerOrders(state, customerId)).toEqual(selectOrders(state));
         expect(selectOpenOrders(state)).toEqual(
           selectOrders(state).filter(({ status }) => isOpen(status)),
         );

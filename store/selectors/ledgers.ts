@@ -19,7 +19,7 @@ import {
   type TableDifference,
   type Tables,
 } from '../tables/table';
-import type { Groups } from '../tables/views';
+import type { Groups } from '../tables/groups';
 import { selectDeliveriesByOrder } from './relations';
 
 interface Sources {

@@ -8,6 +8,7 @@ import type { PlainDate } from '../../shared/records/fields';
 import type { Order } from '../../shared/records/order';
 import { addDays, startOfDay } from '../../shared/time/days';
 import type { RootState } from '../state';
+import { perOrder } from '../tables/perOrder';
 import { firstIndexWhere } from '../tables/views';
 import { selectCurrency } from './account';
 import { selectDebts } from './debts';
@@ -44,20 +45,20 @@ export const selectOrdersIn = createSelector(
     ),
 );
 
+const selectDeliveryTimes = perOrder(['deliveries'], state => {
+  const deliveries = selectDeliveriesByOrder(state);
+  return ({ id }) => countedDelivery(deliveries.of(id))?.deliveredAt ?? null;
+});
+
 export const selectOrderGroups = createSelector(
   [
     selectOrdersIn,
     (_: RootState, view: OrderView) => view.filter,
     selectToday,
-    selectDeliveriesByOrder,
+    selectDeliveryTimes,
   ],
-  (orders, filter, today, deliveries) =>
-    groupOrders(
-      orders,
-      filter,
-      today,
-      ({ id, dueAt }) => countedDelivery(deliveries.of(id))?.deliveredAt ?? dueAt,
-    ),
+  (orders, filter, today, delivered) =>
+    groupOrders(orders, filter, today, ({ id, dueAt }) => delivered.get(id) ?? dueAt),
 );
 
 export const selectOwedIn = createSelector([selectOrdersIn, selectDebts, selectCurrency], owedOn);

@@ -1,19 +1,21 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Order } from '../../shared/records/order';
-import { foldAll, searchWords } from '../../shared/text';
+import { rememberPerObject } from '../../shared/remember';
+import { fold, searchWords } from '../../shared/text';
 import type { RootState } from '../state';
 import { selectAll } from '../tables/views';
 import { selectOrders } from './orders';
+import { foldedName } from './relations';
 
-const selectTitles = createSelector([selectOrders], orders =>
-  foldAll(orders.map(({ title }) => title)),
-);
+const foldedTitle = rememberPerObject((order: Order) => fold(order.title));
+
+const selectTitles = createSelector([selectOrders], orders => orders.map(foldedTitle));
 
 /** Deleted customers too, since their orders stay. */
 const selectCustomerSearch = createSelector(
   [(state: RootState) => selectAll(state, 'customers')],
   customers => {
-    const names = foldAll(customers.map(({ name }) => name));
+    const names = customers.map(foldedName);
     return (word: string) =>
       new Set(customers.filter((_, index) => names[index]?.includes(word)).map(({ id }) => id));
   },

@@ -3,6 +3,7 @@ import { countedDelivery, isActive, isOpen, statusOf } from '../../shared/orders
 import type { Delivery, Order } from '../../shared/records/order';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
+import { groupedBy } from '../tables/groups';
 import { perOrder } from '../tables/perOrder';
 import { selectLive, selectRecord, sortedBy, thenById } from '../tables/views';
 import { selectDeliveriesByOrder } from './relations';
@@ -52,6 +53,19 @@ export const selectOpenOrders = createSelector(
 
 export const selectActiveOrders = createSelector([selectOpenOrders], (orders): readonly Order[] =>
   orders.filter(order => isActive(order.status)),
+);
+
+const selectSavedByCustomer = groupedBy('orders', order => order.customerId, {
+  order: soonestFirst,
+});
+
+/** Sorted like `selectOrders`, cancelled ones included. */
+export const selectCustomerOrders = createSelector(
+  [
+    (state: RootState, customerId: string) => selectSavedByCustomer(state).of(customerId),
+    selectStatusCorrections,
+  ],
+  withCorrections,
 );
 
 /** One order with its true status. Read orders through this, not from their table. */

@@ -2,7 +2,8 @@ import type { Payment } from '../../shared/records/order';
 import { rememberPerObject } from '../../shared/remember';
 import { compareText, fold } from '../../shared/text';
 import type { RootState } from '../state';
-import { groupedBy, sortedBy } from '../tables/views';
+import { groupedBy } from '../tables/groups';
+import { sortedBy } from '../tables/views';
 
 interface Named {
   name: string;

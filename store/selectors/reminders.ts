@@ -13,7 +13,8 @@ import {
 } from '../../shared/reminders/wording';
 import { compareText } from '../../shared/text';
 import type { RootState } from '../state';
-import { groupedBy, selectLive, type Groups } from '../tables/views';
+import { groupedBy, type Groups } from '../tables/groups';
+import { selectLive } from '../tables/views';
 import { selectCustomer } from './customers';
 import { selectActiveOrders, selectOrder } from './orders';
 import { selectLocale, selectTimeZone, selectToday } from './phone';

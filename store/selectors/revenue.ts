@@ -5,9 +5,8 @@ import type { Decimal } from '../../shared/numbers/decimal';
 import { countedDelivery } from '../../shared/orders/status';
 import type { Order } from '../../shared/records/order';
 import { selectCurrency } from './account';
-import { selectCustomerOrders } from './customers';
 import { selectPaidByOrder } from './debts';
-import { selectOrder, selectOrders } from './orders';
+import { selectCustomerOrders, selectOrder, selectOrders } from './orders';
 import { selectDeliveriesByOrder } from './relations';
 
 const selectSalesRule = createSelector(

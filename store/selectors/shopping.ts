@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { gather } from '../../shared/gather';
 import { shoppingLinesFor, shoppingListOf } from '../../shared/pantry/shopping';
 import type { Order } from '../../shared/records/order';
-import type { ShoppingTick } from '../../shared/records/pantry';
 import { compareText } from '../../shared/text';
 import { startOfDay } from '../../shared/time/days';
 import type { RootState } from '../state';
@@ -15,12 +15,10 @@ const selectTodaysTicks = createSelector(
     (state: RootState) => correctedTime(state, Date.parse(startOfDay(selectToday(state)))),
   ],
   (ticks, midnight) => {
-    const byItem = new Map<string, ShoppingTick[]>();
-    ticks
+    const todays = ticks
       .filter(tick => tick.tickedAt >= midnight)
-      .sort((a, b) => compareText(a.tickedAt, b.tickedAt))
-      .forEach(tick => byItem.set(tick.itemId, [...(byItem.get(tick.itemId) ?? []), tick]));
-    return byItem;
+      .sort((a, b) => compareText(a.tickedAt, b.tickedAt));
+    return gather(todays, tick => tick.itemId);
   },
 );
 

@@ -1,33 +1,26 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Decimal, Numeric } from '../../shared/numbers/decimal';
-import { stockNeeds, type OrderLines, type PriceBook } from '../../shared/orders/materials';
 import { asPantryItem, isLowAt, type PantryItem } from '../../shared/pantry/items';
-import { ledgerOf, stockLeft } from '../../shared/pantry/ledger';
+import { ledgerOf, stockLeft, type Ledgers } from '../../shared/pantry/ledger';
 import {
-  demandsByItem,
   shortageFor,
   outlookOf,
   shoppingHorizon,
-  type Demand,
+  type Claim,
   type Outlook,
   type Shortage,
 } from '../../shared/pantry/outlook';
 import type { Instant } from '../../shared/records/fields';
+import { rememberPerObject } from '../../shared/remember';
 import { laterThan } from '../../shared/time/days';
 import type { RootState } from '../state';
 import { selectRecord } from '../tables/views';
-import { selectOrderNeeds, selectPriceBook } from './costs';
+import { selectClaims } from './claims';
+import { selectOrderNeeds } from './costs';
 import { selectLedger, selectLedgers } from './ledgers';
-import { selectActiveOrders, selectOrder } from './orders';
+import { selectOrder } from './orders';
 import { selectTimeZone, selectToday } from './phone';
-import {
-  selectIngredients,
-  selectRecipesByOrder,
-  selectSupplies,
-  selectSuppliesByOrder,
-} from './relations';
-
-const NO_DEMANDS: readonly Demand[] = [];
+import { selectIngredients, selectSupplies } from './relations';
 
 /** Finds an archived item too. */
 export function selectPantryItem(state: RootState, itemId: string): PantryItem | undefined {
@@ -54,18 +47,20 @@ export const selectNextEventTime = (
 ): Instant =>
   itemIds.reduce((time, id) => laterThan(selectLedger(state, id).events.at(-1)?.at, time), now);
 
-const needsOf = weakMapMemoize(
-  (book: PriceBook, recipes: OrderLines['recipes'], supplies: OrderLines['supplies']) =>
-    stockNeeds({ recipes, supplies }, book),
-);
+const lastOutlookOf = rememberPerObject<PantryItem, typeof outlookOf>(() => lruMemoize(outlookOf));
 
-const selectDemands = createSelector(
-  [selectActiveOrders, selectPriceBook, selectRecipesByOrder, selectSuppliesByOrder],
-  (orders, book, recipes, supplies) =>
-    demandsByItem(orders, ({ id }) => needsOf(book, recipes.of(id), supplies.of(id))),
-);
-
-const rememberedOutlook = weakMapMemoize(outlookOf);
+const rememberedOutlook = (
+  item: PantryItem,
+  ledgers: Ledgers,
+  claims: ReadonlyMap<string, readonly Claim[]>,
+  horizon: Instant,
+): Outlook =>
+  lastOutlookOf(item)(
+    item,
+    stockLeft(ledgerOf(ledgers, item.id)),
+    horizon,
+    ...(claims.get(item.id) ?? []),
+  );
 
 export const selectShoppingDays = (state: RootState): number => state.preferences.shoppingDays;
 
@@ -76,22 +71,16 @@ const selectHorizon = createSelector(
 
 /** One for each item in the pantry, and the same object for as long as nothing in it changes. */
 export const selectOutlooks = createSelector(
-  [selectPantryItems, selectLedgers, selectDemands, selectHorizon],
-  (items, ledgers, demands, horizon): readonly Outlook[] =>
-    items.map(item =>
-      rememberedOutlook(
-        item,
-        stockLeft(ledgerOf(ledgers, item.id)),
-        demands.get(item.id) ?? NO_DEMANDS,
-        horizon,
-      ),
-    ),
+  [selectPantryItems, selectLedgers, selectClaims, selectHorizon],
+  (items, ledgers, claims, horizon): readonly Outlook[] =>
+    items.map(item => rememberedOutlook(item, ledgers, claims, horizon)),
 );
 
 export function selectOutlook(state: RootState, itemId: string): Outlook | undefined {
   const item = selectPantryItem(state, itemId);
-  const demands = selectDemands(state).get(itemId) ?? NO_DEMANDS;
-  return item && rememberedOutlook(item, selectStock(state, itemId), demands, selectHorizon(state));
+  return (
+    item && rememberedOutlook(item, selectLedgers(state), selectClaims(state), selectHorizon(state))
+  );
 }
 
 const isLow = weakMapMemoize(isLowAt);

@@ -26,13 +26,17 @@ export function perOrder<Value>(
     if (gone.length + touched.length === 0) return known;
 
     const valueOf = selectRule({ tables: after });
-    const values = new Map(known);
-    gone.forEach(({ id }) => values.delete(id));
+    const changed = new Map<string, Value | null>();
+    gone.forEach(({ id }) => known.has(id) && changed.set(id, null));
     touched.forEach(order => {
       const value = order.deletedAt ? null : valueOf(order);
-      if (value === null) values.delete(order.id);
-      else values.set(order.id, value);
+      if (value === (known.get(order.id) ?? null)) changed.delete(order.id);
+      else changed.set(order.id, value);
     });
+    if (changed.size === 0) return known;
+
+    const values = new Map(known);
+    changed.forEach((value, id) => (value === null ? values.delete(id) : values.set(id, value)));
     return values;
   });
 }

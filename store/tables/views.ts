@@ -4,12 +4,7 @@ import { compareText } from '../../shared/text';
 import { following, type View, type WithTables } from './following';
 import { findIn, type Chunk, type Stored, type Table } from './table';
 
-export interface Groups<Row> {
-  /** The same array for as long as nothing in it changes. */
-  of(key: string): readonly Row[];
-}
-
-type Compare<Row> = (a: Row, b: Row) => number;
+export type Compare<Row> = (a: Row, b: Row) => number;
 
 const NONE: readonly never[] = [];
 
@@ -89,51 +84,4 @@ export function firstIndexWhere<Row>(
     else low = middle + 1;
   }
   return low;
-}
-
-/** A table's live records by a key, such as their parent's id. A null key leaves one out. */
-export function groupedBy<Name extends TableName>(
-  name: Name,
-  keyOf: (record: RecordOf<Name>) => string | null,
-  options: { order?: Compare<RecordOf<Name>>; withDeleted?: boolean } = {},
-): View<Groups<RecordOf<Name>>> {
-  type Row = RecordOf<Name>;
-  const compare = thenById(options.order);
-  // Most groups are of orders long past and never read, so each is sorted when it first is.
-  const inOrder = rememberPerObject((group: Row[]) => group.sort(compare));
-  const groupsIn = (all: Map<string, Row[]>): Groups<Row> & { all: Map<string, Row[]> } => ({
-    all,
-    of(key) {
-      const group = all.get(key);
-      return group && group.length > 1 ? inOrder(group) : (group ?? NONE);
-    },
-  });
-
-  const groupOf = (record: Row): string | null =>
-    record.deletedAt && !options.withDeleted ? null : keyOf(record);
-
-  return following(name, groupsIn(new Map()), (before, difference) => {
-    const gone = gather(difference.gone, groupOf);
-    const arrived = gather(difference.arrived, groupOf);
-    if (gone.size + arrived.size === 0) return before;
-    if (before.all.size === 0) return groupsIn(arrived);
-
-    const all = new Map(before.all);
-    const dropped = new Set(difference.gone);
-    gone.forEach((_, key) => all.set(key, all.get(key)?.filter(row => !dropped.has(row)) ?? []));
-    arrived.forEach((rows, key) => all.set(key, all.get(key)?.concat(rows) ?? rows));
-    return groupsIn(all);
-  });
-}
-
-function gather<Row>(rows: readonly Row[], keyOf: (row: Row) => string | null): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  rows.forEach(row => {
-    const key = keyOf(row);
-    if (key === null) return;
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  });
-  return groups;
 }

@@ -187,6 +187,11 @@ test('a stock take saves every count at once and leaves blank items alone', asyn
   await expect(phone.control(/^Flour/)).toContainText('1.5 kg');
   await expect(phone.control(/^Cocoa/)).toContainText('80 g');
 
+  // The Dashboard's warning must show its item, whatever was left in the search.
+  await phone.role('searchbox').fill('flour');
+  await phone.tap('Home');
+  await phone.tap(/^1 item is running low/);
+  await phone.tap('Ingredients');
   await phone.tap('Home');
   await phone.tap(/^1 item is running low/);
   await phone.tap(/^Cake stand/);

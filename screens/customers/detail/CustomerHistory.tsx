@@ -5,7 +5,7 @@ import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useStore';
 import { groupOrders } from '../../../shared/orders/groups';
 import { selectCustomerDocuments } from '../../../store/selectors/customerDetail';
-import { selectCustomerOrders } from '../../../store/selectors/customers';
+import { selectCustomerOrders } from '../../../store/selectors/orders';
 import { selectToday } from '../../../store/selectors/phone';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { OrderRow } from '../../orders/OrderRow';

@@ -8,7 +8,7 @@ import { describeCustomerDeletion } from '../../../shared/customers/deletion';
 import type { Customer } from '../../../shared/records/customer';
 import { deleteCustomer } from '../../../store/actions/customers';
 import { selectCustomerDocuments, selectOwedBy } from '../../../store/selectors/customerDetail';
-import { selectCustomerOrders } from '../../../store/selectors/customers';
+import { selectCustomerOrders } from '../../../store/selectors/orders';
 
 export function DeleteCustomerButton({
   customer: { id, name },

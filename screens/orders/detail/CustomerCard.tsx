@@ -7,7 +7,8 @@ import { Card } from '../../../components/surfaces/Card';
 import { useAppSelector } from '../../../hooks/useStore';
 import { describeNthOrder, nameOnOrder } from '../../../shared/orders/details';
 import type { Order } from '../../../shared/records/order';
-import { selectCustomer, selectCustomerOrders } from '../../../store/selectors/customers';
+import { selectCustomer } from '../../../store/selectors/customers';
+import { selectCustomerOrders } from '../../../store/selectors/orders';
 import { ContactButtons } from '../../customers/ContactButtons';
 
 export function CustomerCard({ order }: { order: Order }): ReactElement {
