@@ -4,7 +4,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import House from 'lucide-react-native/icons/house';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { TabBar } from '../components/layout/TabBar';
 import { useAppSelector } from '../hooks/useStore';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
@@ -18,6 +18,7 @@ import type { TabParams } from './params';
 import { RestWhileHidden } from './RestWhileHidden';
 import { SyncIndicator } from './SyncIndicator';
 import { useNotifications } from './useNotifications';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -30,7 +31,10 @@ const TABS = [
 ] as const;
 
 function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const lowCount = useAppSelector(selectLowCount);
+  usePreloadedTabs(navigation);
+  // Stock takes every event since the first day, which the app's first frame must not wait for.
+  const hasDrawn = useDeferredValue(true, false);
+  const lowCount = useAppSelector(app => (hasDrawn ? selectLowCount(app) : 0));
   const lowBadge = useMemo(() => ({ count: lowCount, meaning: 'running low' }), [lowCount]);
   const open = useCallback(
     (name: string) => {

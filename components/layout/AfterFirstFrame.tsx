@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** For the lower part of a long screen, so that the top appears and changes without waiting for it. */
+/** For the lower part of a long screen, so that the top is shown without waiting for it. */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
+  return useDeferredValue(true, false) ? children : null;
 }

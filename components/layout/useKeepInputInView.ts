@@ -8,6 +8,8 @@ interface Wiring {
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll'>;
   /** For a view that holds the inputs and starts where the scrolling content does. */
   contentRef: RefObject<View | null>;
+  /** For a scroller that was replaced, which reports no scroll. */
+  noteAtTop: () => void;
 }
 
 /** Scrolls to the focused input when the keyboard takes its room, which iOS does not. */
@@ -35,6 +37,7 @@ export function useKeepInputInView(scrollTo: (offset: number) => void): Wiring {
 
   return {
     contentRef,
+    noteAtTop: () => void (viewport.current.top = 0),
     scrollProps: {
       // A sheet, and any screen on Android, shrinks only after the keyboard has shown.
       onLayout({ nativeEvent }) {

@@ -4,7 +4,6 @@ import {
   useCallback,
   useContext,
   useDeferredValue,
-  useLayoutEffect,
   useMemo,
   useRef,
   type ReactElement,
@@ -17,6 +16,7 @@ import { useKeepInputInView } from '../layout/useKeepInputInView';
 import { usePullToRefresh, type Refresh } from '../layout/usePullToRefresh';
 import { GroupCaption } from './GroupCaption';
 import { listEntries, type ListEntry, type ListGroup } from './listEntries';
+import { useReturnToTop } from './useReturnToTop';
 
 type ListProps<Item> = {
   keyOf: (item: Item) => string;
@@ -28,7 +28,7 @@ type ListProps<Item> = {
   onRefresh?: Refresh;
   /** Space in place of hairlines, for rows that are cards. */
   spaced?: boolean;
-  /** A new one returns the list to the top. Unlike a `key`, it keeps the rows for reuse. */
+  /** Names the filter and search. A new one returns the list to the top. */
   filter?: string;
 } & (
   { items: readonly Item[]; groups?: never } | { groups: readonly ListGroup<Item>[]; items?: never }
@@ -45,6 +45,8 @@ const ONE_COLUMN = {
 const STAY_PUT = { disabled: true };
 /** In points, either side of what is in view. */
 const DRAW_AHEAD = 250;
+/** Enough to fill a tablet. */
+const FIRST_ENTRIES = 40;
 /** Rows kept for reuse are redrawn by every filter and search, though nobody sees them. */
 const SPARE_ROWS = 2;
 
@@ -59,23 +61,28 @@ export function List<Item>({
   empty,
   onRefresh,
   spaced,
-  filter,
+  filter = '',
 }: ListProps<Item>): ReactElement {
   const clearance = useContext(ClearanceContext);
   const refreshControl = usePullToRefresh(onRefresh);
-  const entries = useMemo(() => listEntries(groups ?? [{ items }]), [groups, items]);
+  // After a filter or search, the rows in view are shown without waiting for those beyond them.
+  const isSettled = useDeferredValue<string | null>(filter, null) === filter;
+  const entries = useMemo(
+    () => listEntries(groups ?? [{ items }], isSettled ? Infinity : FIRST_ENTRIES),
+    [groups, isSettled, items],
+  );
   const divider = spaced ? 'pt-2.5' : 'border-t border-hairline';
   const list = useRef<FlashListRef<ListEntry<Item>>>(null);
-  const { scrollProps, contentRef } = useKeepInputInView(offset =>
+  const { scrollProps, contentRef, noteAtTop } = useKeepInputInView(offset =>
     list.current?.scrollToOffset({ offset, animated: true }),
   );
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [filter]);
+  const { restarts, noteOffset } = useReturnToTop(filter, DRAW_AHEAD, () => {
+    list.current?.scrollToTop({ animated: false });
+    noteAtTop();
+  });
 
   const keyOfEntry = (entry: ListEntry<Item>): string =>
     entry.type === 'row' ? keyOf(entry.item) : `caption ${entry.title}`;
-  // After a filter or search, the rows in view are shown without waiting for those beyond them.
-  const selection = `${filter} ${entries.length} ${entries[0] && keyOfEntry(entries[0])}`;
-  const isSettled = useDeferredValue(selection) === selection;
 
   const renderEntry = useCallback(
     ({ item: entry }: { item: ListEntry<Item> }) =>
@@ -93,8 +100,12 @@ export function List<Item>({
   return (
     <View ref={contentRef} onLayout={scrollProps.onLayout} className="flex-1">
       <FlashList
+        key={restarts}
         ref={list}
-        onScroll={scrollProps.onScroll}
+        onScroll={event => {
+          scrollProps.onScroll?.(event);
+          noteOffset(event.nativeEvent.contentOffset.y);
+        }}
         data={entries}
         drawDistance={isSettled ? DRAW_AHEAD : 0}
         maxItemsInRecyclePool={SPARE_ROWS}

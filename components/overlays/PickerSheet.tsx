@@ -100,7 +100,8 @@ function SearchableOptions<Value extends string>({
       </Column>
       <BottomSheetFlatList
         data={found}
-        keyExtractor={({ option }) => option.value}
+        // By place, so that a keystroke refills the rows and does not replace them.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
           <Column>
             {(index > 0 || create) && <Hairline />}
@@ -109,7 +110,7 @@ function SearchableOptions<Value extends string>({
         )}
         ListEmptyComponent={create ? hint : <NoResults query={name} onClear={() => setQuery('')} />}
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
       />
     </>

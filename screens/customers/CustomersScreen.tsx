@@ -41,7 +41,7 @@ export function CustomersScreen(): ReactElement {
       footer={!hasNobody && <Button {...add} />}
     >
       <List
-        filter={String(isSearching)}
+        filter={query}
         groups={groups}
         keyOf={({ id }) => id}
         renderItem={customer => <CustomerRow customer={customer} />}

@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
+import { Lagging } from '../../components/layout/Lagging';
 import { InnerScreen } from '../../components/layout/InnerScreen';
 import { useNewOrder } from '../../hooks/useNewOrder';
 import { useAppSelector } from '../../hooks/useStore';
@@ -37,11 +37,11 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactEl
           action={{ label: 'New order', onPress: newOrder }}
         />
       )}
-      <AfterFirstFrame>
+      <Lagging>
         <ActiveOrders
           onSeeAll={() => navigation.navigate('InsightsList', { list: 'active', period })}
         />
-      </AfterFirstFrame>
+      </Lagging>
     </InnerScreen>
   );
 }

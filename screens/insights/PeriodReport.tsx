@@ -3,7 +3,7 @@ import pluralize from 'pluralize';
 import type { ReactElement } from 'react';
 import type { TextButtonProps } from '../../components/buttons/TextButton';
 import { Notice } from '../../components/feedback/Notice';
-import { AfterFirstFrame } from '../../components/layout/AfterFirstFrame';
+import { Lagging } from '../../components/layout/Lagging';
 import { Section } from '../../components/layout/Section';
 import { Rows } from '../../components/lists/Rows';
 import { useAppSelector } from '../../hooks/useStore';
@@ -57,7 +57,7 @@ export function PeriodReport({ period }: { period: Period }): ReactElement {
           ))}
         </Section>
       )}
-      <AfterFirstFrame>
+      <Lagging>
         <Section title="Top customers" action={seeAll('customers')}>
           <Rows>
             {customers.slice(0, TOP_FEW).map(value => (
@@ -80,7 +80,7 @@ export function PeriodReport({ period }: { period: Period }): ReactElement {
         {(hasSales || report.before.revenue.gt(0)) && (
           <Comparison period={period} report={report} />
         )}
-      </AfterFirstFrame>
+      </Lagging>
     </>
   );
 }

@@ -87,7 +87,7 @@ export function PantryScreen({
       }
     >
       <List
-        filter={filter}
+        filter={`${filter} ${query}`}
         groups={shelves}
         keyOf={({ item }) => item.id}
         renderItem={renderRow}

@@ -113,6 +113,7 @@ export function StockTakeScreen(): ReactElement {
       }
     >
       <List
+        filter={query}
         groups={groups}
         keyOf={({ item }) => item.id}
         renderItem={renderRow}

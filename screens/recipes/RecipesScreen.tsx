@@ -47,6 +47,7 @@ export function RecipesScreen(): ReactElement {
       }
     >
       <List
+        filter={query}
         items={recipes}
         keyOf={({ id }) => id}
         renderItem={recipe => <RecipeRow recipe={recipe} />}

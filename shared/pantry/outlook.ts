@@ -63,7 +63,7 @@ function withRunningTotals(claims: readonly Claim[]): Demand[] {
 export const shoppingHorizon = (today: PlainDate, days: number): Instant =>
   startOfDay(addDays(today, days + 1));
 
-/** `claims` come soonest due first. */
+/** `claims` come soonest due first, and one by one so that a memo can compare them. */
 export function outlookOf(
   item: PantryItem,
   stock: Decimal,

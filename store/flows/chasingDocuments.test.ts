@@ -12,7 +12,7 @@ import { markPaid } from '../actions/documents';
 import { cancelOrder, confirmOrder, deleteOrder } from '../actions/orders';
 import { savePayment } from '../actions/payments';
 import { selectBusiness } from '../selectors/account';
-import { selectDocumentSearch, selectOutstandingDocuments } from '../selectors/documentLists';
+import { selectFoundDocuments, selectOutstandingDocuments } from '../selectors/documentLists';
 import { selectPaymentsByOrder } from '../selectors/relations';
 
 const TODAY = '2027-01-08';
@@ -99,7 +99,7 @@ test('search finds drafts and sent documents by number, name or cake', async () 
   phone.wait(1_000);
   await makeDraft(phone, other.id, 'quote');
   const find = (query: string) =>
-    selectDocumentSearch(phone.state)('quote', query).map(({ number }) => number);
+    selectFoundDocuments(phone.state, 'quote', query).map(({ number }) => number);
   expect(['PRIYA ', 'creme', 'q-0001', 'tom'].map(find)).toEqual([
     ['Q-0002', 'Q-0001'],
     ['Q-0002'],

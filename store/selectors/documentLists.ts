@@ -29,8 +29,7 @@ const wordsAsSent = rememberPerObject(({ number, customer, order }: DocumentCont
   fold(`${number} ${customer.name} ${order.title}`),
 );
 
-/** Finds documents, newest first, by the number, customer and cake that they print. */
-export const selectDocumentSearch = createSelector(
+const selectDocumentSearch = createSelector(
   [
     selectNewestDocuments,
     selectDocumentsByOrder,
@@ -55,4 +54,14 @@ export const selectDocumentSearch = createSelector(
       return query ? ofKind.filter(document => matches(wordsOf(document))) : ofKind;
     };
   },
+);
+
+/** Newest first, by the number, customer and cake that they print. */
+export const selectFoundDocuments = createSelector(
+  [
+    selectDocumentSearch,
+    (_: RootState, kind: DocumentKind) => kind,
+    (_: RootState, __: DocumentKind, query: string) => query,
+  ],
+  (search, kind, query) => search(kind, query),
 );

@@ -199,3 +199,19 @@ test('a stock take saves every count at once and leaves blank items alone', asyn
   await phone.dialog.tap('Put back in stock');
   await expect(phone.text('1 in stock now')).toBeVisible();
 });
+
+test('a search from far down the pantry starts at its first match', async ({ baker }) => {
+  const ingredients = Array.from({ length: 80 }, (_, place) =>
+    anIngredient({ name: `Sprinkles ${place + 10}` }),
+  );
+  await baker.seed({ ingredients });
+  const phone = await baker.openPhone();
+  await phone.tap('Pantry');
+  const first = phone.control(/^Sprinkles 10/);
+  await first.hover();
+  await phone.page.mouse.wheel(0, 3_000);
+  await expect(first).toHaveCount(0);
+
+  await phone.role('searchbox').fill('spr');
+  await expect(first).toBeInViewport();
+});

@@ -1,14 +1,16 @@
-import { useMemo, type ReactElement } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import type { ReactElement } from 'react';
 import { NoResults } from '../../../components/feedback/NoResults';
 import { List } from '../../../components/lists/List';
 import type { ListGroup } from '../../../components/lists/listEntries';
-import { useMoney } from '../../../hooks/useMoney';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { OutstandingGroup } from '../../../shared/documents/outstanding';
+import { formatMoney } from '../../../shared/money/money';
 import type { OrderDocument } from '../../../shared/records/document';
+import { selectMoneyStyle } from '../../../store/selectors/account';
 import {
-  selectDocumentSearch,
+  selectFoundDocuments,
   selectOutstandingDocuments,
   type DocumentFilter,
 } from '../../../store/selectors/documentLists';
@@ -24,20 +26,17 @@ const CAPTIONS: Record<OutstandingGroup['standing'], string> = {
   draft: 'Drafts',
 };
 
-function useDocumentGroups(filter: DocumentFilter, query: string): ListGroup<OrderDocument>[] {
-  const money = useMoney();
-  const kind = filter === 'outstanding' ? null : filter;
-  const search = useAppSelector(state => kind && selectDocumentSearch(state));
-  const outstanding = useAppSelector(state => (kind ? null : selectOutstandingDocuments(state)));
-  return useMemo(() => {
-    if (kind && search) return [{ items: search(kind, query) }];
-    return (outstanding ?? []).map(({ standing, documents, owed }) => ({
+const selectToFollowUp = createSelector(
+  [selectOutstandingDocuments, selectMoneyStyle],
+  (outstanding, style): ListGroup<OrderDocument>[] =>
+    outstanding.map(({ standing, documents, owed }) => ({
       title: CAPTIONS[standing],
-      aside: owed ? `${money(owed)} to pay` : undefined,
+      aside: owed ? `${formatMoney(owed, style)} to pay` : undefined,
       items: documents,
-    }));
-  }, [kind, money, outstanding, query, search]);
-}
+    })),
+);
+
+const selectOnFile = createSelector([selectFoundDocuments], items => [{ items }]);
 
 interface DocumentListProps {
   filter: DocumentFilter;
@@ -48,11 +47,13 @@ interface DocumentListProps {
 
 export function DocumentList({ filter, query, onClear }: DocumentListProps): ReactElement {
   const syncNow = useSyncNow();
-  const groups = useDocumentGroups(filter, query);
   const isFollowingUp = filter === 'outstanding';
+  const groups = useAppSelector(state =>
+    isFollowingUp ? selectToFollowUp(state) : selectOnFile(state, filter, query),
+  );
   return (
     <List
-      filter={filter}
+      filter={`${filter} ${query}`}
       groups={groups}
       keyOf={({ id }) => id}
       renderItem={({ id }) => (

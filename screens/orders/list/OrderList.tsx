@@ -62,7 +62,7 @@ export function OrderList({ view, setView, query, setQuery }: ListChoices): Reac
 
   return (
     <List
-      filter={`${view.filter} ${view.narrowTo} ${isSearching}`}
+      filter={`${view.filter} ${view.narrowTo} ${query}`}
       groups={totalled}
       keyOf={({ id }) => id}
       renderItem={order => <OrderRow order={order} showsBalance={debts !== null} />}

@@ -29,7 +29,7 @@ export const PantryRow = memo(function PantryRow({ outlook }: { outlook: Outlook
       onPress={() => navigation.navigate('PantryItem', { itemId: item.id, itemKind: item.kind })}
       below={
         <View className="-mt-1 gap-1">
-          <View className="min-h-5 flex-row flex-wrap items-center gap-1">
+          <View className="min-h-5 flex-row flex-wrap items-center justify-end gap-1">
             <Text variant="secondary" className="shrink grow">
               {item.needsPrice ? 'No price yet' : formatPackPrice(item, style)}
             </Text>

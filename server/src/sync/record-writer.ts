@@ -50,10 +50,15 @@ async function upsert(manager: EntityManager, batch: Batch): Promise<AnyRecord[]
     `[${texts.join()}]`,
     texts.map(text => Buffer.byteLength(text)),
   ];
-  const [row] = await runPrepared<{ writtenIds: string[] | null }>(manager, batch.upsert, values);
+  const [row] = await runPrepared<{ onlyIdsWritten: string[] | null }>(
+    manager,
+    batch.upsert,
+    values,
+  );
   if (!row) throw accountDeleted();
-  const written = new Set(row.writtenIds);
-  return row.writtenIds ? batch.records.filter(record => !written.has(record.id)) : [];
+  if (!row.onlyIdsWritten) return [];
+  const written = new Set(row.onlyIdsWritten);
+  return batch.records.filter(record => !written.has(record.id));
 }
 
 async function writeLatest(manager: EntityManager, batch: Batch): Promise<Kept[]> {

@@ -53,7 +53,7 @@ export function upsertStatement(
         RETURNING id
       )
       SELECT CASE WHEN (SELECT count(*) FROM written) < cardinality($3::integer[])
-        THEN to_json(ARRAY(SELECT id FROM written)) END AS "writtenIds"
+        THEN to_json(ARRAY(SELECT id FROM written)) END AS "onlyIdsWritten"
       FROM account`,
   };
 }
