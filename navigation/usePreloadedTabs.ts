@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { whenIdle } from '../hooks/whenIdle';
 import type { TabParams } from './params';
 
-const SLOW_TO_OPEN: (keyof TabParams)[] = ['Orders', 'Pantry', 'Recipes'];
+const OTHER_TABS: (keyof TabParams)[] = ['Orders', 'Pantry', 'Recipes', 'Business'];
 
-/** Draws the lists while the baker reads the Dashboard, so that her first tap on each is quick too. */
+/** Draws the tabs while the baker reads the Dashboard, so that her first tap on each is quick too. */
 export function usePreloadedTabs(tabs: BottomTabBarProps['navigation']): void {
   useEffect(() => {
     let isOpen = true;
     async function preloadEach(): Promise<void> {
-      for (const name of SLOW_TO_OPEN) {
+      for (const name of OTHER_TABS) {
         await whenIdle();
         if (!isOpen) return;
         // Preloading a tab that she has already been sent to would drop its params.
