@@ -21,6 +21,11 @@ const selectCustomerSearch = createSelector(
   },
 );
 
+export function prepareOrderSearch(state: RootState): void {
+  selectTitles(state);
+  selectCustomerSearch(state);
+}
+
 /** The orders that have every word of the query in their title or their customer's name. */
 export const selectFoundOrders = createSelector(
   [selectOrders, selectTitles, selectCustomerSearch, (_: RootState, query: string) => query],

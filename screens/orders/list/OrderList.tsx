@@ -18,10 +18,12 @@ import { OrderRow } from '../OrderRow';
 import { EmptyOrders } from './EmptyOrders';
 import { UnpaidNotice } from './UnpaidNotice';
 import type { ListChoices } from './useListChoices';
+import { usePreparedSearch } from './usePreparedSearch';
 
 const EVERYTHING: OrderView = { filter: 'all' };
 
 export function OrderList({ view, setView, query, setQuery }: ListChoices): ReactElement {
+  usePreparedSearch();
   const syncNow = useSyncNow();
   const money = useMoney();
   const isSearching = query.trim() !== '';
