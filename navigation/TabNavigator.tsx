@@ -4,7 +4,8 @@ import Cake from 'lucide-react-native/icons/cake';
 import House from 'lucide-react-native/icons/house';
 import Package from 'lucide-react-native/icons/package';
 import Store from 'lucide-react-native/icons/store';
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useIsPastFirstFrame } from '../components/layout/AfterFirstFrame';
 import { TabBar } from '../components/layout/TabBar';
 import { useAppSelector } from '../hooks/useStore';
 import { BusinessScreen } from '../screens/business/BusinessScreen';
@@ -33,7 +34,7 @@ const TABS = [
 function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   usePreloadedTabs(navigation);
   // Stock takes every event since the first day, which the app's first frame must not wait for.
-  const hasDrawn = useDeferredValue(true, false);
+  const hasDrawn = useIsPastFirstFrame();
   const lowCount = useAppSelector(app => (hasDrawn ? selectLowCount(app) : 0));
   const lowBadge = useMemo(() => ({ count: lowCount, meaning: 'running low' }), [lowCount]);
   const open = useCallback(
